@@ -1,0 +1,67 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['test/**', '**/*.test.ts', '**/*.test.tsx'];
+const LEAF_LAYERS = ['theme', 'i18n', 'types', 'assets'];
+const SHARED_LAYERS = [...LEAF_LAYERS, 'domain', 'sync', 'services', 'store', 'components'];
+
+/** Maps each top-level directory to the directories that it may import. */
+const ALLOWED_IMPORTS = {
+  ...Object.fromEntries(LEAF_LAYERS.map((layer) => [layer, []])),
+  domain: [],
+  sync: ['domain'],
+  services: ['domain', 'sync'],
+  store: ['domain'],
+  components: ['theme', 'i18n'],
+  hooks: SHARED_LAYERS,
+  features: [...SHARED_LAYERS, 'hooks'],
+  app: [...SHARED_LAYERS, 'hooks', 'features'],
+  server: ['domain', 'i18n'],
+  scripts: [],
+};
+const ALL_LAYERS = [...Object.keys(ALLOWED_IMPORTS), 'dev', 'test'];
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
+  target: `./${layer}`,
+  from: ALL_LAYERS.filter((other) => other !== layer && !allowedLayers.includes(other)).map((other) => `./${other}`),
+  message: `${layer}/ may import: ${allowedLayers.join(', ') || 'no other layer'}.`,
+}));
+const serverLocaleZone = { target: './server', from: './i18n', except: ['./locales'] };
+
+const restrictImports = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'public/vendor', 'android', 'ios'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: { eqeqeq: 'error' },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TEST_FILES,
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, serverLocaleZone] }],
+    },
+  },
+  {
+    files: ['domain/**', 'sync/**'],
+    ignores: TEST_FILES,
+    rules: restrictImports('^(node:|react|@react|expo)', 'domain/ and sync/ run unchanged on phones and in Node.'),
+  },
+  {
+    files: ['features/**', 'app/**'],
+    ignores: TEST_FILES,
+    rules: restrictImports('^@/features/[^/]+/', 'Import another feature through its index.'),
+  },
+]);
