@@ -1,0 +1,84 @@
+import { requireEventRecord } from '../access/eventRecords';
+import { assertAllowed, isAdministrator } from '../access/permissions';
+import { claimId, defineCommand, type CommandContext } from '../commands/command';
+import { createFieldRefusal } from '../commands/refusal';
+import { applyPatch } from '../records/patch';
+import { findRecords, requireRecord, type Reading } from '../records/reading';
+import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
+import { idField } from '../validation/fields';
+import { eventFieldsSchema, standFieldsSchema, type FairEvent } from './schema';
+
+function* saveEvent(event: FairEvent, { changes }: CommandContext): Reading<FairEvent> {
+  if (event.endDate < event.startDate) throw createFieldRefusal('endDate', 'end_before_start');
+  const members = yield* findRecords('users', { where: [{ field: 'id', oneOf: event.memberIds }] });
+  if (members.length < event.memberIds.length) throw createFieldRefusal('memberIds', 'unknown_user');
+  return changes.put('events', event);
+}
+
+export const createEvent = defineCommand({
+  name: 'createEvent',
+  summary: 'Create an event',
+  method: 'POST',
+  path: '/events',
+  collection: 'events',
+  input: eventFieldsSchema.extend({
+    id: idField.optional(),
+    timeZone: eventFieldsSchema.shape.timeZone.default('UTC'),
+    currency: eventFieldsSchema.shape.currency.default('EUR'),
+    memberIds: eventFieldsSchema.shape.memberIds.default([]),
+  }),
+  *run(input, context) {
+    assertAllowed(isAdministrator(context.actor));
+    const id = yield* claimId('events', input.id, context);
+    return yield* saveEvent({ ...input, id, version: UNCOMMITTED_VERSION, createdBy: context.actor.id }, context);
+  },
+});
+
+export const updateEvent = defineCommand({
+  name: 'updateEvent',
+  summary: 'Edit an event or its members',
+  method: 'PUT',
+  path: '/events/:id',
+  collection: 'events',
+  input: eventFieldsSchema.partial().extend({ id: idField }),
+  *run({ id, ...patch }, context) {
+    assertAllowed(isAdministrator(context.actor));
+    const event = yield* requireRecord('events', id);
+    return yield* saveEvent(applyPatch(event, patch), context);
+  },
+});
+
+export const createStand = defineCommand({
+  name: 'createStand',
+  summary: 'Create a stand',
+  method: 'POST',
+  path: '/stands',
+  collection: 'stands',
+  input: standFieldsSchema.extend({ id: idField.optional(), eventId: idField }),
+  *run({ name, hall, ...input }, context) {
+    assertAllowed(isAdministrator(context.actor));
+    const event = yield* requireRecord('events', input.eventId);
+    const id = yield* claimId('stands', input.id, context);
+    return context.changes.put('stands', {
+      id,
+      version: UNCOMMITTED_VERSION,
+      eventId: event.id,
+      name,
+      hall: hall || null,
+    });
+  },
+});
+
+export const updateStand = defineCommand({
+  name: 'updateStand',
+  summary: 'Edit a stand',
+  method: 'PUT',
+  path: '/stands/:id',
+  collection: 'stands',
+  input: standFieldsSchema.partial().extend({ id: idField }),
+  *run({ id, ...patch }, { actor, changes }) {
+    assertAllowed(isAdministrator(actor));
+    const stand = applyPatch(yield* requireEventRecord('stands', id, actor), patch);
+    return changes.put('stands', { ...stand, hall: stand.hall || null });
+  },
+});

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { syncedRecordSchema } from '../records/syncedRecord';
+import { currencyField, dateField, idField, lineField, requiredLineField } from '../validation/fields';
+
+const MAX_MEMBER_COUNT = 500;
+
+export const eventSchema = syncedRecordSchema.extend({
+  name: z.string(),
+  startDate: z.string(),
+  endDate: z.string(),
+  timeZone: z.string(),
+  currency: z.string(),
+  memberIds: z.array(z.string()),
+  createdBy: z.string(),
+});
+
+export const standSchema = syncedRecordSchema.extend({
+  eventId: z.string(),
+  name: z.string(),
+  hall: z.string().nullable(),
+});
+
+/** Named to avoid shadowing the global `Event`. */
+export type FairEvent = z.infer<typeof eventSchema>;
+export type Stand = z.infer<typeof standSchema>;
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const eventFieldsSchema = z.object({
+  name: requiredLineField,
+  startDate: dateField,
+  endDate: dateField,
+  timeZone: requiredLineField.refine(isTimeZone, 'invalid_time_zone'),
+  currency: currencyField,
+  memberIds: z
+    .array(idField)
+    .max(MAX_MEMBER_COUNT)
+    .overwrite((ids) => [...new Set(ids)]),
+});
+
+export const standFieldsSchema = z.object({ name: requiredLineField, hall: lineField.nullish() });
+
+export function getStandLabel(stand: Stand): string {
+  return [stand.hall, stand.name].filter(Boolean).join(', ');
+}

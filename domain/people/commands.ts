@@ -1,0 +1,35 @@
+import { requireEvent } from '../access/eventRecords';
+import { defineCommand } from '../commands/command';
+import { createFieldRefusal } from '../commands/refusal';
+import { idField } from '../validation/fields';
+import { addAttendee } from './attendees';
+import { requirePerson } from './lookup';
+import { editPerson } from './personRecord';
+import { hasContactChannel, newPersonSchema, personFieldsSchema } from './schema';
+
+export const createPerson = defineCommand({
+  name: 'createPerson',
+  summary: 'Add a person to an event, joining them into the same person if one exists',
+  method: 'POST',
+  path: '/people',
+  collection: 'people',
+  input: newPersonSchema.safeExtend({ eventId: idField }),
+  *run({ eventId, ...person }, context) {
+    const event = yield* requireEvent(eventId, context.actor);
+    return yield* addAttendee(event.id, person, context);
+  },
+});
+
+export const updatePerson = defineCommand({
+  name: 'updatePerson',
+  summary: 'Correct the given fields of a person',
+  method: 'PUT',
+  path: '/people/:id',
+  collection: 'people',
+  input: personFieldsSchema.partial().extend({ id: idField }),
+  *run({ id, ...fields }, context) {
+    const person = editPerson(yield* requirePerson(id, context.actor), fields, context);
+    if (!hasContactChannel(person)) throw createFieldRefusal('email', 'contact_required');
+    return context.changes.put('people', person);
+  },
+});

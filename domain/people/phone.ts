@@ -1,0 +1,19 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+const MIN_DIGIT_COUNT = 5;
+
+export function hasEnoughDigits(phone: string): boolean {
+  return (phone.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_DIGIT_COUNT;
+}
+
+/** Returns `phone` in E.164 when the number or `country` determines it without loss, otherwise unchanged. */
+export function normalizePhone(phone: string, country?: string | null): string {
+  const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
+  const withPlusPrefix = phone.replace(/^\(?(?:00|\+) ?(\d+)\)?/, '+$1');
+  const parsed = parsePhoneNumberFromString(withPlusPrefix, { defaultCountry, extract: false });
+  return parsed?.isValid() && !parsed.ext ? parsed.number : phone;
+}
+
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone, { extract: false })?.formatInternational() ?? phone;
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { syncedRecordSchema } from '../records/syncedRecord';
+
+export const ROLES = ['staff', 'manager', 'admin'] as const;
+export const LANGUAGES = ['tr', 'en', 'de'] as const;
+
+export type Role = (typeof ROLES)[number];
+export type Language = (typeof LANGUAGES)[number];
+
+export const userSchema = syncedRecordSchema.extend({
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  language: z.enum(LANGUAGES),
+  status: z.enum(['invited', 'active', 'disabled']),
+});
+
+export type User = z.infer<typeof userSchema>;
