@@ -1,0 +1,3 @@
+export * from './FormControl';
+export * from './FormPasswordField';
+export * from './FormTextField';

@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { contentColumn, createStylesHook, spacing } from '@/theme';
+import { KeyboardFooter, KeyboardScrollView } from './keyboard';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface ScreenFrameProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** `scroll` pads and scrolls the children. `fill` leaves that to them, for lists and viewers. */
+  layout?: 'scroll' | 'fill';
+  /** Search and filters that stay below the header. */
+  toolbar?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+}
+
+/** The frame of every screen. */
+export function ScreenFrame({ children, layout = 'scroll', toolbar, footer, ...headerProps }: ScreenFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollPadding = { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) };
+  return (
+    <View style={styles.page}>
+      <ScreenHeader {...headerProps} />
+      <View role="main" style={styles.main}>
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+        {layout === 'fill' ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <KeyboardScrollView
+            bottomOffset={footerHeight + spacing.xl}
+            contentContainerStyle={[styles.scrollContent, scrollPadding]}
+          >
+            {children}
+          </KeyboardScrollView>
+        )}
+        {footer && (
+          <KeyboardFooter style={[styles.footer, { paddingBottom: insets.bottom }]}>
+            <View style={styles.footerContent} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+              {footer}
+            </View>
+          </KeyboardFooter>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  main: { flex: 1 },
+  toolbar: {
+    ...contentColumn,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  fill: { ...contentColumn, flex: 1 },
+  scrollContent: { ...contentColumn, gap: spacing.md, padding: spacing.lg },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  footerContent: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

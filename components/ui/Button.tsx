@@ -1,0 +1,69 @@
+import { ActivityIndicator } from 'react-native';
+import { CONTROL_HEIGHT, createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useTheme, type ColorName } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  danger: 'error',
+  link: 'primary',
+  dangerLink: 'error',
+} satisfies Record<string, ColorName>;
+
+export interface ButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-label'> {
+  label: string;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconName;
+  isBusy?: boolean;
+  /** Grows to share the width of a row. */
+  fill?: boolean;
+}
+
+export function Button({ label, variant = 'primary', icon, isBusy, fill, disabled, ...props }: ButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = LABEL_COLORS[variant];
+  const isLink = variant === 'link' || variant === 'dangerLink';
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[styles.base, !isLink && [styles.box, styles[variant]], fill && styles.fill]}
+      {...props}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={color} />
+      )}
+      <Text variant={isLink ? 'label' : 'heading'} color={color} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+  },
+  box: {
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  primary: { backgroundColor: colors.primary, borderColor: colors.primary },
+  secondary: { backgroundColor: colors.tint, borderColor: colors.primary },
+  danger: { backgroundColor: colors.errorBackground, borderColor: colors.error },
+  fill: { flexGrow: 1 },
+}));

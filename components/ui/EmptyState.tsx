@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing, type Tone } from '@/theme';
+import type { IconName } from './Icon';
+import { IconBox } from './IconBox';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  return (
+    <Stack align="center" style={styles.container}>
+      <IconBox icon={icon} tone={tone} size={56} />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text variant="small" color="caption" align="center">
+          {message}
+        </Text>
+      )}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, paddingVertical: 1.5 * spacing.xl },
+});

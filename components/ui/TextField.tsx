@@ -1,0 +1,76 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createStylesHook, spacing, typography, useTheme } from '@/theme';
+import { Field, useFieldBoxStyle, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  leading,
+  trailing,
+  textAlign,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ isFocused, error, isReadOnly: inputProps.readOnly });
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <View style={boxStyle}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={theme.colors.placeholder}
+          keyboardAppearance={theme.dark ? 'dark' : 'light'}
+          style={[
+            styles.input,
+            { textAlign },
+            Boolean(leading) && styles.afterLeading,
+            inputProps.multiline && styles.multiline,
+          ]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingLeft: 0,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    // The surrounding box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  afterLeading: { paddingLeft: spacing.sm },
+  multiline: { minHeight: 4 * typography.body.lineHeight, paddingVertical: spacing.md, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,78 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { CONTROL_HEIGHT, createStylesHook, radii, spacing, TONE_COLORS, type Tone } from '@/theme';
+import { Button } from './Button';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { Icon } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const DEFAULT_DURATION_MS = 3000;
+/** Clears the tab bar and a form's footer, so that a toast never covers the next action. */
+const BOTTOM_OFFSET = 82;
+
+interface ToastContent {
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export function showToast({
+  durationMs = DEFAULT_DURATION_MS,
+  ...content
+}: ToastContent & { durationMs?: number }): void {
+  Toast.show({ type: 'message', props: content, visibilityTime: durationMs });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+function ToastBody({ message, tone = 'success', action }: ToastContent) {
+  const styles = useStyles();
+  function runAction() {
+    Toast.hide();
+    action?.onPress();
+  }
+  return (
+    <Row role="status" style={[styles.toast, !action && styles.passive]}>
+      <Icon name={TONE_ICONS[tone]} color={TONE_COLORS[tone].foreground} />
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="link" label={action.label} onPress={runAction} />}
+    </Row>
+  );
+}
+
+const toastConfig = {
+  message: ({ props, isVisible }: ToastConfigParams<ToastContent>) => isVisible && <ToastBody {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={toastConfig}
+      type="message"
+      position="bottom"
+      bottomOffset={BOTTOM_OFFSET + insets.bottom}
+      swipeable={false}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  toast: {
+    marginLeft: spacing.lg,
+    marginRight: FLOATING_BUTTON_CLEARANCE,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.raised,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+  },
+  passive: { pointerEvents: 'none' },
+  message: { paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,4 @@
+export interface Option<Value = string> {
+  value: Value;
+  label: string;
+}

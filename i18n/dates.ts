@@ -1,0 +1,33 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/de';
+import 'dayjs/locale/tr';
+import { useTranslation } from 'react-i18next';
+import { useCurrentDay } from './useCurrentTime';
+
+type Instant = string | number | Date;
+
+/** Formats in the app's language and the device's time zone. */
+export function useDateFormatter() {
+  const { t, i18n } = useTranslation();
+  const now = dayjs(useCurrentDay());
+  const localize = (instant: Instant) => dayjs(instant).locale(i18n.language);
+
+  const formatTime = (instant: Instant) => localize(instant).format('HH:mm');
+  const formatDate = (instant: Instant) => localize(instant).format(t('dates.fullPattern'));
+
+  /** Returns "Today", "Yesterday", "Tomorrow", or the date, with its year only if that is not the current one. */
+  function formatDay(instant: Instant): string {
+    const day = localize(instant);
+    const dayOffset = day.startOf('day').diff(now.startOf('day'), 'day');
+    const relativeName = [t('dates.yesterday'), t('dates.today'), t('dates.tomorrow')][dayOffset + 1];
+    return relativeName ?? (day.isSame(now, 'year') ? day.format(t('dates.shortPattern')) : formatDate(instant));
+  }
+
+  return {
+    formatTime,
+    formatDate,
+    formatDay,
+    formatDayAndTime: (instant: Instant) => `${formatDay(instant)}, ${formatTime(instant)}`,
+    formatDateRange: (start: Instant, end: Instant) => [...new Set([formatDate(start), formatDate(end)])].join(' – '),
+  };
+}
