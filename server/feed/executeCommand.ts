@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { canAccessEvent, type Actor } from '@/domain/access/permissions';
+import type { Command } from '@/domain/commands/command';
+import { Refusal } from '@/domain/commands/refusal';
+import type { CommitResponse } from '@/domain/protocol/changeFeed';
+import { ChangeSet } from '@/domain/records/changeSet';
+import type { CollectionName } from '@/domain/records/collections';
+import { matchFields, type Identified } from '@/domain/records/query';
+import { getRecord } from '@/domain/records/reading';
+import { parseInput } from '@/domain/validation/parseInput';
+import { assertMediaReferences } from '../media/mediaAccess';
+import { findOne, runStoreReading } from '../store/reads';
+import type { Head, Store, StoreReader } from '../store/store';
+import { prepareCommit } from './commit';
+import { groupByScope, listPublications, type Publication, type SyncedChange } from './feedEntries';
+import type { Commit } from './records';
+
+export interface CommandRequest {
+  actor: Actor;
+  input: unknown;
+  occurredAt: string;
+  idempotencyKey?: string;
+}
+
+export interface CommandResult {
+  /** The main record, or only its id when the actor can no longer read it. */
+  record: Identified;
+  commit: CommitResponse;
+}
+
+function buildResult(
+  command: Command,
+  actor: Actor,
+  commit: Omit<CommitResponse, 'changesByScope'>,
+  publications: Publication[],
+): CommandResult {
+  const visible = publications.filter(({ entry }) => entry.eventId === null || canAccessEvent(actor, entry.eventId));
+  const main = visible.find(
+    ({ entry }) => entry.collection === command.collection && entry.recordId === commit.recordId,
+  );
+  return {
+    record: main?.record ?? { id: commit.recordId },
+    commit: { ...commit, changesByScope: groupByScope(visible) },
+  };
+}
+
+/** Answers with the current state of the records, and therefore with the current commit. */
+async function replayCommit(
+  reader: StoreReader,
+  head: Head,
+  command: Command,
+  actor: Actor,
+  commit: Commit,
+): Promise<CommandResult> {
+  if (commit.commandName !== command.name || commit.recordId === null) throw new Refusal(422, 'idempotency_key_reused');
+  const changes: SyncedChange[] = [];
+  for (const recordKey of commit.recordKeys) {
+    const [collection, id] = recordKey.split('/') as [CollectionName, string];
+    const record = await runStoreReading(reader, getRecord(collection, id));
+    if (record) changes.push({ collection, record, isRemoved: false });
+  }
+  return buildResult(
+    command,
+    actor,
+    { commitId: head.commitId, recordId: commit.recordId },
+    await listPublications(reader, changes),
+  );
+}
+
+/** Runs `command` at most once per actor and idempotency key. */
+export async function executeCommand(store: Store, command: Command, request: CommandRequest): Promise<CommandResult> {
+  const { actor, occurredAt, idempotencyKey } = request;
+  const input = parseInput(command.input, request.input);
+
+  return store.runTransaction(async (reader, head) => {
+    const earlierCommit =
+      idempotencyKey && (await findOne(reader, 'commits', matchFields({ userId: actor.id, idempotencyKey })));
+    if (earlierCommit)
+      return { head, changes: [], result: await replayCommit(reader, head, command, actor, earlierCommit) };
+
+    const changes = new ChangeSet();
+    const record = await runStoreReading(
+      reader,
+      command.run(input, { actor, occurredAt, createId: randomUUID, changes }),
+    );
+    await assertMediaReferences(reader, actor, input);
+    // An unchanged main record is published too, so the answer always contains it.
+    if (!changes.has(command.collection, record.id)) changes.put(command.collection, record);
+
+    const idempotencyRecord = idempotencyKey
+      ? { userId: actor.id, idempotencyKey, commandName: command.name, recordId: record.id }
+      : undefined;
+    const prepared = await prepareCommit(reader, head, changes.listChanges(), idempotencyRecord);
+    const commit = { commitId: prepared.head.commitId, recordId: record.id };
+    return { ...prepared, result: buildResult(command, actor, commit, prepared.publications) };
+  });
+}

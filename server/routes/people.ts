@@ -1,0 +1,21 @@
+import { buildPeopleFilter } from '@/domain/people/filters';
+import { requirePerson } from '@/domain/people/lookup';
+import type { Api } from '../http/api';
+import { eventSearchSchema, registerListRoute, registerRecordRoute } from '../http/readRoutes';
+
+export function registerPeopleRoutes(api: Api): void {
+  registerListRoute(api, {
+    path: '/people',
+    summary: 'Search the people of an event by name, company or email',
+    collection: 'people',
+    criteria: eventSearchSchema,
+    buildFilter: buildPeopleFilter,
+  });
+
+  registerRecordRoute(api, {
+    path: '/people/:id',
+    summary: 'Read a person',
+    collection: 'people',
+    load: requirePerson,
+  });
+}

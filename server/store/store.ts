@@ -1,0 +1,48 @@
+import type { Change } from '@/domain/records/changeSet';
+import type { FilterOf } from '@/domain/records/query';
+import type { StoredCollection, StoredTypes } from './storedTypes';
+
+/** The change counter and the commit that last advanced it. */
+export interface Head {
+  version: number;
+  commitId: string;
+}
+
+export interface FeedRequest {
+  scope: string;
+  afterVersion: number;
+  limit: number;
+  /** Hides entries that are restricted to other events. Undefined hides nothing. */
+  visibleEventIds: string[] | undefined;
+}
+
+/** Read from one snapshot. */
+export interface FeedSlice {
+  head: Head;
+  /** A serialized `FeedChange[]`, passed to the client without being parsed. */
+  changesJson: string;
+  lastVersion: number;
+  remainingCount: number;
+}
+
+export interface StoreReader {
+  find<Name extends StoredCollection>(
+    collection: Name,
+    filter: FilterOf<StoredTypes[Name]>,
+  ): Promise<StoredTypes[Name][]>;
+}
+
+export interface TransactionOutput<Result> {
+  changes: Change<StoredCollection>[];
+  head: Head;
+  result: Result;
+}
+
+export interface Store extends StoreReader {
+  readFeed(request: FeedRequest): Promise<FeedSlice>;
+  /** Runs `work` while holding the counter lock, then stores the changes and head that it returns, atomically. */
+  runTransaction<Result>(
+    work: (reader: StoreReader, head: Head) => Promise<TransactionOutput<Result>>,
+  ): Promise<Result>;
+  close(): Promise<void>;
+}
