@@ -1,0 +1,40 @@
+import { buildServer, type ServerOptions } from '@/server/buildServer';
+import { systemClock, type ServerDependencies } from '@/server/dependencies';
+import type { Api } from '@/server/http/api';
+import { openMediaDirectory } from '@/server/media/mediaStorage';
+import { openPostgresStore } from '@/server/store/postgres/postgresStore';
+import { registerFaults, type Faults } from './faults';
+import { createMemoryStore } from './memoryStore';
+import { seedSample, type SampleSize } from './sample';
+
+export interface DevServerOptions extends ServerOptions {
+  /** Without it the server runs on the in-memory store. */
+  databaseUrl?: string;
+  mediaDirectory: string;
+  sample: SampleSize | 'none';
+  faults?: Faults;
+  /** Replaces individual stand-ins. */
+  overrides?: Partial<ServerDependencies>;
+}
+
+/** The production server with stand-ins handed in. */
+export async function buildDevServer({
+  databaseUrl,
+  mediaDirectory,
+  sample,
+  faults = { delayMs: 0 },
+  overrides,
+  ...serverOptions
+}: DevServerOptions): Promise<Api> {
+  const dependencies: ServerDependencies = {
+    store: databaseUrl ? await openPostgresStore(databaseUrl) : createMemoryStore(),
+    media: await openMediaDirectory(mediaDirectory),
+    clock: systemClock,
+    ...overrides,
+  };
+  if (sample !== 'none') await seedSample(dependencies, sample);
+  const api = await buildServer(dependencies, serverOptions);
+  api.addHook('onClose', () => dependencies.store.close());
+  registerFaults(api, faults);
+  return api;
+}

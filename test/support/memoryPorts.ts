@@ -1,0 +1,65 @@
+import { getRecordKey } from '@/domain/records/changeSet';
+
+/** In-memory implementations of a device's storage ports. They outlive an engine, like a disk. */
+export function createMemoryKeyValueStorage() {
+  const values = new Map();
+  return {
+    values,
+    readValues: async (keyPrefix) => [...values].filter(([key]) => key.startsWith(keyPrefix)).map(([, value]) => value),
+    write: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+  };
+}
+
+export function createMemoryReplica() {
+  const rowsByScope = new Map();
+  const states = {};
+  return {
+    rowsByScope,
+    readScopeStates: async () => ({ ...states }),
+    readPreview: async () => ({}),
+    readRecords: async (scope, collection, afterId, limit) =>
+      [...(rowsByScope.get(scope)?.values() ?? [])]
+        .filter((row) => row.collection === collection && row.record.id > afterId)
+        .map((row) => row.record)
+        .sort((left, right) => (left.id < right.id ? -1 : 1))
+        .slice(0, limit),
+    async updateScope(scope, { markStale, changes, removeStale, state }) {
+      const rows = rowsByScope.get(scope) ?? new Map();
+      rowsByScope.set(scope, rows);
+      if (markStale) for (const row of rows.values()) row.record = { ...row.record, version: 0 };
+      for (const { collection, id, version, record } of changes) {
+        const key = getRecordKey(collection, id);
+        if (rows.get(key)?.record.version > version) continue;
+        if (record) rows.set(key, { collection, record });
+        else rows.delete(key);
+      }
+      if (removeStale) for (const [key, row] of rows) if (row.record.version === 0) rows.delete(key);
+      if (state) states[scope] = state;
+    },
+    async removeScope(scope) {
+      rowsByScope.delete(scope);
+      delete states[scope];
+    },
+  };
+}
+
+export function createMemoryAcceptedWriteLog() {
+  const entries = new Map();
+  const listEntries = () => [...entries.values()].sort((left, right) => left.write.sequence - right.write.sequence);
+  return {
+    add: async (entry) => void entries.set(entry.write.id, { ...entry, isVerified: false }),
+    list: async ({ acceptedBefore = Infinity } = {}) =>
+      listEntries().filter((entry) => entry.acceptedAt < acceptedBefore),
+    remove: async (writeIds) => writeIds.forEach((writeId) => entries.delete(writeId)),
+    readLastSequence: async () => listEntries().at(-1)?.write.sequence ?? 0,
+    listUnverifiedCommitIds: async (limit) =>
+      listEntries()
+        .filter((entry) => !entry.isVerified)
+        .map((entry) => entry.commitId)
+        .slice(0, limit),
+    markVerified: async (commitIds) =>
+      entries.forEach((entry) => (entry.isVerified ||= commitIds.includes(entry.commitId))),
+    markAllUnverified: async () => entries.forEach((entry) => (entry.isVerified = false)),
+  };
+}

@@ -1,0 +1,56 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
+import { buildDevServer } from '@/dev/devServer';
+import { createApiClient } from './apiClient';
+import { createTestDatabase } from './database';
+
+function createAdjustableClock() {
+  const clock = { offsetMs: 0, now: () => new Date(Date.now() + clock.offsetMs) };
+  return clock;
+}
+
+/** Starts the real server on a free loopback port, with a database and a media directory of its own. */
+export async function startTestServer({
+  storeKind = 'postgres',
+  sample = 'fair',
+  overrides = {},
+  ...serverOptions
+} = {}) {
+  const database = storeKind === 'postgres' ? await createTestDatabase() : undefined;
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'standbook-media-'));
+  const clock = createAdjustableClock();
+  const api = await buildDevServer({
+    ...serverOptions,
+    databaseUrl: database?.url,
+    mediaDirectory,
+    sample,
+    overrides: { clock, ...overrides },
+  });
+  const url = await api.listen({ host: '127.0.0.1', port: 0 });
+  const anonymous = createApiClient(url);
+
+  return {
+    api,
+    url,
+    clock,
+    anonymous,
+    mediaDirectory,
+    store: api.dependencies.store,
+    databaseUrl: database?.url,
+    async signIn(userName) {
+      const { token } = await anonymous.create('/auth/login', {
+        email: DEV_USERS[userName].email,
+        password: DEV_PASSWORD,
+      });
+      return createApiClient(url, token);
+    },
+    setFaults: (faults) => anonymous.update('/dev/faults', faults),
+    async stop() {
+      api.server.closeAllConnections();
+      await api.close();
+      await Promise.all([database?.drop(), rm(mediaDirectory, { recursive: true })]);
+    },
+  };
+}
