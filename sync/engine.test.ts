@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { createConversation, updateConversation } from '@/domain/conversations/commands';
+import { createLead } from '@/domain/leads/commands';
+import { updatePerson } from '@/domain/people/commands';
+import { buildConversation, buildPerson, createPerson, eventId } from '@/test/support/builders';
+import { openTestDevice } from '@/test/support/testDevice';
+import { startTestServer } from '@/test/support/testServer';
+
+const FORBIDDEN = { status: 403, body: { code: 'forbidden', message: 'Refused' } };
+
+let server;
+let manager;
+let device;
+
+beforeEach(async () => {
+  server = await startTestServer({ storeKind: 'memory' });
+  manager = await server.signIn('manager');
+  device = await openTestDevice(server, 'staff');
+});
+afterEach(() => server.stop());
+
+const submitConversation = (generalNote = '') =>
+  device.submit(
+    createConversation,
+    buildConversation({ id: randomUUID(), person: buildPerson({ id: randomUUID() }), generalNote }),
+  );
+const listServerNotes = async () =>
+  (await manager.list('/conversations', { eventId })).map(({ generalNote }) => generalNote).sort();
+
+function answerNoteWith(generalNote, response) {
+  device.network = (request, forward) => (request.body?.generalNote === generalNote ? response : forward(request));
+}
+
+describe('saving', () => {
+  it('shows a queued write as pending after a restart', async () => {
+    const { recordId } = await submitConversation();
+    await device.restart();
+    expect(device.engine.records.getSyncState('conversations', recordId)).toBe('pending');
+  });
+
+  it('shows nothing when the disk refuses the write', async () => {
+    device.ports.storage.write = () => Promise.reject(new Error('Disk full'));
+    await expect(submitConversation()).rejects.toThrow('Disk full');
+    expect(device.engine.records.find('conversations')).toEqual([]);
+  });
+
+  it('keeps a pending edit on top of a refresh', async () => {
+    const { id } = await createPerson(manager);
+    await device.sync();
+    await device.submit(updatePerson, { id, jobTitle: 'Owner' });
+    await manager.update(`/people/${id}`, { company: 'New Clinic' });
+    await device.engine.pullChanges();
+    expect(device.engine.records.get('people', id)).toMatchObject({ jobTitle: 'Owner', company: 'New Clinic' });
+  });
+
+  it('restores the confirmed record when a write is discarded', async () => {
+    const person = await createPerson(manager);
+    await device.sync();
+    const write = await device.submit(updatePerson, { id: person.id, jobTitle: 'Owner' });
+    await device.engine.discardWrite(write.id);
+    expect(device.engine.records.get('people', person.id)).toEqual(person);
+  });
+});
+
+describe('sending', () => {
+  it('writes once when a response is lost', async () => {
+    await submitConversation('once');
+    device.network = (request, forward) =>
+      forward(request).then((response) => (request.method === 'GET' ? response : null));
+    await device.sync();
+    device.goOnline();
+    await device.sync();
+    expect([await listServerNotes(), device.listWrites()]).toEqual([['once'], []]);
+  });
+
+  it.each([200, 401, 403])('keeps a write pending behind a login page with status %i', async (status) => {
+    await submitConversation();
+    device.network = () => ({ status, body: '<html>Log in</html>' });
+    await device.engine.sendWrites();
+    await device.sync(6);
+    expect([device.engine.connection.state.get(), device.listWrites()]).toMatchObject(['offline', [{ problem: null }]]);
+  });
+
+  it('sets a write aside after five failures of a healthy server', async () => {
+    await submitConversation('failing');
+    await submitConversation('next');
+    answerNoteWith('failing', { status: 500, body: '' });
+    await device.sync(4);
+    expect(await listServerNotes()).toEqual([]);
+    await device.sync();
+    expect([await listServerNotes(), device.listWrites()]).toMatchObject([
+      ['next'],
+      [{ problem: { code: 'repeated_failure' } }],
+    ]);
+  });
+
+  it('never sets a throttled write aside', async () => {
+    await submitConversation('throttled');
+    answerNoteWith('throttled', { status: 429, body: 'Too Many Requests' });
+    await device.sync(8);
+    expect(device.listWrites()).toMatchObject([{ problem: null }]);
+  });
+
+  it('holds back only the writes that depend on a refused one', async () => {
+    const refused = await submitConversation('refused');
+    await device.submit(updateConversation, { id: refused.recordId, type: 'other' });
+    await submitConversation('independent');
+    answerNoteWith('refused', FORBIDDEN);
+    await device.sync();
+    expect([await listServerNotes(), device.listWrites()]).toMatchObject([
+      ['independent'],
+      [{ problem: FORBIDDEN.body }, { problem: null }],
+    ]);
+  });
+
+  it('discards the dependents of a discarded write', async () => {
+    const first = await submitConversation();
+    await device.submit(updateConversation, { id: first.recordId, type: 'other' });
+    const independent = await submitConversation();
+    await device.engine.discardWrite(first.id);
+    expect(device.listWrites()).toEqual([independent]);
+  });
+
+  it('pauses on 401 and keeps the queue', async () => {
+    await submitConversation();
+    await server.setFaults({ status: 401 });
+    await device.engine.sendWrites();
+    expect([device.engine.connection.state.get(), device.listWrites()]).toMatchObject([
+      'unauthorized',
+      [{ problem: null }],
+    ]);
+  });
+
+  it('adopts the existing lead on 409', async () => {
+    const { id: personId } = await createPerson(manager);
+    await device.sync();
+    const { recordId } = await device.submit(createLead, { id: randomUUID(), eventId, personId });
+    const existingLead = await manager.create('/leads', { eventId, personId });
+    await device.sync();
+    expect([device.listWrites(), device.engine.records.get('aliases', recordId).targetId]).toEqual([
+      [],
+      existingLead.id,
+    ]);
+  });
+
+  it('sends text while an earlier write waits for its upload', async () => {
+    const { id } = await createPerson(manager);
+    await device.sync();
+    const mediaId = randomUUID();
+    await device.submit(updatePerson, { id, cardImageUrl: `/media/${mediaId}` }, { mediaIds: [mediaId] });
+    await device.submit(updatePerson, { id, jobTitle: 'Owner' });
+    await device.engine.sendWrites();
+    expect(await manager.read(`/people/${id}`)).toMatchObject({ jobTitle: 'Owner', cardImageUrl: null });
+  });
+});
+
+describe('pulling', () => {
+  it('drops the records of an event that the user was removed from', async () => {
+    await createPerson(manager);
+    await device.sync();
+    await (await server.signIn('admin')).update(`/events/${eventId}`, { memberIds: [] });
+    await device.sync();
+    const { records } = device.engine;
+    expect([records.find('people'), records.find('stands'), device.ports.replica.rowsByScope.has(eventId)]).toEqual([
+      [],
+      [],
+      false,
+    ]);
+  });
+
+  it('does not notify readers when a poll finds nothing', async () => {
+    const revision = device.engine.records.revision.get();
+    await device.sync();
+    expect(device.engine.records.revision.get()).toBe(revision);
+  });
+});

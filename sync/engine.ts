@@ -1,0 +1,101 @@
+import { Mutex } from 'async-mutex';
+import type { z } from 'zod';
+import type { Command } from '@/domain/commands/command';
+import { ConfirmedRecords } from './confirmedRecords';
+import { Connection } from './connection';
+import type { SyncContext } from './context';
+import { LocalRecords } from './localRecords';
+import type { SyncPorts } from './ports';
+import { Puller } from './puller';
+import type { QueuedWrite } from './queuedWrite';
+import { pruneAcceptedWrites } from './restoreRecovery';
+import { Sender } from './sender';
+import { createSingleFlight } from './singleFlight';
+import { buildQueuedWrite, type SubmitOptions } from './submission';
+import { listDependents } from './writeDependencies';
+import { WriteQueue } from './writeQueue';
+
+/** Keeps the sender from picking up a write while it is being removed from disk. */
+const DISCARD_HOLD_MS = 5000;
+
+/** The offline data layer of one user on one server. It has no timers; `startScheduler` drives it. */
+export class SyncEngine {
+  readonly queue: WriteQueue;
+  readonly records: LocalRecords;
+  readonly confirmed: ConfirmedRecords;
+  readonly connection: Connection;
+  private readonly context: SyncContext;
+  private readonly sender: Sender;
+  private readonly puller: Puller;
+
+  readonly sendWrites = createSingleFlight(() => this.sender.sendWrites());
+  readonly uploadFiles = createSingleFlight(() => this.sender.uploadFiles());
+  readonly pullChanges = createSingleFlight(() => this.puller.pullChanges());
+
+  constructor(userId: string, ports: SyncPorts) {
+    const storageLock = new Mutex();
+    this.queue = new WriteQueue(ports.storage);
+    this.records = new LocalRecords(userId);
+    this.confirmed = new ConfirmedRecords(ports.replica, this.records, storageLock);
+    this.connection = new Connection(ports.sendRequest);
+    const { queue, records, confirmed, connection } = this;
+    this.context = { ...ports, queue, records, confirmed, connection, storageLock };
+    this.sender = new Sender(this.context);
+    this.puller = new Puller(this.context);
+    queue.writes.subscribe(() => records.setWrites(queue.writes.get()));
+  }
+
+  get downloadProgress() {
+    return this.puller.progress;
+  }
+
+  async open(): Promise<void> {
+    await this.confirmed.open();
+    await this.queue.load(await this.context.acceptedWrites.readLastSequence());
+    await pruneAcceptedWrites(this.context);
+  }
+
+  /** Keeps the storage lock, so a response that arrives later cannot touch the storage of the next user. */
+  async close(): Promise<void> {
+    await this.context.storageLock.acquire();
+  }
+
+  /** Resolves once the write is on disk and visible in `records`. Rejects with a `Refusal` or a storage error. */
+  async submit<Schema extends z.ZodObject>(
+    command: Command<Schema>,
+    input: z.input<Schema>,
+    options: SubmitOptions,
+  ): Promise<QueuedWrite> {
+    await this.confirmed.waitUntilLoaded();
+    return this.context.storageLock.runExclusive(async () => {
+      const write = buildQueuedWrite(this.context, command, input, options);
+      if (options.holdMs) this.sender.holdWrite(write.id, options.holdMs);
+      await this.queue.put(write);
+      return write;
+    });
+  }
+
+  /** Whether the API is reachable and no other write goes first, so that a form can wait for the answer. */
+  isNextToSend(writeId: string): boolean {
+    return this.connection.state.get() === 'online' && this.sender.findNextWrite()?.id === writeId;
+  }
+
+  retryWrite(writeId: string): Promise<void> {
+    return this.context.storageLock.runExclusive(() => this.queue.update(writeId, { problem: null }));
+  }
+
+  /** Removes a write with its dependents. Returns false if it has been sent or is being sent. */
+  discardWrite(writeId: string, { keepFiles = false } = {}): Promise<boolean> {
+    return this.context.storageLock.runExclusive(async () => {
+      const write = this.queue.find(writeId);
+      if (!write || (!write.problem && this.sender.isInFlight(writeId))) return false;
+      // Dependents go first, so an interruption leaves none without the write that it needs.
+      const discardedWrites = [write, ...listDependents(this.queue.writes.get(), write)].reverse();
+      this.sender.holdWrite(writeId, DISCARD_HOLD_MS);
+      for (const discarded of discardedWrites) await this.queue.remove(discarded);
+      const mediaIds = keepFiles ? [] : discardedWrites.flatMap((discarded) => discarded.mediaIds);
+      for (const mediaId of mediaIds) await this.context.mediaOutbox.remove(mediaId);
+      return true;
+    });
+  }
+}

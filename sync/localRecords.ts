@@ -1,0 +1,144 @@
+import { matchOwnEvents, type Actor } from '@/domain/access/permissions';
+import type { Command } from '@/domain/commands/command';
+import { Refusal } from '@/domain/commands/refusal';
+import { findCommand } from '@/domain/commands/registry';
+import type { FeedChange } from '@/domain/protocol/changeFeed';
+import { ChangeSet, getRecordKey } from '@/domain/records/changeSet';
+import {
+  EVENT_COLLECTIONS,
+  type CollectionName,
+  type RecordReader,
+  type RecordTypes,
+} from '@/domain/records/collections';
+import { MemoryTables } from '@/domain/records/memoryTables';
+import { runReading } from '@/domain/records/reading';
+import { Observable } from './observable';
+import { Overlay, type SyncState } from './overlay';
+import type { ScopeUpdate } from './ports';
+import type { QueuedWrite } from './queuedWrite';
+
+const STALE_VERSION = 0;
+
+export interface LocalReader extends RecordReader {
+  getActor(): Actor;
+  getSyncState(collection: CollectionName, id: string): SyncState;
+}
+
+function rejectGeneratedId(): never {
+  throw new Error('The input of a queued command must contain the id of every record that it creates');
+}
+
+/** What screens read: the company data and the selected event, with the queued writes applied on top. */
+export class LocalRecords implements LocalReader {
+  /** Increments whenever a read could return something else. */
+  readonly revision = new Observable(0);
+  private readonly tables = new MemoryTables<RecordTypes>();
+  private readonly overlay = new Overlay(this.tables, (write) => this.runQueuedWrite(write));
+  private writes: readonly QueuedWrite[] = [];
+  private selectedEventId: string | null = null;
+
+  readonly get: RecordReader['get'] = (collection, id) => this.tables.get(collection, id);
+  readonly find: RecordReader['find'] = (collection, filter) => this.tables.find(collection, filter);
+
+  constructor(private readonly userId: string) {}
+
+  get eventId(): string | null {
+    return this.selectedEventId;
+  }
+
+  getActor(): Actor {
+    const user = { id: this.userId, role: this.get('users', this.userId)?.role ?? 'staff' };
+    return {
+      ...user,
+      eventIds: this.find('events', { where: [matchOwnEvents(user)] })
+        .map((event) => event.id)
+        .sort(),
+    };
+  }
+
+  getSyncState(collection: CollectionName, id: string): SyncState {
+    return this.overlay.getSyncState(collection, id);
+  }
+
+  /** Computes the result of a command without applying it. Throws its `Refusal`. */
+  evaluateCommand(command: Command, input: Record<string, unknown>, queuedAt: number) {
+    const changes = new ChangeSet();
+    const context = {
+      actor: this.getActor(),
+      occurredAt: new Date(queuedAt).toISOString(),
+      createId: rejectGeneratedId,
+      changes,
+    };
+    const record = runReading(this.tables, command.run(input, context));
+    return { record, changes: changes.listChanges() };
+  }
+
+  /** Calls `read` on the records as they were before the write with `sequence`. */
+  readBeforeWrite<Result>(sequence: number, read: () => Result): Result {
+    this.reconcile(this.writes.filter((write) => write.sequence < sequence));
+    try {
+      return read();
+    } finally {
+      this.reconcile(this.writes);
+    }
+  }
+
+  setWrites(writes: readonly QueuedWrite[]): void {
+    this.writes = writes;
+    this.publish();
+  }
+
+  selectEvent(eventId: string | null): void {
+    this.overlay.reconcile([]);
+    for (const collection of EVENT_COLLECTIONS) this.tables.clear(collection);
+    this.selectedEventId = eventId;
+    this.publish();
+  }
+
+  /** Mirrors `Replica.updateScope` for a scope that consists of `collections`. */
+  applyConfirmed(collections: CollectionName[], { markStale, changes, removeStale }: ScopeUpdate): void {
+    if (!markStale && !removeStale && changes.length === 0) return;
+    if (markStale || removeStale) this.overlay.reconcile([]);
+    if (markStale) for (const collection of collections) this.markStale(collection);
+    for (const change of changes) this.applyChange(change);
+    if (removeStale) for (const collection of collections) this.removeStale(collection);
+    this.publish();
+  }
+
+  private applyChange({ collection, id, version, record }: FeedChange): void {
+    this.overlay.revertRecord(getRecordKey(collection, id));
+    if ((this.tables.get(collection, id)?.version ?? STALE_VERSION) > version) return;
+    if (record) this.tables.put(collection, record);
+    else this.tables.remove(collection, id);
+  }
+
+  private markStale(collection: CollectionName): void {
+    const staleRecords = this.find(collection).map((record) => ({ ...record, version: STALE_VERSION }));
+    for (const record of staleRecords) this.tables.put(collection, record);
+  }
+
+  private removeStale(collection: CollectionName): void {
+    for (const { id, version } of this.find(collection))
+      if (version === STALE_VERSION) this.tables.remove(collection, id);
+  }
+
+  private reconcile(writes: readonly QueuedWrite[]): void {
+    this.overlay.reconcile(writes.filter((write) => write.eventId === null || write.eventId === this.eventId));
+  }
+
+  private publish(): void {
+    this.reconcile(this.writes);
+    this.revision.set(this.revision.get() + 1);
+  }
+
+  private runQueuedWrite(write: QueuedWrite) {
+    const command = findCommand(write.command);
+    try {
+      return command ? this.evaluateCommand(command, write.input, write.queuedAt).changes : [];
+    } catch (error) {
+      // The server decides whether the write is refused; locally it only has no effect for now.
+      if (error instanceof Refusal) return [];
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,57 @@
+import type { Command } from '@/domain/commands/command';
+import { EVENT_COLLECTIONS } from '@/domain/records/collections';
+import { parseInput } from '@/domain/validation/parseInput';
+import type { SyncContext } from './context';
+import type { Draft } from './drafts';
+import { mapStrings, QUEUE_FORMAT_VERSION, type QueuedWrite } from './queuedWrite';
+
+export interface SubmitOptions {
+  /** Names the affected record for the user, such as the visitor's name. */
+  subject: string;
+  /** Files in the media outbox that are uploaded before the command is sent. */
+  mediaIds?: string[];
+  /** Delays sending, so that discarding the write in that time undoes it. */
+  holdMs?: number;
+  /** If it has a `replacedWriteId`, the new write takes the position and time of that write. */
+  draft?: Draft;
+}
+
+/** Checks `rawInput` by the rules that the server applies and returns the write to queue. Throws a `Refusal`. */
+export function buildQueuedWrite(
+  context: SyncContext,
+  command: Command,
+  rawInput: unknown,
+  options: SubmitOptions,
+): QueuedWrite {
+  const { records, queue, clock } = context;
+  const { subject, mediaIds = [], draft = null } = options;
+  // An alias that came from a 409 exists only on this device, so the server must receive its target.
+  const input = mapStrings(
+    parseInput(command.input, rawInput),
+    (value) => records.get('aliases', value)?.targetId ?? value,
+  );
+  const replacedWrite = queue.writes.get().find((write) => write.id === draft?.replacedWriteId && write.problem);
+  const { sequence, queuedAt } = replacedWrite ?? { sequence: queue.allocateSequence(), queuedAt: clock.getWallTime() };
+
+  const evaluate = () => {
+    const { record, changes } = records.evaluateCommand(command, input, queuedAt);
+    const creations = changes.filter((change) => !records.get(change.collection, change.record.id));
+    return { recordId: record.id, createdIds: creations.map((change) => change.record.id) };
+  };
+  return {
+    ...(replacedWrite ? records.readBeforeWrite(sequence, evaluate) : evaluate()),
+    formatVersion: QUEUE_FORMAT_VERSION,
+    id: context.createId(),
+    sequence,
+    command: command.name,
+    input,
+    eventId: EVENT_COLLECTIONS.includes(command.collection) ? records.eventId : null,
+    subject,
+    draft,
+    queuedAt,
+    mediaIds,
+    isUploaded: mediaIds.length === 0,
+    isRecovering: false,
+    problem: null,
+  };
+}

@@ -1,0 +1,40 @@
+import { listStrings, type QueuedWrite } from './queuedWrite';
+
+function usesRecordCreatedBy(write: QueuedWrite, earlier: QueuedWrite): boolean {
+  return earlier.createdIds.length > 0 && listStrings(write.input).some((value) => earlier.createdIds.includes(value));
+}
+
+/** Two edits of different fields commute; any other pair of writes to one record must keep its order. */
+function conflictsWith(write: QueuedWrite, earlier: QueuedWrite): boolean {
+  if (write.recordId !== earlier.recordId) return false;
+  return (
+    write.command !== earlier.command ||
+    Object.keys(write.input).some((field) => field !== 'id' && field in earlier.input)
+  );
+}
+
+/** Returns the first write that is neither blocked itself nor dependent on a blocked one. */
+export function findFirstSendable(
+  writes: readonly QueuedWrite[],
+  isBlocked: (write: QueuedWrite) => boolean,
+): QueuedWrite | undefined {
+  const blockedWrites: QueuedWrite[] = [];
+  for (const write of writes) {
+    const mustWait =
+      isBlocked(write) ||
+      blockedWrites.some((earlier) => usesRecordCreatedBy(write, earlier) || conflictsWith(write, earlier));
+    if (!mustWait) return write;
+    blockedWrites.push(write);
+  }
+  return undefined;
+}
+
+/** Returns the later writes that cannot succeed without `root`, transitively. */
+export function listDependents(writes: readonly QueuedWrite[], root: QueuedWrite): QueuedWrite[] {
+  const chain = [root];
+  for (const write of writes) {
+    if (write.sequence > root.sequence && chain.some((earlier) => usesRecordCreatedBy(write, earlier)))
+      chain.push(write);
+  }
+  return chain.slice(1);
+}

@@ -1,0 +1,18 @@
+import { listPathParameters, type Command } from '@/domain/commands/command';
+import { COMMIT_PREFERENCE, IDEMPOTENCY_KEY_HEADER, WRITE_AGE_HEADER } from '@/domain/protocol/http';
+import type { HttpRequest } from './ports';
+import type { QueuedWrite } from './queuedWrite';
+
+export function buildWriteRequest(command: Command, write: QueuedWrite, wallTime: number): HttpRequest {
+  const parameterNames = listPathParameters(command.path);
+  return {
+    method: command.method,
+    path: command.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(String(write.input[name]))),
+    headers: {
+      [IDEMPOTENCY_KEY_HEADER]: write.id,
+      [WRITE_AGE_HEADER]: String(Math.max(0, wallTime - write.queuedAt)),
+      prefer: COMMIT_PREFERENCE,
+    },
+    body: Object.fromEntries(Object.entries(write.input).filter(([field]) => !parameterNames.includes(field))),
+  };
+}
