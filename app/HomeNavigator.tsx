@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { TabBar } from '@/components/layout';
+import { Row, Stack } from '@/components/ui';
+import { FirstStandScreen } from '@/features/stands';
+import { CurrentStandContext } from '@/hooks';
+import { playHapticTap } from '@/services/haptics';
+import { useLayout } from '@/theme';
+import type { TabParams } from '@/types/navigation';
+import { ScreenContainer } from './ScreenContainer';
+import { useTabs } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function HomeNavigator() {
+  const tabs = useTabs();
+  const { isWide } = useLayout();
+  if (!use(CurrentStandContext)) return <FirstStandScreen />;
+  return (
+    <Tabs.Navigator
+      detachInactiveScreens={false}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
+      tabBar={({ state, navigation }) =>
+        !isWide && (
+          <TabBar
+            items={tabs}
+            activeKey={state.routeNames[state.index]}
+            onSelect={(tab) => {
+              playHapticTap();
+              navigation.navigate(tab.key);
+            }}
+          />
+        )
+      }
+    >
+      {tabs.map(({ key, component }) => (
+        <Tabs.Screen key={key} name={key} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+interface SideRailLayoutProps {
+  state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
+  children: ReactNode;
+}
+
+/** On a wide screen the tabs stay visible beside every screen of the root stack. */
+export function SideRailLayout({ state, navigation, children }: SideRailLayoutProps) {
+  const tabs = useTabs();
+  const hasRail = useLayout().isWide && use(CurrentStandContext) !== null;
+  const [homeRoute] = state.routes;
+  const activeKey = (homeRoute && getFocusedRouteNameFromRoute(homeRoute)) ?? tabs[0]?.key;
+  return (
+    <Row fill gap="none" align="stretch">
+      {hasRail && (
+        <TabBar
+          isRail
+          items={tabs}
+          activeKey={activeKey}
+          onSelect={(tab) => navigation.dispatch(StackActions.popTo('Home', { screen: tab.key }))}
+        />
+      )}
+      <Stack fill>{children}</Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,15 @@
+import type { SignInResponse } from '@/domain/users/signIn';
+import { useServerUrl } from '@/hooks';
+import { storeCredentials } from '@/services/credentials';
+import { adoptAccountLanguage, startSession, useDeviceDispatch } from '@/store';
+
+/** Every way of signing in ends with the returned function. */
+export function useCompleteSignIn() {
+  const dispatch = useDeviceDispatch();
+  const serverUrl = useServerUrl();
+  return async (response: SignInResponse): Promise<void> => {
+    await storeCredentials(serverUrl, response);
+    dispatch(adoptAccountLanguage(response.user.language));
+    dispatch(startSession({ userId: response.user.id, email: response.user.email }));
+  };
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '@/components/ui';
+import {
+  getFullName,
+  hasContactChannel,
+  newPersonSchema,
+  type ContactField,
+  type NewPerson,
+} from '@/domain/people/schema';
+import { PersonFields, type PersonFormValues } from '@/features/people';
+import { Screen } from '@/features/shell';
+import { useDraftForm, useRecordSelector, type SchemaForm } from '@/hooks';
+import type { ScreenProps } from '@/types/navigation';
+import { StepIndicator } from './StepIndicator';
+import { createBlankPerson, getCaptureDraftKey, PERSON_STEP, selectSamePerson, useCaptureFlow } from './useCaptureFlow';
+
+function findFirstMissingField(values: PersonFormValues): ContactField | undefined {
+  const missingField = (['firstName', 'lastName', 'company'] as const).find((field) => !values[field]);
+  return missingField ?? (hasContactChannel(values) ? undefined : 'email');
+}
+
+function SamePersonOffer({
+  form,
+  onAccept,
+}: {
+  form: SchemaForm<PersonFormValues, NewPerson>;
+  onAccept: (personId: string) => void;
+}) {
+  const { t } = useTranslation();
+  const samePerson = useRecordSelector(selectSamePerson, useWatch({ control: form.control }));
+  if (!samePerson) return null;
+  return (
+    <Notice
+      icon="user-follow-line"
+      message={t('capture.samePerson', { name: getFullName(samePerson), company: samePerson.company })}
+      actions={<Button variant="link" label={t('capture.useExisting')} onPress={() => onAccept(samePerson.id)} />}
+    />
+  );
+}
+
+export function NewPersonScreen({ route: { params: capture } }: ScreenProps<'NewPerson'>) {
+  const { t } = useTranslation();
+  const flow = useCaptureFlow(capture);
+  const { form, storeDraft } = useDraftForm({
+    schema: newPersonSchema,
+    initialValues: createBlankPerson(),
+    draftKey: getCaptureDraftKey(capture.captureId),
+    step: PERSON_STEP,
+    getSubject: getFullName,
+  });
+  const [focusedField] = useState(() => findFirstMissingField(form.getValues()));
+
+  const confirmPerson = form.handleSubmit(async () => {
+    await storeDraft();
+    flow.openNextStep();
+  });
+
+  const footer = (
+    <>
+      <SamePersonOffer form={form} onAccept={(personId) => flow.openNextStep(personId)} />
+      <Button label={t('capture.confirmPerson')} onPress={confirmPerson} />
+    </>
+  );
+  return (
+    <Screen
+      title={t('capture.newPerson')}
+      actions={<StepIndicator purpose={capture.purpose} step={1} />}
+      footer={footer}
+    >
+      <PersonFields form={form} focusedField={focusedField} />
+    </Screen>
+  );
+}

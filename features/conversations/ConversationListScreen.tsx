@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList, EmptyState, FloatingButton, SearchField, SingleChoiceChips } from '@/components/ui';
+import { CONVERSATION_TYPES, type ConversationType } from '@/domain/conversations/schema';
+import { useStartCapture } from '@/features/capture';
+import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
+import { useCurrentStand, usePaging, useRecordSelector } from '@/hooks';
+import { selectConversationList } from './conversationList';
+import { ConversationRow, DayHeading } from './ConversationRow';
+
+function EmptyList({ isFiltered }: { isFiltered: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <LoadedGate>
+      {isFiltered ? (
+        <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
+      ) : (
+        <EmptyState
+          icon="chat-3-line"
+          title={t('conversations.emptyTitle')}
+          message={t('conversations.emptyMessage')}
+        />
+      )}
+    </LoadedGate>
+  );
+}
+
+export function ConversationListScreen() {
+  const { t } = useTranslation();
+  const { event, stand } = useCurrentStand();
+  const startCapture = useStartCapture('conversation');
+  const [query, setQuery] = useState('');
+  const [type, setType] = useState<ConversationType>();
+  const criteria = { eventId: event.id, standId: stand.id, type, q: query };
+  const paging = usePaging(criteria);
+  const items = useRecordSelector(selectConversationList, criteria, paging.limit);
+
+  const typeOptions = CONVERSATION_TYPES.map((value) => ({ value, label: t(`conversationTypes.${value}`) }));
+  const toolbar = (
+    <>
+      <SearchField placeholder={t('conversations.searchPlaceholder')} value={query} onChange={setQuery} />
+      <SingleChoiceChips
+        isScrollable
+        label={t('conversations.type')}
+        options={[{ value: undefined, label: t('common.all') }, ...typeOptions]}
+        value={type}
+        onChange={setType}
+      />
+    </>
+  );
+  return (
+    <TabScreen title={t('conversations.title')} layout="fill" toolbar={toolbar}>
+      <CardList
+        data={items}
+        getItemType={(item) => item.kind}
+        renderItem={({ item }) => (item.kind === 'day' ? <DayHeading day={item} /> : <ConversationRow row={item} />)}
+        paging={paging}
+        ListHeaderComponent={
+          <DraftNotices routeNames={['NewPerson', 'NewConversation', 'EditConversation', 'EditPerson']} />
+        }
+        ListEmptyComponent={<EmptyList isFiltered={query !== '' || type !== undefined} />}
+      />
+      <FloatingButton label={t('conversations.new')} onPress={startCapture} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, GroupHeading, Text } from '@/components/ui';
+import { PersonCard } from '@/features/people';
+import { SyncBadge } from '@/features/shell';
+import { useStackNavigation } from '@/hooks';
+import { useDateFormatter } from '@/i18n/dates';
+import type { ConversationRowData, DayHeadingData } from './conversationList';
+
+export function DayHeading({ day }: { day: DayHeadingData }) {
+  const { formatDay } = useDateFormatter();
+  return <GroupHeading label={[formatDay(day.id), day.conversationCount].filter(Boolean).join(' · ')} />;
+}
+
+export function ConversationRow({ row: { conversation, person, hasLead, syncState } }: { row: ConversationRowData }) {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormatter();
+  const navigation = useStackNavigation();
+  const time = (
+    <Text variant="caption" color="caption" style={{ flexShrink: 0 }}>
+      {formatTime(conversation.createdAt)}
+    </Text>
+  );
+  const badges = (
+    <>
+      <Badge label={t(`conversationTypes.${conversation.type}`)} />
+      {hasLead && <Badge tone="success" label={t('conversations.leadBadge')} />}
+      <SyncBadge state={syncState} />
+    </>
+  );
+  return (
+    <PersonCard
+      testID="conversation-row"
+      person={person}
+      trailing={time}
+      badges={badges}
+      onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
+    />
+  );
+}

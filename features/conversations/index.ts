@@ -1,0 +1,12 @@
+import type { Routes } from '@/types/navigation';
+import { ConversationScreen } from './ConversationScreen';
+import { EditConversationScreen } from './EditConversationScreen';
+import { NewConversationScreen } from './NewConversationScreen';
+
+export { ConversationListScreen } from './ConversationListScreen';
+
+export const conversationRoutes: Routes = {
+  NewConversation: { component: NewConversationScreen, path: 'conversations/new/:captureId', needsStand: true },
+  Conversation: { component: ConversationScreen, path: 'conversations/:conversationId', needsStand: true },
+  EditConversation: { component: EditConversationScreen, path: 'conversations/:conversationId/edit', needsStand: true },
+};

@@ -1,0 +1,16 @@
+import type { Routes } from '@/types/navigation';
+import { EditPersonScreen } from './EditPersonScreen';
+import { PersonScreen } from './PersonScreen';
+
+export * from './ContactActions';
+export * from './ContactDetails';
+export * from './KnownPersonCard';
+export * from './PersonCard';
+export * from './PersonFields';
+export * from './personFormValues';
+export * from './StageBadge';
+
+export const peopleRoutes: Routes = {
+  Person: { component: PersonScreen, path: 'people/:personId', needsStand: true },
+  EditPerson: { component: EditPersonScreen, path: 'people/:personId/edit', needsStand: true },
+};

@@ -1,0 +1,69 @@
+import { StackActions } from '@react-navigation/native';
+import { use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet, Notice, Stack } from '@/components/ui';
+import { CurrentStandContext, reportDraftError, useObservable, useStackNavigation, useWorkspace } from '@/hooks';
+import type { Draft } from '@/sync/drafts';
+import { spacing } from '@/theme';
+import type { RouteName } from '@/types/navigation';
+
+function DraftNotice({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { drafts } = useWorkspace();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const actions = (
+    <>
+      <Button variant="link" label={t('common.discard')} onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="link"
+        label={t('common.continue')}
+        onPress={() => navigation.dispatch(StackActions.push(draft.route.name, draft.route.params))}
+      />
+    </>
+  );
+  return (
+    <>
+      <Notice
+        icon="draft-line"
+        message={draft.subject ? t('drafts.named', { subject: draft.subject }) : t('drafts.unnamed')}
+        actions={actions}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t('drafts.discardTitle')}
+          message={t('drafts.discardMessage')}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => drafts.remove(draft.key).catch(reportDraftError)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface DraftNoticesProps {
+  routeNames: RouteName[];
+  /** Lists the drafts regardless of the event that was selected while they were typed. */
+  isCompanyData?: boolean;
+}
+
+/** Offers to continue or discard the forms of `routeNames` that the user left without saving. */
+export function DraftNotices({ routeNames, isCompanyData }: DraftNoticesProps) {
+  const eventId = use(CurrentStandContext)?.event.id;
+  const drafts = useObservable(useWorkspace().drafts.all).filter(
+    (draft) =>
+      !draft.isOpen &&
+      routeNames.includes(draft.route.name as RouteName) &&
+      (isCompanyData || draft.eventId === eventId),
+  );
+  if (drafts.length === 0) return null;
+  return (
+    <Stack gap="sm" style={{ marginBottom: spacing.sm }}>
+      {drafts.map((draft) => (
+        <DraftNotice key={draft.key} draft={draft} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,7 @@
+export * from './DraftNotices';
+export * from './FallbackScreens';
+export * from './LoadedGate';
+export * from './SaveBar';
+export * from './Screen';
+export * from './SyncBadge';
+export { useSyncSummary } from './SyncButton';

@@ -1,0 +1,86 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Actor } from '@/domain/access/permissions';
+import type { CollectionName, RecordTypes } from '@/domain/records/collections';
+import type { FilterOf } from '@/domain/records/query';
+import { getRecord, runReading } from '@/domain/records/reading';
+import type { LocalReader } from '@/sync/localRecords';
+import { useWorkspace } from './useWorkspace';
+
+export const RECORDS_QUERY_KEY = 'records';
+const PAGE_SIZE = 50;
+
+const selectorIds = new Map<unknown, number>();
+
+function getSelectorId(selector: unknown): number {
+  const selectorId = selectorIds.get(selector) ?? selectorIds.size;
+  selectorIds.set(selector, selectorId);
+  return selectorId;
+}
+
+/**
+ * Returns what `selector` reads from the device's records, and renders again when that changes.
+ * `selector` must be a module-level function and `parameters` JSON values, because together they are the cache key.
+ */
+export function useRecordSelector<Parameters extends unknown[], Result>(
+  selector: (records: LocalReader, ...parameters: Parameters) => Result,
+  ...parameters: Parameters
+): Result {
+  const { records } = useWorkspace().engine;
+  // Wrapped, because TanStack Query does not cache undefined.
+  const readResult = () => ({ result: selector(records, ...parameters) });
+  const queryKey = [RECORDS_QUERY_KEY, getSelectorId(selector), parameters];
+  return useQuery({
+    queryKey,
+    queryFn: readResult,
+    initialData: readResult,
+    staleTime: Infinity,
+    gcTime: 0,
+    throwOnError: true,
+  }).data.result;
+}
+
+/** Follows the alias of a person or lead that was joined into another. */
+export function selectRecord<Name extends CollectionName>(
+  records: LocalReader,
+  collection: Name,
+  id: string | null | undefined,
+) {
+  return id ? runReading(records, getRecord(collection, id)) : undefined;
+}
+
+export function useRecord<Name extends CollectionName>(
+  collection: Name,
+  id: string | null | undefined,
+): RecordTypes[Name] | undefined {
+  return useRecordSelector(selectRecord<Name>, collection, id);
+}
+
+function selectRecords<Name extends CollectionName>(
+  records: LocalReader,
+  collection: Name,
+  filter: FilterOf<RecordTypes[Name]>,
+) {
+  return records.find(collection, filter);
+}
+
+export function useRecords<Name extends CollectionName>(
+  collection: Name,
+  filter: FilterOf<RecordTypes[Name]>,
+): RecordTypes[Name][] {
+  return useRecordSelector(selectRecords<Name>, collection, filter);
+}
+
+const selectActor = (records: LocalReader) => records.getActor();
+
+export function useActor(): Actor {
+  return useRecordSelector(selectActor);
+}
+
+/** The number of rows that a list reads. It grows by a page on `loadMore` and starts over when `criteria` change. */
+export function usePaging(criteria: unknown) {
+  const criteriaKey = JSON.stringify(criteria);
+  const [state, setState] = useState({ criteriaKey, limit: PAGE_SIZE });
+  const limit = state.criteriaKey === criteriaKey ? state.limit : PAGE_SIZE;
+  return { limit, loadMore: () => setState({ criteriaKey, limit: limit + PAGE_SIZE }) };
+}

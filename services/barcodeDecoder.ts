@@ -1,0 +1,4 @@
+/** Phones decode barcodes natively. */
+export function prepareBarcodeDecoder(): Promise<void> {
+  return Promise.resolve();
+}

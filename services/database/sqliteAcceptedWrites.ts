@@ -1,0 +1,56 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { AcceptedWriteLog } from '@/sync/ports';
+import { readJsonRows } from './database';
+
+export function createSqliteAcceptedWriteLog(database: SQLiteDatabase, accountKey: string): AcceptedWriteLog {
+  /** Runs a statement whose first parameter is the account. */
+  async function runForAccount(statement: string, ...parameters: (string | number)[]): Promise<void> {
+    await database.runAsync(statement, [accountKey, ...parameters]);
+  }
+
+  return {
+    add: (entry) =>
+      runForAccount(
+        `insert or replace into accepted_writes (account, id, sequence, commit_id, accepted_at, is_verified, body)
+         values (?, ?, ?, ?, ?, 0, ?)`,
+        entry.write.id,
+        entry.write.sequence,
+        entry.commitId,
+        entry.acceptedAt,
+        JSON.stringify(entry),
+      ),
+
+    list: (filter) =>
+      readJsonRows(
+        database,
+        'select body from accepted_writes where account = ? and accepted_at < ? order by sequence',
+        [accountKey, filter?.acceptedBefore ?? Number.MAX_SAFE_INTEGER],
+      ),
+
+    remove: (writeIds) =>
+      runForAccount(
+        'delete from accepted_writes where account = ? and id in (select value from json_each(?))',
+        JSON.stringify(writeIds),
+      ),
+
+    async readLastSequence() {
+      const query = 'select max(sequence) as sequence from accepted_writes where account = ?';
+      return (await database.getFirstAsync<{ sequence: number | null }>(query, [accountKey]))?.sequence ?? 0;
+    },
+
+    listUnverifiedCommitIds: (limit) =>
+      readJsonRows(
+        database,
+        'select json_quote(commit_id) as body from accepted_writes where account = ? and is_verified = 0 limit ?',
+        [accountKey, limit],
+      ),
+
+    markVerified: (commitIds) =>
+      runForAccount(
+        'update accepted_writes set is_verified = 1 where account = ? and commit_id in (select value from json_each(?))',
+        JSON.stringify(commitIds),
+      ),
+
+    markAllUnverified: () => runForAccount('update accepted_writes set is_verified = 0 where account = ?'),
+  };
+}

@@ -1,0 +1,56 @@
+import { create as createAxios } from 'axios';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import type { FileStorage } from './types';
+
+const blobStore = createStore('standbook-files', 'files');
+const objectUrlsByPath = new Map<string, string>();
+
+async function requireBlob(path: string): Promise<Blob> {
+  const blob = await get<Blob>(path, blobStore);
+  if (!blob) throw new Error(`No stored file at path "${path}"`);
+  return blob;
+}
+
+function removeFiles(paths: string[]): Promise<void> {
+  for (const path of paths) {
+    URL.revokeObjectURL(objectUrlsByPath.get(path) ?? '');
+    objectUrlsByPath.delete(path);
+  }
+  return delMany(paths, blobStore);
+}
+
+export const fileStorage: FileStorage = {
+  importFile: async (path, sourceUri) => set(path, await (await fetch(sourceUri)).blob(), blobStore),
+
+  async downloadFile(path, url, headers, { onProgress, signal }) {
+    const client = createAxios({ headers, signal, responseType: 'blob' });
+    const response = await client.get<Blob>(url, { onDownloadProgress: ({ loaded }) => onProgress?.(loaded) });
+    await set(path, response.data, blobStore);
+  },
+
+  async findUri(path) {
+    const blob = await get<Blob>(path, blobStore);
+    if (!blob) return null;
+    const objectUrl = objectUrlsByPath.get(path) ?? URL.createObjectURL(blob);
+    objectUrlsByPath.set(path, objectUrl);
+    return objectUrl;
+  },
+
+  readFirstBytes: async (path, byteCount) =>
+    new Uint8Array(await (await requireBlob(path)).slice(0, byteCount).arrayBuffer()),
+
+  async readBase64(path) {
+    const blob = await requireBlob(path);
+    return new Promise((resolve, reject) => {
+      const reader = new FileReader();
+      reader.onload = () => resolve((reader.result as string).replace(/^[^,]*,/, ''));
+      reader.onerror = () => reject(new Error(`Cannot read the file at path "${path}"`, { cause: reader.error }));
+      reader.readAsDataURL(blob);
+    });
+  },
+
+  createFormPart: requireBlob,
+  removeFile: (path) => removeFiles([path]),
+  removeDirectory: async (path) =>
+    removeFiles((await keys<string>(blobStore)).filter((key) => key.startsWith(`${path}/`))),
+};

@@ -1,0 +1,94 @@
+import { DraftStore } from '@/sync/drafts';
+import { SyncEngine } from '@/sync/engine';
+import { startScheduler } from '@/sync/scheduler';
+import { createAccountStorage, getAccountKey, type Account } from './accountStorage';
+import { createRequestSender, getAuthorizationHeaders } from './api/httpClient';
+import type { CallApi } from './api/publicApi';
+import { unwrapResult } from './api/requestError';
+import { readToken, removeToken } from './credentials';
+import { getDatabase } from './database/database';
+import { createSqliteAcceptedWriteLog } from './database/sqliteAcceptedWrites';
+import { belongsToOtherAccount, clearReplica, createSqliteReplica } from './database/sqliteReplica';
+import { clearDownloads, MediaFiles } from './files/mediaFiles';
+import { createId } from './ids';
+import { subscribeToNetworkEvents } from './networkEvents';
+
+export type SignOutReason = 'requested' | 'expired';
+
+/** The services of the signed-in account. */
+export interface Workspace {
+  account: Account;
+  engine: SyncEngine;
+  drafts: DraftStore;
+  mediaFiles: MediaFiles;
+  /** For operations that need the server. Everything else is submitted to `engine`. */
+  callApi: CallApi;
+  syncNow: () => Promise<void>;
+  /** Removes the token and the cached records. The queue, drafts and accepted writes stay for the next sign-in. */
+  signOut: () => Promise<void>;
+}
+
+async function clearCachedRecords(): Promise<void> {
+  await clearDownloads();
+  await clearReplica(await getDatabase());
+}
+
+export async function openWorkspace(
+  account: Account,
+  onSignedOut: (reason: SignOutReason) => void,
+): Promise<Workspace> {
+  const [database, token] = await Promise.all([getDatabase(), readToken()]);
+  const accountKey = getAccountKey(account);
+  if (await belongsToOtherAccount(database, accountKey)) await clearCachedRecords();
+
+  const authorizationHeaders = getAuthorizationHeaders(token ?? '');
+  const sendRequest = createRequestSender(account.serverUrl, authorizationHeaders);
+  const storage = createAccountStorage(account);
+  const drafts = new DraftStore(storage);
+  const mediaFiles = new MediaFiles(account, authorizationHeaders, sendRequest);
+  const engine = new SyncEngine(account.userId, {
+    storage,
+    replica: createSqliteReplica(database, accountKey),
+    acceptedWrites: createSqliteAcceptedWriteLog(database, accountKey),
+    sendRequest,
+    mediaOutbox: mediaFiles,
+    clock: { getWallTime: () => Date.now(), getMonotonicTime: () => performance.now() },
+    createId,
+  });
+  await Promise.all([engine.open(), drafts.load()]);
+
+  const { syncNow, stop: stopScheduler } = startScheduler(engine, console.error);
+  const unsubscribeFromNetwork = subscribeToNetworkEvents({
+    onDisconnect: () => engine.connection.markOffline(),
+    onSyncOpportunity: syncNow,
+  });
+  const unsubscribeFromConnection = engine.connection.state.subscribe(() => {
+    if (engine.connection.state.get() === 'unauthorized') closeWorkspace('expired').catch(console.error);
+  });
+
+  async function closeWorkspace(reason: SignOutReason): Promise<void> {
+    stopScheduler();
+    unsubscribeFromNetwork();
+    unsubscribeFromConnection();
+    try {
+      await engine.close();
+      await removeToken();
+      await clearCachedRecords();
+    } finally {
+      onSignedOut(reason);
+    }
+  }
+
+  return {
+    account,
+    engine,
+    drafts,
+    mediaFiles,
+    syncNow,
+    callApi: async (request, schema) => unwrapResult(await engine.connection.request(request, schema)),
+    signOut() {
+      void sendRequest({ method: 'POST', path: '/auth/logout', body: {} });
+      return closeWorkspace('requested');
+    },
+  };
+}

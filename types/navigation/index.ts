@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { CaptureParams, CaptureResult } from './capture';
+
+export type TabParams = {
+  Conversations: undefined;
+};
+
+export type RootParams = CaptureParams & {
+  SignIn: undefined;
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  ChooseStand: undefined;
+  Settings: undefined;
+  Sync: undefined;
+  NewConversation: CaptureResult;
+  Conversation: { conversationId: string };
+  EditConversation: { conversationId: string };
+  Person: { personId: string };
+  EditPerson: { personId: string };
+};
+
+export type RouteName = keyof RootParams;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootParams, Name>;
+
+interface RouteDefinition<Name extends RouteName> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** The path in links and in the browser's address bar. */
+  path: string;
+  /** The route exists only while an event and a stand are selected. */
+  needsStand?: boolean;
+}
+
+/** Each feature exports its routes from its index. */
+export type Routes = { [Name in RouteName]?: RouteDefinition<Name> };
