@@ -5,3 +5,4 @@ export * from './SaveBar';
 export * from './Screen';
 export * from './SyncBadge';
 export { useSyncSummary } from './SyncButton';
+export * from './NumberField';
