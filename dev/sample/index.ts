@@ -1,7 +1,10 @@
 import type { ServerDependencies } from '@/server/dependencies';
 import { seedAccounts } from '../accounts';
+import { seedCatalogFiles } from './catalogFiles';
 import { seedFair } from './fair';
+import { seedLeadActivity } from './leads';
 import { seedCompany, seedProducts } from './products';
+import { seedQuotations } from './quotations';
 import { Seeder } from './seeder';
 import { seedVisitors } from './visitors';
 
@@ -14,5 +17,6 @@ export async function seedSample(dependencies: ServerDependencies, size: SampleS
   const seeder = new Seeder(dependencies);
   await seedFair(seeder);
   if (size === 'fair') return;
-  for (const seed of [seedCompany, seedProducts, seedVisitors]) await seed(seeder);
+  for (const seed of [seedCompany, seedProducts, seedCatalogFiles, seedVisitors, seedLeadActivity, seedQuotations])
+    await seed(seeder);
 }

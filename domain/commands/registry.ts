@@ -2,9 +2,11 @@ import * as catalogFileCommands from '../catalogFiles/commands';
 import * as companyCommands from '../company/commands';
 import * as conversationCommands from '../conversations/commands';
 import * as eventCommands from '../events/commands';
+import * as followUpCommands from '../followUps/commands';
 import * as leadCommands from '../leads/commands';
 import * as personCommands from '../people/commands';
 import * as productCommands from '../products/commands';
+import * as quotationCommands from '../quotations/commands';
 import * as userCommands from '../users/commands';
 import type { Command } from './command';
 
@@ -14,9 +16,11 @@ export const commands = {
   ...companyCommands,
   ...conversationCommands,
   ...eventCommands,
+  ...followUpCommands,
   ...leadCommands,
   ...personCommands,
   ...productCommands,
+  ...quotationCommands,
   ...userCommands,
 } satisfies Record<string, Command>;
 

@@ -3,9 +3,11 @@ import { catalogFileSchema } from '../catalogFiles/schema';
 import { companySchema } from '../company/schema';
 import { conversationSchema } from '../conversations/schema';
 import { eventSchema, standSchema } from '../events/schema';
+import { followUpSchema } from '../followUps/schema';
 import { leadSchema } from '../leads/schema';
 import { attendanceSchema, personSchema } from '../people/schema';
 import { brandSchema, productSchema, templateSchema } from '../products/schema';
+import { quotationSchema } from '../quotations/schema';
 import { userSchema } from '../users/schema';
 import type { TableReader } from './memoryTables';
 import { aliasSchema } from './syncedRecord';
@@ -27,6 +29,8 @@ const eventSchemas = {
   aliases: aliasSchema,
   conversations: conversationSchema,
   leads: leadSchema,
+  followUps: followUpSchema,
+  quotations: quotationSchema,
 };
 
 /** The collections that the change feed replicates to devices. */

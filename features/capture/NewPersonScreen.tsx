@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
+import { createPerson } from '@/domain/people/commands';
 import {
   getFullName,
   hasContactChannel,
@@ -10,8 +11,8 @@ import {
   type NewPerson,
 } from '@/domain/people/schema';
 import { PersonFields, type PersonFormValues } from '@/features/people';
-import { Screen } from '@/features/shell';
-import { useDraftForm, useRecordSelector, type SchemaForm } from '@/hooks';
+import { SaveBar, Screen } from '@/features/shell';
+import { useCurrentStand, useDraftForm, useRecordSelector, type SchemaForm } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { StepIndicator } from './StepIndicator';
 import { createBlankPerson, getCaptureDraftKey, PERSON_STEP, selectSamePerson, useCaptureFlow } from './useCaptureFlow';
@@ -42,8 +43,9 @@ function SamePersonOffer({
 
 export function NewPersonScreen({ route: { params: capture } }: ScreenProps<'NewPerson'>) {
   const { t } = useTranslation();
+  const { event } = useCurrentStand();
   const flow = useCaptureFlow(capture);
-  const { form, storeDraft } = useDraftForm({
+  const { form, storeDraft, saver } = useDraftForm({
     schema: newPersonSchema,
     initialValues: createBlankPerson(),
     draftKey: getCaptureDraftKey(capture.captureId),
@@ -52,15 +54,20 @@ export function NewPersonScreen({ route: { params: capture } }: ScreenProps<'New
   });
   const [focusedField] = useState(() => findFirstMissingField(form.getValues()));
 
-  const confirmPerson = form.handleSubmit(async () => {
-    await storeDraft();
-    flow.openNextStep();
+  const confirmPerson = form.handleSubmit(async (person) => {
+    if (capture.purpose !== 'quotation') {
+      await storeDraft();
+      return flow.openNextStep();
+    }
+    // A conversation or lead is saved together with its person, but a quotation needs an existing buyer.
+    const write = await saver.save(createPerson, { ...person, eventId: event.id }, { subject: getFullName(person) });
+    if (write) flow.openNextStep(write.recordId, 'replace');
   });
 
   const footer = (
     <>
       <SamePersonOffer form={form} onAccept={(personId) => flow.openNextStep(personId)} />
-      <Button label={t('capture.confirmPerson')} onPress={confirmPerson} />
+      <SaveBar saver={saver} label={t('capture.confirmPerson')} onSave={confirmPerson} />
     </>
   );
   return (

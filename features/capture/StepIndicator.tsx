@@ -3,7 +3,7 @@ import { Text } from '@/components/ui';
 import { spacing } from '@/theme';
 import type { CapturePurpose } from '@/types/navigation/capture';
 
-const STEP_COUNTS: Record<CapturePurpose, number> = { conversation: 2 };
+const STEP_COUNTS: Record<CapturePurpose, number> = { conversation: 2, lead: 2, quotation: 4 };
 
 export function StepIndicator({ purpose, step }: { purpose: CapturePurpose; step: number }) {
   const { t } = useTranslation();

@@ -13,7 +13,11 @@ import type { Capture, CapturePurpose } from '@/types/navigation/capture';
 export const PERSON_STEP = 'person';
 
 /** The screen that follows once the visitor is identified. */
-const NEXT_ROUTES = { conversation: 'NewConversation' } as const satisfies Record<CapturePurpose, RouteName>;
+const NEXT_ROUTES = {
+  conversation: 'NewConversation',
+  lead: 'NewLead',
+  quotation: 'NewQuotation',
+} as const satisfies Record<CapturePurpose, RouteName>;
 
 export function getCaptureDraftKey(captureId: string): string {
   return `capture/${captureId}`;

@@ -5,6 +5,7 @@ import { getFullName, type Person } from '@/domain/people/schema';
 import { KnownPersonCard, PersonCard, type PersonFormValues } from '@/features/people';
 import { useRecord, useStackNavigation, useWorkspace } from '@/hooks';
 import type { DraftStore } from '@/sync/drafts';
+import type { SubmitOptions } from '@/sync/submission';
 import type { Capture, CapturePurpose, CaptureResult } from '@/types/navigation/capture';
 import { getCaptureDraftKey, PERSON_STEP, useCaptureFlow } from './useCaptureFlow';
 
@@ -17,6 +18,8 @@ export interface Visitor {
   knownPerson: Person | undefined;
   /** Spread into the input of the command that creates the record. */
   reference: { personId?: string; person?: PersonFormValues };
+  /** Pass to `saver.save` with that command. */
+  saveOptions: SubmitOptions;
   /** Call after that command was saved. Closes every screen of the capture. */
   completeCapture: () => void;
 }
@@ -41,7 +44,17 @@ export function useVisitor(purpose: CapturePurpose, { captureId, personId }: Cap
 
   const person = personId ? knownPerson : newPerson;
   const reference = knownPerson ? { personId: knownPerson.id } : { person: newPerson };
-  return person && { capture, draftKey, name: getFullName(person), knownPerson, reference, completeCapture: closeFlow };
+  return (
+    person && {
+      capture,
+      draftKey,
+      name: getFullName(person),
+      knownPerson,
+      reference,
+      saveOptions: { subject: getFullName(person) },
+      completeCapture: closeFlow,
+    }
+  );
 }
 
 export function VisitorCard({ visitor: { capture, knownPerson, reference } }: { visitor: Visitor }) {

@@ -44,7 +44,7 @@ function NewConversationForm({ visitor }: { visitor: Visitor }) {
       standId,
       leadId: lead?.isRequested ? lead.id : undefined,
     };
-    if (!(await saver.save(createConversation, input, { subject: visitor.name }))) return;
+    if (!(await saver.save(createConversation, input, visitor.saveOptions))) return;
     showToast({ message: t('conversations.saved') });
     visitor.completeCapture();
   });

@@ -2,12 +2,18 @@ import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { accountsAndFeed } from './001-accountsAndFeed';
 import { eventsAndVisitors } from './002-eventsAndVisitors';
 import { productsAndMedia } from './003-productsAndMedia';
+import { followUps } from './004-followUps';
+import { quotations } from './005-quotations';
+import { accountCodes } from './006-accountCodes';
 
 /** Applied in key order. A released migration is never edited; add a new one. */
 const SCRIPTS = {
   '001-accountsAndFeed': accountsAndFeed,
   '002-eventsAndVisitors': eventsAndVisitors,
   '003-productsAndMedia': productsAndMedia,
+  '004-followUps': followUps,
+  '005-quotations': quotations,
+  '006-accountCodes': accountCodes,
 };
 
 function createMigration(script: string): Migration {

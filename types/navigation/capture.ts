@@ -1,5 +1,5 @@
 /** What the user is identifying a visitor for. */
-export type CapturePurpose = 'conversation';
+export type CapturePurpose = 'conversation' | 'lead' | 'quotation';
 
 /** `captureId` names the draft of the flow and becomes the id of the record that it creates. */
 export type Capture = { purpose: CapturePurpose; captureId: string };

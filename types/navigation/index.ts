@@ -1,14 +1,24 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AccountParams } from './accounts';
+import type { AdminParams } from './admin';
 import type { CaptureParams, CaptureResult } from './capture';
+import type { CatalogParams } from './catalog';
+import type { ImportParams } from './imports';
+import type { LeadParams } from './leads';
+import type { QuotationParams } from './quotations';
 
 export type TabParams = {
   Conversations: undefined;
+  Leads: undefined;
+  FollowUps: undefined;
+  Quotes: undefined;
+  Catalog: undefined;
+  Admin: undefined;
 };
 
-export type RootParams = CaptureParams & {
-  SignIn: undefined;
+type CoreParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   ChooseStand: undefined;
   Settings: undefined;
@@ -19,6 +29,15 @@ export type RootParams = CaptureParams & {
   Person: { personId: string };
   EditPerson: { personId: string };
 };
+
+export type RootParams = CoreParams &
+  AccountParams &
+  AdminParams &
+  CaptureParams &
+  CatalogParams &
+  ImportParams &
+  LeadParams &
+  QuotationParams;
 
 export type RouteName = keyof RootParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootParams, Name>;

@@ -1,0 +1,5 @@
+export type AccountParams = {
+  SignIn: undefined;
+  Accounts: undefined;
+  ServerCode: undefined;
+};

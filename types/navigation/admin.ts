@@ -1,0 +1,3 @@
+export type AdminParams = {
+  AdminEvents: undefined;
+};

@@ -1,0 +1,3 @@
+export type CatalogParams = {
+  CatalogFile: { catalogFileId: string };
+};

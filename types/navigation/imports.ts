@@ -1,0 +1,3 @@
+export type ImportParams = {
+  Import: { kind: 'people' | 'products' };
+};

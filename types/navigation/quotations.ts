@@ -1,0 +1,7 @@
+import type { CaptureResult } from './capture';
+
+export type QuotationParams = {
+  NewQuotation: CaptureResult;
+  Quotation: { quotationId: string };
+  AddToQuotation: { productId: string };
+};
