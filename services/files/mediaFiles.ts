@@ -33,6 +33,11 @@ export class MediaFiles implements MediaOutbox {
     return mediaId;
   }
 
+  /** Identifies a file from `add` by its first bytes, as the server will. */
+  detectType(mediaId: string) {
+    return readMediaType(this.getPaths(mediaId).outbox);
+  }
+
   async upload(mediaId: string): Promise<HttpResponse | null> {
     const path = this.getPaths(mediaId).outbox;
     if ((await fileStorage.findUri(path)) === null) return null;
