@@ -1,1 +1,94 @@
-export {};
+import { requireEvent } from '../access/eventRecords';
+import { assertAllowed, canEditRecord } from '../access/permissions';
+import { claimId, defineCommand, type CommandContext } from '../commands/command';
+import { Refusal } from '../commands/refusal';
+import { recordLeadActivity } from '../leads/leadRecord';
+import { resolveAttendee } from '../people/attendees';
+import type { Person } from '../people/schema';
+import { applyPatch } from '../records/patch';
+import { getRecord, requireRecord, type Reading } from '../records/reading';
+import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
+import { buildSearchText } from '../text/search';
+import { applyQuantityRules, computeTotals } from './arithmetic';
+import { appendEdit, findRecordWithEdit, followEdit, isContinuation } from './editHistory';
+import { quotationInputSchema, type QuotationInput } from './fields';
+import { createIdentity, type QuotationIdentity } from './identity';
+import { documentSchema, type Quotation, type QuotationDocument } from './schema';
+import { isSameDocument, takeSnapshot } from './snapshot';
+
+/** What the input omits comes from the stored record or, for a new buyer, from the current records. */
+function* buildDocument(
+  input: QuotationInput,
+  buyer: Person,
+  stored: Quotation | undefined,
+  { actor, occurredAt }: CommandContext,
+): Reading<QuotationDocument> {
+  const author = yield* requireRecord('users', actor.id);
+  const defaults =
+    stored?.personId === buyer.id
+      ? stored
+      : { ...(yield* takeSnapshot(buyer, author, occurredAt.slice(0, 10))), language: author.language };
+  return documentSchema.parse({
+    ...applyPatch<Partial<QuotationDocument>>(defaults, input),
+    sections: input.sections.map(applyQuantityRules),
+  });
+}
+
+/** An edit that diverged from `stored` gets a record of its own, with the number and revision that it was printed with. */
+function* resolveEditIdentity(
+  input: QuotationInput,
+  document: QuotationDocument,
+  stored: Quotation,
+  context: CommandContext,
+): Reading<QuotationIdentity> {
+  if (isContinuation(stored, input) || isSameDocument(stored, document)) {
+    if (stored.status === 'sent') throw new Refusal(409, 'quotation_sent');
+    return stored;
+  }
+  const id = yield* claimId('quotations', input.editId, context);
+  return { ...stored, id, editIds: [], createdBy: context.actor.id, createdAt: context.occurredAt };
+}
+
+export const saveQuotation = defineCommand({
+  name: 'saveQuotation',
+  summary: 'Create, replace or revise a quotation; repeating a request writes one record',
+  method: 'PUT',
+  path: '/quotations/:clientRequestId',
+  collection: 'quotations',
+  input: quotationInputSchema,
+  *run(input, context) {
+    const { id: eventId } = yield* requireEvent(input.eventId, context.actor);
+    const alreadySaved = input.editId && (yield* findRecordWithEdit(eventId, input.editId));
+    if (alreadySaved) return alreadySaved;
+
+    const addressed = yield* getRecord('quotations', input.clientRequestId);
+    if (addressed && addressed.eventId !== eventId) throw new Refusal(409, 'id_in_use');
+    const stored = yield* followEdit(addressed, eventId, input.baseEditIds.at(-1));
+    if (stored) assertAllowed(canEditRecord(context.actor, stored.createdBy));
+
+    const buyer = yield* resolveAttendee(input, context);
+    const personId = buyer.id;
+    const document = yield* buildDocument(input, buyer, stored, context);
+    if (stored?.status === 'sent' && isSameDocument(stored, document)) return stored;
+
+    const identity = stored
+      ? yield* resolveEditIdentity(input, document, stored, context)
+      : yield* createIdentity({ ...input, personId }, document.issuedOn, context);
+    const lead = yield* recordLeadActivity({ eventId, personId }, context);
+    return context.changes.put('quotations', {
+      ...identity,
+      ...document,
+      version: UNCOMMITTED_VERSION,
+      clientRequestId: identity.id,
+      eventId,
+      personId,
+      leadId: lead?.id ?? null,
+      installationCode: input.installationCode ?? null,
+      status: input.status ?? 'saved',
+      total: computeTotals(document.sections).total,
+      editIds: appendEdit([...identity.editIds, ...input.baseEditIds], input.editId ?? context.createId()),
+      searchText: buildSearchText(identity.number, ...document.sections.map((section) => section.productName)),
+      updatedAt: context.occurredAt,
+    });
+  },
+});

@@ -1,0 +1,52 @@
+import type { CommandContext } from '../commands/command';
+import { createFieldRefusal, Refusal } from '../commands/refusal';
+import { getRecord, type Reading } from '../records/reading';
+import { followEdit } from './editHistory';
+import type { QuotationInput } from './fields';
+import { issueServerNumber } from './numbers';
+import { getNextRevision, listRevisions } from './revisions';
+import { getRevisionLabel, type Quotation } from './schema';
+
+/** The fields that the first save of a record decides. */
+export type QuotationIdentity = Pick<
+  Quotation,
+  'id' | 'number' | 'serverCounter' | 'revision' | 'parentId' | 'editIds' | 'createdBy' | 'createdAt'
+>;
+
+function* findParent({ eventId, parentId, parentEditId }: QuotationInput): Reading<Quotation | undefined> {
+  if (!parentId) return undefined;
+  const parent = yield* followEdit(yield* getRecord('quotations', parentId), eventId, parentEditId);
+  if (parent?.eventId !== eventId) throw createFieldRefusal('parentId', 'unknown_quotation');
+  return parent;
+}
+
+/** Numbers a new quotation or revision. What a device sends is kept, because it may already be on paper. */
+export function* createIdentity(
+  input: QuotationInput,
+  issuedOn: string,
+  { actor, occurredAt }: CommandContext,
+): Reading<QuotationIdentity> {
+  // After a restore, an edit can arrive before the save that created its record. The device then retries it.
+  if (input.baseEditIds.length > 0) throw new Refusal(404, 'not_found');
+
+  const parent = yield* findParent(input);
+  const givenNumber = parent?.number ?? input.number;
+  const { number, serverCounter } = givenNumber
+    ? { number: givenNumber, serverCounter: 0 }
+    : yield* issueServerNumber(issuedOn);
+
+  const revisions = yield* listRevisions({ ...input, number });
+  const revision = Math.max(input.revision ?? 1, parent ? parent.revision + 1 : 0);
+  const label = getRevisionLabel({ number, revision, installationCode: input.installationCode ?? null });
+  const isLabelInUse = revisions.some((other) => getRevisionLabel(other) === label);
+  return {
+    id: input.clientRequestId,
+    number,
+    serverCounter,
+    revision: isLabelInUse ? getNextRevision(revisions) : revision,
+    parentId: parent?.id ?? null,
+    editIds: [],
+    createdBy: actor.id,
+    createdAt: occurredAt,
+  };
+}
