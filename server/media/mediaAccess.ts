@@ -22,7 +22,8 @@ async function canReadFile(reader: StoreReader, actor: Actor, file: MediaFile): 
   if (await findOne(reader, 'people', [...hasCard, ...matchAccessiblePeople(actor)])) return true;
   if (await findOne(reader, 'companies', [{ field: 'logoHistory', hasElement: url }])) return true;
   const catalogFiles = await reader.find('catalogFiles', { where: matchFields({ fileUrl: url }) });
-  if (catalogFiles.length > 0) return catalogFiles.some(({ eventId }) => canAccessEvent(actor, eventId));
+  if (catalogFiles.length > 0)
+    return catalogFiles.some(({ eventId, active }) => active && canAccessEvent(actor, eventId));
   return file.uploadedBy === actor.id && !(await findOne(reader, 'people', hasCard));
 }
 
