@@ -2,7 +2,7 @@ import { assertAllowed, isAdministrator } from '../access/permissions';
 import { defineCommand } from '../commands/command';
 import { applyPatch } from '../records/patch';
 import { getCompany } from './companyRecord';
-import { companyFieldsSchema } from './schema';
+import { companyPatchSchema } from './schema';
 
 export const updateCompany = defineCommand({
   name: 'updateCompany',
@@ -10,11 +10,17 @@ export const updateCompany = defineCommand({
   method: 'PUT',
   path: '/company',
   collection: 'companies',
-  input: companyFieldsSchema.partial(),
-  *run(patch, { actor, changes }) {
+  input: companyPatchSchema,
+  *run({ vatStatement = {}, terms = {}, privacyNotice = {}, ...patch }, { actor, changes }) {
     assertAllowed(isAdministrator(actor));
     const company = applyPatch(yield* getCompany(), patch);
     const logoHistory = [...new Set([...company.logoHistory, company.logoUrl])].filter(Boolean);
-    return changes.put('companies', { ...company, logoHistory });
+    return changes.put('companies', {
+      ...company,
+      logoHistory,
+      vatStatement: applyPatch(company.vatStatement, vatStatement),
+      terms: applyPatch(company.terms, terms),
+      privacyNotice: applyPatch(company.privacyNotice, privacyNotice),
+    });
   },
 });

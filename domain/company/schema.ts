@@ -10,6 +10,7 @@ const MAX_VALIDITY_DAYS = 365;
 
 const blockField = noteField.max(MAX_BLOCK_LENGTH);
 const localizedTextField = z.record(z.enum(LANGUAGES), noteField);
+const localizedPatchField = z.partialRecord(z.enum(LANGUAGES), noteField).optional();
 
 /** The seller's details as they are printed on a quotation. */
 export const letterheadSchema = z.object({
@@ -28,6 +29,13 @@ export const companyFieldsSchema = letterheadSchema.extend({
   vatStatement: localizedTextField,
   terms: localizedTextField,
   privacyNotice: localizedTextField,
+});
+
+/** Each language of a text is a field of its own, so concurrent edits of different languages all apply. */
+export const companyPatchSchema = companyFieldsSchema.partial().extend({
+  vatStatement: localizedPatchField,
+  terms: localizedPatchField,
+  privacyNotice: localizedPatchField,
 });
 
 export const companySchema = syncedRecordSchema.extend({

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { requireEventRecord } from '../access/eventRecords';
 import { assertAllowed, isAdministrator } from '../access/permissions';
 import { claimId, defineCommand, type CommandContext } from '../commands/command';
@@ -6,7 +7,9 @@ import { applyPatch } from '../records/patch';
 import { findRecords, requireRecord, type Reading } from '../records/reading';
 import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
 import { idField } from '../validation/fields';
-import { eventFieldsSchema, standFieldsSchema, type FairEvent } from './schema';
+import { archivedField, eventFieldsSchema, standFieldsSchema, type FairEvent } from './schema';
+
+const membershipSchema = z.object({ id: idField, userId: idField });
 
 function* saveEvent(event: FairEvent, { changes }: CommandContext): Reading<FairEvent> {
   if (event.endDate < event.startDate) throw createFieldRefusal('endDate', 'end_before_start');
@@ -30,21 +33,51 @@ export const createEvent = defineCommand({
   *run(input, context) {
     assertAllowed(isAdministrator(context.actor));
     const id = yield* claimId('events', input.id, context);
-    return yield* saveEvent({ ...input, id, version: UNCOMMITTED_VERSION, createdBy: context.actor.id }, context);
+    const event = { ...input, id, version: UNCOMMITTED_VERSION, createdBy: context.actor.id, archived: false };
+    return yield* saveEvent(event, context);
   },
 });
 
 export const updateEvent = defineCommand({
   name: 'updateEvent',
-  summary: 'Edit an event or its members',
+  summary: 'Edit, archive or restore an event, or replace its members',
   method: 'PUT',
   path: '/events/:id',
   collection: 'events',
-  input: eventFieldsSchema.partial().extend({ id: idField }),
+  input: eventFieldsSchema.partial().extend({ id: idField, archived: archivedField.optional() }),
   *run({ id, ...patch }, context) {
     assertAllowed(isAdministrator(context.actor));
     const event = yield* requireRecord('events', id);
     return yield* saveEvent(applyPatch(event, patch), context);
+  },
+});
+
+/** Changes one membership instead of the list, so concurrent changes by several administrators all apply. */
+export const addEventMember = defineCommand({
+  name: 'addEventMember',
+  summary: 'Add an account to the members of an event',
+  method: 'PUT',
+  path: '/events/:id/members/:userId',
+  collection: 'events',
+  input: membershipSchema,
+  *run({ id, userId }, context) {
+    assertAllowed(isAdministrator(context.actor));
+    const event = yield* requireRecord('events', id);
+    return yield* saveEvent({ ...event, memberIds: [...new Set([...event.memberIds, userId])] }, context);
+  },
+});
+
+export const removeEventMember = defineCommand({
+  name: 'removeEventMember',
+  summary: 'Remove an account from the members of an event',
+  method: 'DELETE',
+  path: '/events/:id/members/:userId',
+  collection: 'events',
+  input: membershipSchema,
+  *run({ id, userId }, { actor, changes }) {
+    assertAllowed(isAdministrator(actor));
+    const event = yield* requireRecord('events', id);
+    return changes.put('events', { ...event, memberIds: event.memberIds.filter((memberId) => memberId !== userId) });
   },
 });
 
@@ -65,17 +98,18 @@ export const createStand = defineCommand({
       eventId: event.id,
       name,
       hall: hall || null,
+      archived: false,
     });
   },
 });
 
 export const updateStand = defineCommand({
   name: 'updateStand',
-  summary: 'Edit a stand',
+  summary: 'Edit, archive or restore a stand',
   method: 'PUT',
   path: '/stands/:id',
   collection: 'stands',
-  input: standFieldsSchema.partial().extend({ id: idField }),
+  input: standFieldsSchema.partial().extend({ id: idField, archived: archivedField.optional() }),
   *run({ id, ...patch }, { actor, changes }) {
     assertAllowed(isAdministrator(actor));
     const stand = applyPatch(yield* requireEventRecord('stands', id, actor), patch);

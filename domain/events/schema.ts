@@ -4,6 +4,9 @@ import { currencyField, dateField, idField, lineField, requiredLineField } from 
 
 const MAX_MEMBER_COUNT = 500;
 
+/** Archiving changes no permission, so queued writes still arrive and exports still work. */
+export const archivedField = z.boolean().describe('Hides the record from the picker.');
+
 export const eventSchema = syncedRecordSchema.extend({
   name: z.string(),
   startDate: z.string(),
@@ -12,12 +15,14 @@ export const eventSchema = syncedRecordSchema.extend({
   currency: z.string(),
   memberIds: z.array(z.string()),
   createdBy: z.string(),
+  archived: archivedField,
 });
 
 export const standSchema = syncedRecordSchema.extend({
   eventId: z.string(),
   name: z.string(),
   hall: z.string().nullable(),
+  archived: archivedField,
 });
 
 /** Named to avoid shadowing the global `Event`. */

@@ -10,7 +10,8 @@ export const eventsAndVisitors = `
     time_zone text not null,
     currency text not null,
     member_ids text[] not null,
-    created_by identifier not null references users
+    created_by identifier not null references users,
+    archived boolean not null
   );
 
   create table stands (
@@ -18,7 +19,8 @@ export const eventsAndVisitors = `
     version bigint not null,
     event_id identifier not null references events,
     name text collate "C" not null,
-    hall text
+    hall text,
+    archived boolean not null
   );
   create index on stands (event_id);
 

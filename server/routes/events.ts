@@ -1,21 +1,21 @@
 import { z } from 'zod';
 import { requireEvent } from '@/domain/access/eventRecords';
 import { isAdministrator } from '@/domain/access/permissions';
-import { matchFields } from '@/domain/records/query';
+import { buildEventFilter, buildStandFilter } from '@/domain/events/filters';
 import { idField } from '@/domain/validation/fields';
 import type { Api } from '../http/api';
 import { registerListRoute, registerRecordRoute } from '../http/readRoutes';
+
+const archiveCriteriaSchema = z.object({ includeArchived: z.stringbool().optional() });
 
 export function registerEventRoutes(api: Api): void {
   registerListRoute(api, {
     path: '/events',
     summary: 'List the events that the caller reaches, latest first',
     collection: 'events',
-    criteria: z.object({}),
-    buildFilter: (_criteria, actor) => ({
-      where: isAdministrator(actor) ? [] : [{ field: 'id', oneOf: actor.eventIds }],
-      orderBy: { field: 'startDate', direction: 'desc' },
-    }),
+    criteria: archiveCriteriaSchema,
+    buildFilter: (criteria, actor) =>
+      buildEventFilter({ ...criteria, eventIds: isAdministrator(actor) ? undefined : actor.eventIds }),
   });
 
   registerRecordRoute(api, { path: '/events/:id', summary: 'Read an event', collection: 'events', load: requireEvent });
@@ -24,7 +24,7 @@ export function registerEventRoutes(api: Api): void {
     path: '/stands',
     summary: 'List the stands of an event',
     collection: 'stands',
-    criteria: z.object({ eventId: idField }),
-    buildFilter: ({ eventId }) => ({ where: matchFields({ eventId }), orderBy: { field: 'name', direction: 'asc' } }),
+    criteria: archiveCriteriaSchema.extend({ eventId: idField }),
+    buildFilter: buildStandFilter,
   });
 }
