@@ -7,7 +7,7 @@ import { createId } from '../ids';
 import { fileStorage } from './fileStorage';
 import type { DownloadOptions } from './types';
 
-const DOWNLOAD_DIRECTORY = 'downloads';
+export const DOWNLOAD_DIRECTORY = 'downloads';
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 
 export function clearDownloads(): Promise<void> {
