@@ -1,5 +1,11 @@
 import { z } from 'zod';
 import { syncedRecordSchema } from '../records/syncedRecord';
+import { idField, noteField, requiredLineField, timestampField } from '../validation/fields';
+
+/** `overdue` is never stored: it is the part of `open` that is past due. */
+export const FOLLOW_UP_STATUSES = ['open', 'overdue', 'completed'] as const;
+
+export type FollowUpStatus = (typeof FOLLOW_UP_STATUSES)[number];
 
 export const followUpSchema = syncedRecordSchema.extend({
   eventId: z.string(),
@@ -18,3 +24,15 @@ export const followUpSchema = syncedRecordSchema.extend({
 });
 
 export type FollowUp = z.infer<typeof followUpSchema>;
+
+export const followUpFieldsSchema = z.object({
+  title: requiredLineField,
+  dueAt: timestampField,
+  assigneeId: idField,
+  note: noteField,
+});
+
+/** `now` is an ISO timestamp in UTC. */
+export function getFollowUpStatus({ status, dueAt }: FollowUp, now: string): FollowUpStatus {
+  return status === 'open' && dueAt < now ? 'overdue' : status;
+}

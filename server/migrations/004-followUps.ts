@@ -11,11 +11,14 @@ export const followUps = `
     due_at timestamptz not null,
     note text not null,
     status text not null check (status in ('open', 'completed')),
-    completed_at timestamptz,
+    completed_at timestamptz check ((completed_at is not null) = (status = 'completed')),
     created_by identifier not null references users,
     created_at timestamptz not null,
     updated_at timestamptz not null
   );
   create index on follow_ups (event_id, status, due_at, id);
+  create index on follow_ups (event_id, status, completed_at, id);
   create index on follow_ups (person_id);
+  create index on follow_ups (lead_id);
+  create index on follow_ups (conversation_id);
 `;
