@@ -1,5 +1,5 @@
-import { UNCOMMITTED_VERSION } from '@/domain/records/syncedRecord';
 import type { Role, User } from '@/domain/users/schema';
+import { buildUser } from '@/domain/users/userRecord';
 import { hashPassword } from '@/server/auth/passwords';
 import { commitChanges } from '@/server/feed/commit';
 import type { Store } from '@/server/store/store';
@@ -8,15 +8,7 @@ export const DEV_PASSWORD = 'standbook-dev';
 
 function defineUser(idSuffix: number, mailbox: string, displayName: string, role: Role): User {
   const id = `00000000-0000-4000-8000-00000000000${idSuffix}`;
-  return {
-    id,
-    version: UNCOMMITTED_VERSION,
-    email: `${mailbox}@standbook.test`,
-    displayName,
-    role,
-    language: 'en',
-    status: 'active',
-  };
+  return buildUser({ id, email: `${mailbox}@standbook.test`, displayName, role, language: 'en', status: 'active' });
 }
 
 /** The names are invented. `newcomer` belongs to no event. */

@@ -1,3 +1,4 @@
+import { createSingleSignOn } from '@/server/auth/sso/openIdConnect';
 import { buildServer, type ServerOptions } from '@/server/buildServer';
 import { systemClock, type ServerDependencies } from '@/server/dependencies';
 import type { Api } from '@/server/http/api';
@@ -5,7 +6,9 @@ import { openMediaDirectory } from '@/server/media/mediaStorage';
 import { openPostgresStore } from '@/server/store/postgres/postgresStore';
 import { registerFaults, type Faults } from './faults';
 import { createMemoryStore } from './memoryStore';
+import { startOpenIdProvider } from './openIdProvider';
 import { seedSample, type SampleSize } from './sample';
+import { terminalMailer } from './terminalMailer';
 
 export interface DevServerOptions extends ServerOptions {
   /** Without it the server runs on the in-memory store. */
@@ -30,6 +33,7 @@ export async function buildDevServer({
     store: databaseUrl ? await openPostgresStore(databaseUrl) : createMemoryStore(),
     media: await openMediaDirectory(mediaDirectory),
     clock: systemClock,
+    mail: terminalMailer,
     ...overrides,
   };
   if (sample !== 'none') await seedSample(dependencies, sample);
@@ -37,4 +41,12 @@ export async function buildDevServer({
   api.addHook('onClose', () => dependencies.store.close());
   registerFaults(api, faults);
   return api;
+}
+
+/** Starts the local OpenID provider and hands it to `api`, which listens at `publicUrl`. */
+export async function attachOpenIdProvider(api: Api, publicUrl: string, extraReturnUrls: string[] = []) {
+  const openIdProvider = await startOpenIdProvider(publicUrl);
+  const { provider, returnUrls } = createSingleSignOn(openIdProvider.settings);
+  api.dependencies.sso = { provider, returnUrls: [...returnUrls, ...extraReturnUrls] };
+  return openIdProvider;
 }

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { SSO_RETURN_PATH } from '@/domain/users/companySignIn';
 import { findById } from '@/server/store/reads';
 import { DEV_PASSWORD, DEV_USERS } from './accounts';
-import { buildDevServer } from './devServer';
+import { attachOpenIdProvider, buildDevServer } from './devServer';
 import { EXPO_PORT, findLanAddress, startExpo } from './expo';
 import { faultsSchema } from './faults';
 
@@ -17,6 +18,7 @@ async function startDevelopment(): Promise<void> {
   });
   const databaseUrl = process.env.DATABASE_URL;
   const port = Number(process.env.PORT ?? 4000);
+  const apiUrl = `http://localhost:${port}`;
   const api = await buildDevServer({
     databaseUrl,
     mediaDirectory: join(__dirname, '../.cache/dev-media'),
@@ -27,13 +29,25 @@ async function startDevelopment(): Promise<void> {
   await api.listen({ port, host: process.env.HOST ?? (flags.app ? '0.0.0.0' : 'localhost') });
 
   const hasTestLogins = await findById(api.dependencies.store, 'users', DEV_USERS.staff.id);
+  const browserUrl = `http://localhost:${EXPO_PORT}`;
+  const phoneUrl = `exp://${findLanAddress()}:${EXPO_PORT}`;
+  // The provider asks for no password, so it never serves a database with real accounts.
+  if (hasTestLogins) {
+    const expoReturnUrls = [`${browserUrl}/app/${SSO_RETURN_PATH}`, `${phoneUrl}/--/${SSO_RETURN_PATH}`];
+    await attachOpenIdProvider(api, apiUrl, expoReturnUrls);
+  }
+
   const emails = Object.values(DEV_USERS).map((user) => user.email);
   const summary = {
-    API: `http://localhost:${port}`,
+    API: apiUrl,
     Store: databaseUrl ? 'PostgreSQL, from DATABASE_URL' : 'in memory; set DATABASE_URL to use PostgreSQL',
     Logins: hasTestLogins ? emails.join(', ') : 'those in the database; no test login was added',
-    ...(hasTestLogins && { Password: DEV_PASSWORD }),
-    ...(flags.app && { Browser: `http://localhost:${EXPO_PORT}`, Phone: `exp://${findLanAddress()}:${EXPO_PORT}` }),
+    ...(hasTestLogins && {
+      Password: DEV_PASSWORD,
+      'Sign-on': 'Company sign-in takes any login, on this computer only',
+    }),
+    Mail: 'printed in this terminal',
+    ...(flags.app && { Browser: browserUrl, Phone: phoneUrl }),
   };
   console.log('\nStandbook is running.\n');
   for (const [label, value] of Object.entries(summary)) console.log(`  ${label.padEnd(10)}${value}`);

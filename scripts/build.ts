@@ -14,7 +14,7 @@ const BUILD_STEPS: Record<string, () => void> = {
   server() {
     rmSync('dist/server', { recursive: true, force: true });
     buildSync({
-      entryPoints: ['server/main.ts'],
+      entryPoints: ['server/main.ts', 'server/createAdmin.ts'],
       outdir: 'dist/server',
       bundle: true,
       platform: 'node',

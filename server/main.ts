@@ -1,9 +1,12 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { createSingleSignOn } from './auth/sso/openIdConnect';
 import { buildServer } from './buildServer';
 import { systemClock } from './dependencies';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { openMediaDirectory } from './media/mediaStorage';
-import { readSettings, SettingsError } from './settings';
+import { exitWithError } from './operatorError';
+import { readSettings } from './settings';
 import { openPostgresStore } from './store/postgres/postgresStore';
 
 /** The build writes this module to dist/server and the web app to dist/web. */
@@ -13,7 +16,14 @@ async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
   const store = await openPostgresStore(settings.DATABASE_URL);
   const api = await buildServer(
-    { store, media: await openMediaDirectory(settings.MEDIA_DIRECTORY), clock: systemClock },
+    {
+      store,
+      media: await openMediaDirectory(settings.MEDIA_DIRECTORY),
+      clock: systemClock,
+      mail: settings.mail && createSmtpMailer(settings.mail),
+      sso: settings.sso && createSingleSignOn(settings.sso),
+      publicUrl: settings.PUBLIC_URL,
+    },
     {
       logLevel: settings.LOG_LEVEL,
       trustProxy: settings.TRUST_PROXY,
@@ -25,7 +35,4 @@ async function startServer(): Promise<void> {
   await api.listen({ host: settings.HOST, port: settings.PORT });
 }
 
-startServer().catch((error: unknown) => {
-  console.error(error instanceof SettingsError ? error.message : error);
-  process.exit(1);
-});
+startServer().catch(exitWithError);

@@ -1,32 +1,74 @@
 import { z } from 'zod';
+import { OperatorError } from './operatorError';
 
-/** Each description completes the sentence "Set it to …". */
-const settingsSchema = z.object({
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+const portField = z.coerce.number().int().min(0).max(65_535);
+const secureUrlField = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine((url) => url.startsWith('https:') || LOOPBACK_HOSTS.includes(new URL(url).hostname));
+const publicUrlField = secureUrlField.transform((url) => new URL(url).origin);
+const PUBLIC_URL_DESCRIPTION = 'the address at which users reach this server, such as https://leads.company.example';
+
+/** In these schemas, each description completes the sentence "Set it to …". */
+const serverSettingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
     .describe('a PostgreSQL URL such as postgres://user:password@localhost:5432/standbook'),
   MEDIA_DIRECTORY: z.string().default('media').describe('the directory for card photos and PDFs'),
   HOST: z.string().default('127.0.0.1').describe('the IP address to listen on'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000).describe('a TCP port from 0 to 65535'),
+  PORT: portField.default(4000).describe('a TCP port from 0 to 65535'),
+  PUBLIC_URL: publicUrlField.optional().describe(PUBLIC_URL_DESCRIPTION),
   TRUST_PROXY: z.string().optional().describe('the comma-separated IP addresses or CIDR ranges of the reverse proxy'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info').describe('debug, info, warn or error'),
 });
 
-export type Settings = z.output<typeof settingsSchema>;
+const mailSettingsSchema = z.object({
+  SMTP_HOST: z.string().describe("the host name of the company's SMTP server"),
+  SMTP_PORT: portField.optional().describe('a TCP port from 0 to 65535'),
+  SMTP_SECURITY: z.enum(['starttls', 'tls', 'none']).default('starttls').describe('starttls, tls or none'),
+  SMTP_USER: z.string().optional().describe('the user name at the SMTP server'),
+  SMTP_PASSWORD: z.string().optional().describe('the password of SMTP_USER'),
+  MAIL_FROM: z.email().describe('the sender address, such as standbook@company.example'),
+});
 
-export class SettingsError extends Error {}
+const ssoSettingsSchema = z.object({
+  OIDC_ISSUER: secureUrlField.describe("the https:// issuer URL of the company's OpenID provider"),
+  OIDC_CLIENT_ID: z.string().describe('the client id that the OpenID provider assigned'),
+  OIDC_CLIENT_SECRET: z.string().describe('the secret of OIDC_CLIENT_ID'),
+  PUBLIC_URL: publicUrlField.describe(PUBLIC_URL_DESCRIPTION),
+});
 
-/** Throws a `SettingsError` with one line per missing or invalid variable. An empty value counts as unset. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = settingsSchema.safeParse(variables);
+export type MailSettings = z.output<typeof mailSettingsSchema>;
+export type SsoSettings = z.output<typeof ssoSettingsSchema>;
+export type Settings = z.output<typeof serverSettingsSchema> & { mail?: MailSettings; sso?: SsoSettings };
+
+type Variables = Record<string, string | undefined>;
+
+export class SettingsError extends OperatorError {}
+
+function parseVariables<Shape extends Record<string, z.ZodType>>(schema: z.ZodObject<Shape>, variables: Variables) {
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
 
-  const names = new Set(result.error.issues.map((issue) => issue.path[0] as keyof Settings));
+  const names = new Set(result.error.issues.map((issue) => String(issue.path[0])));
   const lines = [...names].map(
-    (name) =>
-      `${name} is ${name in variables ? 'invalid' : 'missing'}. Set it to ${settingsSchema.shape[name].description}.`,
+    (name) => `${name} is ${name in variables ? 'invalid' : 'missing'}. Set it to ${schema.shape[name]?.description}.`,
   );
   throw new SettingsError(lines.join('\n'));
+}
+
+/**
+ * Throws a `SettingsError` with one line per missing or invalid variable. An empty value counts as unset. Any
+ * SMTP_ variable enables mail, and any OIDC_ variable enables company sign-in.
+ */
+export function readSettings(environment: Variables): Settings {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const hasPrefix = (prefix: string) => Object.keys(variables).some((name) => name.startsWith(prefix));
+  return {
+    ...parseVariables(serverSettingsSchema, variables),
+    mail: hasPrefix('SMTP_') ? parseVariables(mailSettingsSchema, variables) : undefined,
+    sso: hasPrefix('OIDC_') ? parseVariables(ssoSettingsSchema, variables) : undefined,
+  };
 }

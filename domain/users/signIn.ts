@@ -14,10 +14,9 @@ export const installationCodeField = z
 
 export const deviceSchema = z.object({ name: lineField, installationCode: installationCodeField.optional() });
 
-export const credentialsSchema = z.object({
-  email: requiredEmailField,
-  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
-});
+export const passwordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
+export const credentialsSchema = z.object({ email: requiredEmailField, password: passwordField });
 
 export const signInRequestSchema = credentialsSchema.extend({ device: deviceSchema.optional() });
 
@@ -26,6 +25,10 @@ export const signInResponseSchema = z.object({
   user: userSchema,
   installationCode: z.string().optional().describe('Present when the request described a device.'),
 });
+
+export const signInOptionsSchema = z.object({ hasCompanySignIn: z.boolean(), hasMail: z.boolean() });
+
+export const emptyResponseSchema = z.object({});
 
 export type Device = z.infer<typeof deviceSchema>;
 export type SignInResponse = z.infer<typeof signInResponseSchema>;

@@ -2,15 +2,24 @@ import { Refusal } from '@/domain/commands/refusal';
 import type { ServerDependencies } from '../dependencies';
 import { commitChanges, type StoredChangeSet } from '../feed/commit';
 import type { StoreReader } from '../store/store';
+import { computeExpiry, isExpired, removeExpiredRecords } from './expiry';
 import { hashSecret } from './secrets';
 
 const WINDOW_MS = 15 * 60_000;
-const EXPIRED_COUNTERS_REMOVED_PER_ATTEMPT = 20;
 
 /** At most `maxAttempts` per `key` in a window of 15 minutes. */
 export interface RateLimit {
   key: string;
   maxAttempts: number;
+}
+
+/** Limits guessing an account's secret. The strict limit is per account and address, because a stand shares one address. */
+export function listGuessLimits(action: string, email: string, ipAddress: string): RateLimit[] {
+  return [
+    { key: `${action} ${ipAddress} ${email}`, maxAttempts: 10 },
+    { key: `${action} ${email}`, maxAttempts: 100 },
+    { key: `${action} ${ipAddress}`, maxAttempts: 1000 },
+  ];
 }
 
 function findCounters(reader: StoreReader, limits: RateLimit[]) {
@@ -24,18 +33,11 @@ export function consumeAttempt(
 ): Promise<void> {
   const now = clock.now();
   return commitChanges(store, async (changes, reader) => {
-    const expiredCounters = await reader.find('attemptCounters', {
-      where: [{ field: 'expiresAt', lessThan: now.toISOString() }],
-      limit: EXPIRED_COUNTERS_REMOVED_PER_ATTEMPT,
-    });
-    for (const counter of expiredCounters) changes.remove('attemptCounters', counter);
-
-    const activeCounters = (await findCounters(reader, limits)).filter(
-      ({ expiresAt }) => expiresAt > now.toISOString(),
-    );
+    await removeExpiredRecords(changes, reader, 'attemptCounters', now);
+    const activeCounters = (await findCounters(reader, limits)).filter((counter) => !isExpired(counter, now));
     for (const { key, maxAttempts } of limits) {
       const id = hashSecret(key);
-      const newCounter = { id, attemptCount: 0, expiresAt: new Date(now.getTime() + WINDOW_MS).toISOString() };
+      const newCounter = { id, attemptCount: 0, expiresAt: computeExpiry(now, WINDOW_MS) };
       const counter = activeCounters.find((candidate) => candidate.id === id) ?? newCounter;
       if (counter.attemptCount >= maxAttempts) {
         const remainingMinutes = Math.ceil((Date.parse(counter.expiresAt) - now.getTime()) / 60_000);

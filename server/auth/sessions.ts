@@ -14,6 +14,7 @@ import { commitChanges, type StoredChangeSet } from '../feed/commit';
 import { findById, findOne } from '../store/reads';
 import type { Store, StoreReader } from '../store/store';
 import type { Session } from './records';
+import { revokeMailedCode } from './revocation';
 import { generateCode, generateToken, hashSecret } from './secrets';
 
 const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60_000;
@@ -35,7 +36,12 @@ async function generateInstallationCode(reader: StoreReader): Promise<string> {
   return (await findById(reader, 'installations', code)) ? generateInstallationCode(reader) : code;
 }
 
-/** Starts a session for a user whose identity has been verified. Every way of signing in ends here. */
+async function activateUser(changes: StoredChangeSet, reader: StoreReader, user: User): Promise<User> {
+  await revokeMailedCode(changes, reader, user.id);
+  return changes.put('users', { ...user, status: 'active' });
+}
+
+/** Starts a session for a verified user, activating an invited account. Every way of signing in ends here. */
 export async function createSession(
   changes: StoredChangeSet,
   reader: StoreReader,
@@ -61,7 +67,8 @@ export async function createSession(
     createdAt,
     lastUsedAt: createdAt,
   });
-  return { token, user, installationCode };
+  const activeUser = user.status === 'invited' ? await activateUser(changes, reader, user) : user;
+  return { token, user: activeUser, installationCode };
 }
 
 function recordSessionUse(store: Store, sessionId: string, now: Date): Promise<void> {

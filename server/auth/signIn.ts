@@ -6,17 +6,8 @@ import type { ServerDependencies } from '../dependencies';
 import { commitChanges } from '../feed/commit';
 import { findById, findOne } from '../store/reads';
 import { verifyPassword } from './passwords';
-import { consumeAttempt, refundAttempt, type RateLimit } from './rateLimit';
+import { consumeAttempt, listGuessLimits, refundAttempt } from './rateLimit';
 import { createSession } from './sessions';
-
-/** The strict limit is per account and address, because a whole stand shares one address. */
-function listSignInLimits(email: string, ipAddress: string): RateLimit[] {
-  return [
-    { key: `sign-in ${ipAddress} ${email}`, maxAttempts: 10 },
-    { key: `sign-in ${email}`, maxAttempts: 100 },
-    { key: `sign-in ${ipAddress}`, maxAttempts: 1000 },
-  ];
-}
 
 export async function signInWithPassword(
   dependencies: ServerDependencies,
@@ -24,7 +15,7 @@ export async function signInWithPassword(
   ipAddress: string,
 ): Promise<SignInResponse> {
   const { store, clock } = dependencies;
-  const limits = listSignInLimits(email, ipAddress);
+  const limits = listGuessLimits('sign-in', email, ipAddress);
   await consumeAttempt(dependencies, limits);
 
   const user = await findOne(store, 'users', matchFields({ email }));
@@ -33,7 +24,11 @@ export async function signInWithPassword(
   if (!user || !isPasswordCorrect) throw new Refusal(401, 'invalid_credentials');
 
   return commitChanges(store, async (changes, reader) => {
+    // Read again under the lock: the password or the account's status may have changed during verification.
+    const currentUser = await findById(reader, 'users', user.id);
+    const currentPassword = await findById(reader, 'passwords', user.id);
+    if (!currentUser || currentPassword?.hash !== storedPassword?.hash) throw new Refusal(401, 'invalid_credentials');
     await refundAttempt(changes, reader, limits);
-    return createSession(changes, reader, { user, device, now: clock.now() });
+    return createSession(changes, reader, { user: currentUser, device, now: clock.now() });
   });
 }

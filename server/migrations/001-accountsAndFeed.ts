@@ -9,7 +9,8 @@ export const accountsAndFeed = `
     display_name text collate "C" not null,
     role text not null check (role in ('staff', 'manager', 'admin')),
     language text not null check (language in ('tr', 'en', 'de')),
-    status text not null check (status in ('invited', 'active', 'disabled'))
+    status text not null check (status in ('invited', 'active', 'disabled')),
+    search_text text collate "C" not null
   );
 
   create table passwords (

@@ -1,11 +1,29 @@
-import { z } from 'zod';
 import { userSchema } from '@/domain/users/schema';
-import { signInRequestSchema, signInResponseSchema } from '@/domain/users/signIn';
+import {
+  emptyResponseSchema,
+  signInOptionsSchema,
+  signInRequestSchema,
+  signInResponseSchema,
+} from '@/domain/users/signIn';
 import { signInWithPassword } from '../auth/signIn';
 import { commitChanges } from '../feed/commit';
 import type { Api } from '../http/api';
+import { registerPasswordRoutes } from './passwords';
+import { registerSsoRoutes } from './sso';
 
 export function registerAuthRoutes(api: Api): void {
+  registerPasswordRoutes(api);
+  registerSsoRoutes(api);
+
+  api.get(
+    '/auth/options',
+    {
+      config: { isPublic: true },
+      schema: { summary: 'Read whether company sign-in and mail are set up', response: { 200: signInOptionsSchema } },
+    },
+    () => ({ hasCompanySignIn: api.dependencies.sso !== undefined, hasMail: api.dependencies.mail !== undefined }),
+  );
+
   api.post(
     '/auth/login',
     {
@@ -21,7 +39,7 @@ export function registerAuthRoutes(api: Api): void {
 
   api.post(
     '/auth/logout',
-    { schema: { summary: 'End this session', response: { 200: z.object({}) } } },
+    { schema: { summary: 'End this session', response: { 200: emptyResponseSchema } } },
     async ({ caller }) => {
       await commitChanges(api.dependencies.store, (changes) => changes.remove('sessions', caller.session));
       return {};

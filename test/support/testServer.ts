@@ -2,9 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
-import { buildDevServer } from '@/dev/devServer';
+import { attachOpenIdProvider, buildDevServer } from '@/dev/devServer';
 import { createApiClient } from './apiClient';
 import { createTestDatabase } from './database';
+import { createMailbox } from './mailbox';
 
 function createAdjustableClock() {
   const clock = { offsetMs: 0, now: () => new Date(Date.now() + clock.offsetMs) };
@@ -15,20 +16,24 @@ function createAdjustableClock() {
 export async function startTestServer({
   storeKind = 'postgres',
   sample = 'fair',
+  hasOpenIdProvider = false,
   overrides = {},
   ...serverOptions
 } = {}) {
   const database = storeKind === 'postgres' ? await createTestDatabase() : undefined;
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'standbook-media-'));
   const clock = createAdjustableClock();
+  const mailbox = createMailbox();
   const api = await buildDevServer({
     ...serverOptions,
     databaseUrl: database?.url,
     mediaDirectory,
     sample,
-    overrides: { clock, ...overrides },
+    overrides: { clock, mail: mailbox, ...overrides },
   });
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
+  api.dependencies.publicUrl = url;
+  const openIdProvider = hasOpenIdProvider ? await attachOpenIdProvider(api, url) : undefined;
   const anonymous = createApiClient(url);
 
   return {
@@ -36,6 +41,8 @@ export async function startTestServer({
     url,
     clock,
     anonymous,
+    mailbox,
+    openIdProvider,
     mediaDirectory,
     store: api.dependencies.store,
     databaseUrl: database?.url,
@@ -48,6 +55,7 @@ export async function startTestServer({
     },
     setFaults: (faults) => anonymous.update('/dev/faults', faults),
     async stop() {
+      openIdProvider?.stop();
       api.server.closeAllConnections();
       await api.close();
       await Promise.all([database?.drop(), rm(mediaDirectory, { recursive: true })]);
