@@ -7,6 +7,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shows only the outline of an error, for a narrow field whose message the caller places. */
+  isErrorTextHidden?: boolean;
 }
 
 export function TextField({
@@ -14,6 +16,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isErrorTextHidden,
   leading,
   trailing,
   textAlign,
@@ -26,7 +29,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused, error, isReadOnly: inputProps.readOnly });
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={isErrorTextHidden ? undefined : error}>
       <View style={boxStyle}>
         {leading}
         <TextInput
