@@ -1,7 +1,7 @@
 import { matchOwnEvents, type Actor } from '@/domain/access/permissions';
 import type { Command } from '@/domain/commands/command';
 import { Refusal } from '@/domain/commands/refusal';
-import { findCommand } from '@/domain/commands/registry';
+import { commands } from '@/domain/commands/registry';
 import type { FeedChange } from '@/domain/protocol/changeFeed';
 import { ChangeSet, getRecordKey } from '@/domain/records/changeSet';
 import {
@@ -132,9 +132,8 @@ export class LocalRecords implements LocalReader {
   }
 
   private runQueuedWrite(write: QueuedWrite) {
-    const command = findCommand(write.command);
     try {
-      return command ? this.evaluateCommand(command, write.input, write.queuedAt).changes : [];
+      return this.evaluateCommand(commands[write.command], write.input, write.queuedAt).changes;
     } catch (error) {
       // The server decides whether the write is refused; locally it only has no effect for now.
       if (error instanceof Refusal) return [];

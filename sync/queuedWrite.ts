@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { commands, type CommandName } from '@/domain/commands/registry';
 import { refusalBodySchema } from '@/domain/protocol/http';
 import { draftSchema } from './drafts';
 
@@ -10,7 +11,7 @@ export const queuedWriteSchema = z.object({
   /** Also the idempotency key. */
   id: z.string(),
   sequence: z.number(),
-  command: z.string(),
+  command: z.enum(Object.keys(commands) as CommandName[]),
   input: z.record(z.string(), z.unknown()),
   /** The event that the write was made in; null for company data. */
   eventId: z.string().nullable(),

@@ -1,4 +1,3 @@
-import { findCommand } from '@/domain/commands/registry';
 import { commitResponseSchema } from '@/domain/protocol/changeFeed';
 import { uploadResponseSchema } from '@/domain/protocol/http';
 import { acceptWrite, adoptExistingLead } from './acceptance';
@@ -58,13 +57,7 @@ export class Sender {
 
   private async sendWrite(write: QueuedWrite): Promise<void> {
     const { connection, clock, storageLock } = this.context;
-    const command = findCommand(write.command);
-    if (!command) return this.retryPolicy.handleRejection(write, { kind: 'failed' });
-
-    const result = await connection.request(
-      buildWriteRequest(command, write, clock.getWallTime()),
-      commitResponseSchema,
-    );
+    const result = await connection.request(buildWriteRequest(write, clock.getWallTime()), commitResponseSchema);
     const existingLeadId = result.kind === 'refused' && result.refusal.existingLeadId;
     if (result.kind === 'accepted') await storageLock.runExclusive(() => acceptWrite(this.context, write, result.body));
     else if (existingLeadId)

@@ -1,4 +1,5 @@
 import type { Command } from '@/domain/commands/command';
+import type { CommandName } from '@/domain/commands/registry';
 import { EVENT_COLLECTIONS } from '@/domain/records/collections';
 import { parseInput } from '@/domain/validation/parseInput';
 import type { SyncContext } from './context';
@@ -43,7 +44,7 @@ export function buildQueuedWrite(
     formatVersion: QUEUE_FORMAT_VERSION,
     id: context.createId(),
     sequence,
-    command: command.name,
+    command: command.name as CommandName,
     input,
     eventId: EVENT_COLLECTIONS.includes(command.collection) ? records.eventId : null,
     subject,

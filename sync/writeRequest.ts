@@ -1,9 +1,11 @@
-import { listPathParameters, type Command } from '@/domain/commands/command';
+import { listPathParameters } from '@/domain/commands/command';
+import { commands } from '@/domain/commands/registry';
 import { COMMIT_PREFERENCE, IDEMPOTENCY_KEY_HEADER, WRITE_AGE_HEADER } from '@/domain/protocol/http';
 import type { HttpRequest } from './ports';
 import type { QueuedWrite } from './queuedWrite';
 
-export function buildWriteRequest(command: Command, write: QueuedWrite, wallTime: number): HttpRequest {
+export function buildWriteRequest(write: QueuedWrite, wallTime: number): HttpRequest {
+  const command = commands[write.command];
   const parameterNames = listPathParameters(command.path);
   return {
     method: command.method,

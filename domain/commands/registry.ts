@@ -25,7 +25,3 @@ export const commands = {
 } satisfies Record<string, Command>;
 
 export type CommandName = keyof typeof commands;
-
-export function findCommand(name: string): Command | undefined {
-  return (commands as Record<string, Command>)[name];
-}

@@ -7,6 +7,7 @@ import type { QueuedWrite } from '@/sync/queuedWrite';
 import { spacing } from '@/theme';
 import { describeWrite } from './describeWrite';
 import { ProblemCard } from './ProblemCard';
+import { ShareUnsentWork } from './ShareUnsentWork';
 import { SyncStatusCard } from './SyncStatusCard';
 
 type ListItem = QueuedWrite | { id: string; heading: string };
@@ -45,6 +46,7 @@ export function SyncScreen() {
         data={[...addHeading(t('sync.needsAttention'), problemWrites), ...addHeading(t('sync.pending'), pendingWrites)]}
         renderItem={({ item }) => <SyncListItem item={item} />}
         ListHeaderComponent={header}
+        ListFooterComponent={writes.length > 0 ? <ShareUnsentWork /> : null}
       />
     </Screen>
   );
