@@ -1,1 +1,2 @@
 export * from './StorageGate';
+export * from './offerUpdates';

@@ -14,6 +14,7 @@ const PHONE_OPTIONS = {
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
   permissions: ['camera'],
+  serviceWorkers: 'block',
 };
 
 export const test = baseTest.extend({
