@@ -5,6 +5,7 @@ import { PersonCard } from '@/features/people';
 import { MissingRecordScreen, Screen } from '@/features/shell';
 import { useActor, useRecord } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
+import { ConversationActions, ConversationFollowUps } from './ConversationNextSteps';
 import { ConversationSummary } from './ConversationSummary';
 
 export function ConversationScreen({ route, navigation }: ScreenProps<'Conversation'>) {
@@ -29,7 +30,9 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
         details={[person.jobTitle, person.company]}
         onPress={() => navigation.push('Person', { personId: person.id })}
       />
+      {person.erasedAt === null && <ConversationActions conversation={conversation} person={person} />}
       <ConversationSummary conversation={conversation} />
+      <ConversationFollowUps conversationId={conversation.id} />
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast, type Option } from '@/components/ui';
+import { completeFollowUp, reopenFollowUp, updateFollowUp } from '@/domain/followUps/commands';
+import type { FollowUp } from '@/domain/followUps/schema';
+import { showErrorToast, useQueueCommand, useWorkspace } from '@/hooks';
+import { playHapticTap } from '@/services/haptics';
+
+const UNDO_DURATION_MS = 5000;
+
+/** Each follow-up gets a write of its own, so the server's refusal of one does not affect the others. */
+export function useFollowUpActions() {
+  const { t } = useTranslation();
+  const { engine } = useWorkspace();
+  const queueCommand = useQueueCommand();
+  const isCompleting = useRef(false);
+
+  async function undoCompletion(writeId: string): Promise<void> {
+    if (!(await engine.discardWrite(writeId))) showToast({ tone: 'warning', message: t('followUps.undoTooLate') });
+  }
+
+  async function completeWithUndo({ id, title }: FollowUp): Promise<void> {
+    // A double tap would queue a second write, which Undo would not discard.
+    if (isCompleting.current || engine.records.get('followUps', id)?.status === 'completed') return;
+    isCompleting.current = true;
+    playHapticTap();
+    const write = await queueCommand(completeFollowUp, { id }, { subject: title, holdMs: UNDO_DURATION_MS });
+    isCompleting.current = false;
+    if (!write) return;
+    showToast({
+      message: t('writes.completeFollowUp', { subject: title }),
+      durationMs: UNDO_DURATION_MS,
+      action: { label: t('followUps.undo'), onPress: () => undoCompletion(write.id).catch(showErrorToast) },
+    });
+  }
+
+  async function reopenAll(followUps: FollowUp[]): Promise<void> {
+    const writes = await Promise.all(
+      followUps.map(({ id, title }) => queueCommand(reopenFollowUp, { id }, { subject: title })),
+    );
+    if (writes.every(Boolean)) showToast({ message: t('followUps.reopened', { count: writes.length }) });
+  }
+
+  async function reassignAll(followUps: FollowUp[], { value: assigneeId, label: name }: Option): Promise<void> {
+    const writes = await Promise.all(
+      followUps.map(({ id, title }) => queueCommand(updateFollowUp, { id, assigneeId }, { subject: title })),
+    );
+    if (writes.every(Boolean)) showToast({ message: t('followUps.reassigned', { count: writes.length, name }) });
+  }
+
+  return { completeWithUndo, reopenAll, reassignAll };
+}

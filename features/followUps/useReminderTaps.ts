@@ -1,0 +1,62 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/ui';
+import { getStandLabel } from '@/domain/events/schema';
+import { matchFields } from '@/domain/records/query';
+import { useWorkspace } from '@/hooks';
+import { subscribeToReminderTaps } from '@/services/reminders/notifications';
+import type { Reminder } from '@/services/reminders/reminder';
+import { selectStand, useDeviceDispatch } from '@/store';
+import type { RootParams } from '@/types/navigation';
+
+/** Opens the follow-up of a tapped reminder, after selecting its event if necessary. */
+export function useReminderTaps(
+  navigation: NavigationContainerRef<RootParams>,
+  selectedEventId: string | undefined,
+): void {
+  const { t } = useTranslation();
+  const dispatch = useDeviceDispatch();
+  const { records } = useWorkspace().engine;
+  // Waits here until the navigator is ready and the event is selected.
+  const pendingReminder = useRef<Reminder | null>(null);
+
+  function selectEvent(eventId: string): boolean {
+    const event = records.get('events', eventId);
+    const [stand] = records.find('stands', {
+      where: matchFields({ eventId }),
+      orderBy: { field: 'name', direction: 'asc' },
+    });
+    if (!event || !stand) return false;
+    // The open screens show records of the previous event.
+    if (navigation.isReady()) navigation.resetRoot({ routes: [{ name: 'Home' }] });
+    dispatch(selectStand({ eventId, standId: stand.id }));
+    showToast({
+      tone: 'primary',
+      message: t('followUps.switchedEvent', { event: event.name, stand: getStandLabel(stand) }),
+    });
+    return true;
+  }
+
+  const openPendingReminder = useEffectEvent(() => {
+    const reminder = pendingReminder.current;
+    if (!reminder || reminder.eventId !== selectedEventId || !navigation.isReady()) return;
+    pendingReminder.current = null;
+    navigation.navigate('FollowUp', { followUpId: reminder.followUpId });
+  });
+
+  const handleTap = useEffectEvent((reminder: Reminder) => {
+    if (reminder.eventId !== selectedEventId && !selectEvent(reminder.eventId)) {
+      showToast({ tone: 'error', message: t('errors.event_forbidden') });
+      return;
+    }
+    pendingReminder.current = reminder;
+    openPendingReminder();
+  });
+
+  useEffect(() => subscribeToReminderTaps((reminder) => handleTap(reminder)), []);
+  useEffect(() => {
+    openPendingReminder();
+    return navigation.addListener('ready', () => openPendingReminder());
+  }, [navigation, selectedEventId]);
+}

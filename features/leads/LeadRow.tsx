@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, Stack, Text } from '@/components/ui';
+import { PersonCard, StageBadge } from '@/features/people';
+import { SyncBadge } from '@/features/shell';
+import { useStackNavigation } from '@/hooks';
+import { useDateFormatter } from '@/i18n/dates';
+import type { LeadRowData } from './leadList';
+
+export function LeadRow({ row: { lead, person, ownerName, needsNextStep, syncState } }: { row: LeadRowData }) {
+  const { t } = useTranslation();
+  const { formatDay, formatTime } = useDateFormatter();
+  const navigation = useStackNavigation();
+  const lastActivity = (
+    <Stack>
+      <Text variant="caption" color="caption" align="right">
+        {`${formatDay(lead.lastActivityAt)}\n${formatTime(lead.lastActivityAt)}`}
+      </Text>
+    </Stack>
+  );
+  const badges = (
+    <>
+      <StageBadge stage={lead.stage} />
+      {ownerName !== undefined && <Badge tone="neutral" icon="user-line" label={ownerName} />}
+      {needsNextStep && <Badge tone="warning" label={t('leads.noNextStep')} />}
+      <SyncBadge state={syncState} />
+    </>
+  );
+  return (
+    <PersonCard
+      testID="lead-row"
+      person={person}
+      trailing={lastActivity}
+      badges={badges}
+      onPress={() => navigation.navigate('Lead', { leadId: lead.id })}
+    />
+  );
+}
