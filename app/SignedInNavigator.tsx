@@ -1,4 +1,5 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useReminders } from '@/features/followUps';
 import { useLanguageUpload } from '@/features/settings';
 import { useSelectedStand } from '@/features/stands';
 import { CurrentStandContext, reportDraftError, useWorkspace } from '@/hooks';
@@ -20,6 +21,7 @@ export function SignedInNavigator() {
   const navigationRef = useNavigationContainerRef<RootParams>();
   const currentStand = useSelectedStand();
   useLanguageUpload();
+  useReminders(navigationRef, currentStand?.event.id);
 
   /** Returns to the form that was open when the app was killed or the session expired. */
   function resumeInterruptedDraft() {
