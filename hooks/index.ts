@@ -1,5 +1,6 @@
 export * from './describeError';
 export * from './useDraftForm';
+export * from './useFormRequest';
 export * from './useRecords';
 export * from './useSave';
 export * from './useSchemaForm';

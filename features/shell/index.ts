@@ -1,6 +1,7 @@
 export * from './DraftNotices';
 export * from './FallbackScreens';
 export * from './LoadedGate';
+export * from './RequestBar';
 export * from './SaveBar';
 export * from './Screen';
 export * from './SyncBadge';
