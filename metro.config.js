@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+// Every way to run or build the app loads this file, including Xcode's and Gradle's bundling steps.
+tsx.require('./scripts/buildPdfViewer.ts', module.filename).buildPdfViewer();
 
 const config = getDefaultConfig(__dirname);
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { matchFields } from '@/domain/records/query';
+import { buildCatalogFileFilter } from '@/domain/catalogFiles/filters';
 import { idField } from '@/domain/validation/fields';
 import type { Api } from '../http/api';
 import { registerListRoute } from '../http/readRoutes';
@@ -10,9 +10,6 @@ export function registerCatalogFileRoutes(api: Api): void {
     summary: 'List the PDF materials of an event',
     collection: 'catalogFiles',
     criteria: z.object({ eventId: idField }),
-    buildFilter: ({ eventId }) => ({
-      where: matchFields({ eventId, active: true }),
-      orderBy: { field: 'title', direction: 'asc' },
-    }),
+    buildFilter: buildCatalogFileFilter,
   });
 }

@@ -4,9 +4,21 @@ import type { FileStorage } from './types';
 
 const getFile = (path: string) => new File(Paths.document, path);
 
+let temporaryDirectory: Directory | undefined;
+
+/** The first call after a launch deletes the partial files that a killed app left behind. */
+function createTemporaryFile(): File {
+  if (!temporaryDirectory) {
+    temporaryDirectory = new Directory(Paths.cache, 'partial');
+    if (temporaryDirectory.exists) temporaryDirectory.delete();
+  }
+  temporaryDirectory.create({ idempotent: true });
+  return new File(temporaryDirectory, createId());
+}
+
 /** Calls `write` on a temporary file and moves it to `path` only when it is complete. */
 async function writeAtomically(path: string, write: (temporaryFile: File) => Promise<unknown>): Promise<void> {
-  const temporaryFile = new File(Paths.cache, createId());
+  const temporaryFile = createTemporaryFile();
   const file = getFile(path);
   try {
     await write(temporaryFile);
@@ -37,9 +49,20 @@ export const fileStorage: FileStorage = {
 
   findUri: (path) => Promise.resolve(getFile(path).exists ? getFile(path).uri : null),
 
-  readFirstBytes(path, byteCount) {
+  listFiles(path) {
+    const directory = new Directory(Paths.document, path);
+    const entries = directory.exists ? directory.list() : [];
+    return Promise.resolve(entries.map((entry) => ({ name: entry.name, sizeBytes: entry.size ?? 0 })));
+  },
+
+  readSize: (path) => Promise.resolve(getFile(path).size),
+
+  readFirstBytes: (path, byteCount) => fileStorage.readBytes(path, 0, byteCount),
+
+  readBytes(path, offset, byteCount) {
     const handle = getFile(path).open(FileMode.ReadOnly);
     try {
+      handle.offset = offset;
       return Promise.resolve(handle.readBytes(byteCount));
     } finally {
       handle.close();

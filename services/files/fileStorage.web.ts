@@ -1,5 +1,5 @@
 import { create as createAxios } from 'axios';
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, getMany, keys, set } from 'idb-keyval';
 import type { FileStorage } from './types';
 
 const blobStore = createStore('standbook-files', 'files');
@@ -9,6 +9,10 @@ async function requireBlob(path: string): Promise<Blob> {
   const blob = await get<Blob>(path, blobStore);
   if (!blob) throw new Error(`No stored file at path "${path}"`);
   return blob;
+}
+
+async function listPaths(directory: string): Promise<string[]> {
+  return (await keys<string>(blobStore)).filter((path) => path.startsWith(`${directory}/`));
 }
 
 function removeFiles(paths: string[]): Promise<void> {
@@ -36,8 +40,18 @@ export const fileStorage: FileStorage = {
     return objectUrl;
   },
 
-  readFirstBytes: async (path, byteCount) =>
-    new Uint8Array(await (await requireBlob(path)).slice(0, byteCount).arrayBuffer()),
+  async listFiles(directory) {
+    const paths = await listPaths(directory);
+    const blobs = await getMany<Blob | undefined>(paths, blobStore);
+    return paths.map((path, index) => ({ name: path.slice(directory.length + 1), sizeBytes: blobs[index]?.size ?? 0 }));
+  },
+
+  readSize: async (path) => (await requireBlob(path)).size,
+
+  readFirstBytes: (path, byteCount) => fileStorage.readBytes(path, 0, byteCount),
+
+  readBytes: async (path, offset, byteCount) =>
+    new Uint8Array(await (await requireBlob(path)).slice(offset, offset + byteCount).arrayBuffer()),
 
   async readBase64(path) {
     const blob = await requireBlob(path);
@@ -51,6 +65,5 @@ export const fileStorage: FileStorage = {
 
   createFormPart: requireBlob,
   removeFile: (path) => removeFiles([path]),
-  removeDirectory: async (path) =>
-    removeFiles((await keys<string>(blobStore)).filter((key) => key.startsWith(`${path}/`))),
+  removeDirectory: async (path) => removeFiles(await listPaths(path)),
 };

@@ -1,14 +1,20 @@
 import { detectMediaType, SIGNATURE_BYTE_COUNT } from '@/domain/media/mediaTypes';
-import { findMediaId } from '@/domain/media/mediaUrl';
+import { findMediaId, getMediaUrl } from '@/domain/media/mediaUrl';
 import type { HttpResponse, MediaOutbox, SendRequest } from '@/sync/ports';
 import type { Account } from '../accountStorage';
 import { RequestError } from '../api/requestError';
 import { createId } from '../ids';
 import { fileStorage } from './fileStorage';
-import type { DownloadOptions } from './types';
+import { MediaIndex } from './mediaIndex';
+import { SharedDownloads } from './sharedDownloads';
+import type { DownloadOptions, StoredFile } from './types';
 
 export const DOWNLOAD_DIRECTORY = 'downloads';
+const IMAGE_DIRECTORY = `${DOWNLOAD_DIRECTORY}/images`;
+const DOCUMENT_DIRECTORY = `${DOWNLOAD_DIRECTORY}/documents`;
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
+
+type LoadOptions = Pick<DownloadOptions, 'signal'>;
 
 export function clearDownloads(): Promise<void> {
   return fileStorage.removeDirectory(DOWNLOAD_DIRECTORY);
@@ -18,28 +24,44 @@ async function readMediaType(path: string) {
   return detectMediaType(await fileStorage.readFirstBytes(path, SIGNATURE_BYTE_COUNT));
 }
 
+function getPath(directory: string, url: string): string {
+  const mediaId = findMediaId(url);
+  if (!mediaId) throw new Error(`"${url}" is not a media URL`);
+  return `${directory}/${mediaId}`;
+}
+
 /** Photos and PDFs on the device: those that this account added, and downloaded ones. A URL's content never changes. */
 export class MediaFiles implements MediaOutbox {
+  readonly index: MediaIndex;
+  private readonly downloads = new SharedDownloads<StoredFile>();
+  private readonly outboxDirectory: string;
+  private readonly directories: string[];
+
   constructor(
     private readonly account: Account,
     private readonly authorizationHeaders: Record<string, string>,
     private readonly sendRequest: SendRequest,
-  ) {}
+  ) {
+    this.outboxDirectory = `outbox/${account.userId}`;
+    this.directories = [this.outboxDirectory, IMAGE_DIRECTORY, DOCUMENT_DIRECTORY];
+    this.index = new MediaIndex(this.directories);
+  }
 
   /** Stores a picked file for upload and returns its media id, to be passed in a write's `mediaIds`. */
   async add(sourceUri: string): Promise<string> {
     const mediaId = createId();
-    await fileStorage.importFile(this.getPaths(mediaId).outbox, sourceUri);
+    await fileStorage.importFile(this.getOutboxPath(mediaId), sourceUri);
+    await this.updateIndex(getMediaUrl(mediaId));
     return mediaId;
   }
 
   /** Identifies a file from `add` by its first bytes, as the server will. */
   detectType(mediaId: string) {
-    return readMediaType(this.getPaths(mediaId).outbox);
+    return readMediaType(this.getOutboxPath(mediaId));
   }
 
   async upload(mediaId: string): Promise<HttpResponse | null> {
-    const path = this.getPaths(mediaId).outbox;
+    const path = this.getOutboxPath(mediaId);
     if ((await fileStorage.findUri(path)) === null) return null;
     const body = new FormData();
     body.append('file', await fileStorage.createFormPart(path));
@@ -54,55 +76,94 @@ export class MediaFiles implements MediaOutbox {
     });
   }
 
-  async remove(mediaId: string): Promise<void> {
-    for (const path of Object.values(this.getPaths(mediaId))) await fileStorage.removeFile(path);
+  remove(mediaId: string): Promise<void> {
+    return this.removeCopies(getMediaUrl(mediaId), this.directories);
+  }
+
+  /** Removes the downloaded copy of a PDF. A copy that waits for its upload stays. */
+  removeDocument(url: string): Promise<void> {
+    return this.removeCopies(url, [DOCUMENT_DIRECTORY]);
+  }
+
+  async listDocumentUrls(): Promise<string[]> {
+    return (await fileStorage.listFiles(DOCUMENT_DIRECTORY)).map(({ name }) => getMediaUrl(name));
   }
 
   async isStored(url: string): Promise<boolean> {
     return (await this.findStoredFile(url)) !== undefined;
   }
 
-  /** Returns a local URI, downloading the file first if necessary. Throws a `RequestError` if that fails. */
-  async loadUri(url: string, options: DownloadOptions = {}): Promise<string> {
-    return (await this.loadFile(url, options)).uri;
+  /** Returns the local URI of an image, downloading it first if necessary. Throws a `RequestError` if that fails. */
+  async loadUri(url: string, options: LoadOptions = {}): Promise<string> {
+    return (await this.loadFile(url, IMAGE_DIRECTORY, options)).uri;
   }
 
-  async loadDataUri(url: string, options: DownloadOptions = {}): Promise<string> {
-    const { path } = await this.loadFile(url, options);
+  async loadDataUri(url: string, options: LoadOptions = {}): Promise<string> {
+    const { path } = await this.loadFile(url, IMAGE_DIRECTORY, options);
     return `data:${await readMediaType(path)};base64,${await fileStorage.readBase64(path)}`;
   }
 
-  private getPaths(mediaId: string) {
-    return { outbox: `outbox/${this.account.userId}/${mediaId}`, download: `${DOWNLOAD_DIRECTORY}/${mediaId}` };
+  /** Like `loadUri`, for a PDF. */
+  loadDocument(url: string, options: LoadOptions = {}): Promise<StoredFile> {
+    return this.loadFile(url, DOCUMENT_DIRECTORY, options);
   }
 
-  private getUrlPaths(url: string) {
-    const mediaId = findMediaId(url);
-    if (!mediaId) throw new Error(`"${url}" is not a media URL`);
-    return this.getPaths(mediaId);
+  cancelDownload(url: string): void {
+    this.downloads.cancelDownload(url);
   }
 
-  private async findStoredFile(url: string) {
-    for (const path of Object.values(this.getUrlPaths(url))) {
+  /** Stops all downloads, so that none stores a file after sign-out. */
+  close(): void {
+    this.downloads.close();
+  }
+
+  private getOutboxPath(mediaId: string): string {
+    return `${this.outboxDirectory}/${mediaId}`;
+  }
+
+  private async findStoredFile(url: string): Promise<StoredFile | undefined> {
+    for (const directory of this.directories) {
+      const path = getPath(directory, url);
       const uri = await fileStorage.findUri(path);
-      if (uri !== null) return { path, uri };
+      if (uri !== null) return { path, uri, sizeBytes: await fileStorage.readSize(path) };
     }
     return undefined;
   }
 
-  private async loadFile(url: string, options: DownloadOptions) {
-    if (!(await this.isStored(url))) await this.download(url, options);
-    const file = await this.findStoredFile(url);
-    if (!file) throw new RequestError(null);
-    return file;
+  private async updateIndex(url: string): Promise<void> {
+    await this.index.setStoredBytes(url, (await this.findStoredFile(url))?.sizeBytes ?? null);
   }
 
-  private async download(url: string, options: DownloadOptions): Promise<void> {
-    const path = this.getUrlPaths(url).download;
-    await fileStorage.downloadFile(path, this.account.serverUrl + url, this.authorizationHeaders, options).catch(() => {
+  private async removeCopies(url: string, directories: string[]): Promise<void> {
+    for (const directory of directories) await fileStorage.removeFile(getPath(directory, url));
+    await this.updateIndex(url);
+  }
+
+  private loadFile(url: string, directory: string, options: LoadOptions): Promise<StoredFile> {
+    const findOrDownloadFile = async (signal: AbortSignal) => {
+      if (!(await this.isStored(url))) await this.downloadFile(url, getPath(directory, url), signal);
+      const file = await this.findStoredFile(url);
+      if (!file) throw new RequestError(null);
+      return file;
+    };
+    return this.downloads.joinDownload(url, findOrDownloadFile, options.signal);
+  }
+
+  private async downloadFile(url: string, path: string, signal: AbortSignal): Promise<void> {
+    const onProgress = (byteCount: number) => this.index.setReceivedBytes(url, byteCount);
+    this.index.beginDownload(url);
+    try {
+      await fileStorage.downloadFile(path, this.account.serverUrl + url, this.authorizationHeaders, {
+        onProgress,
+        signal,
+      });
+      // A Wi-Fi login page also answers with status 200.
+      if (signal.aborted || !(await readMediaType(path))) await fileStorage.removeFile(path);
+      await this.updateIndex(url);
+    } catch {
       throw new RequestError(null);
-    });
-    // A Wi-Fi login page also answers with status 200.
-    if (!(await readMediaType(path))) await fileStorage.removeFile(path);
+    } finally {
+      this.index.endDownload(url);
+    }
   }
 }

@@ -4,6 +4,12 @@ export interface DownloadOptions {
   signal?: AbortSignal;
 }
 
+export interface StoredFile {
+  path: string;
+  uri: string;
+  sizeBytes: number;
+}
+
 /** Durable files, addressed by relative paths because iOS moves the app's directory with each update. */
 export interface FileStorage {
   /** Copies a file from a picker or the camera, whose own copy may be purged. */
@@ -12,7 +18,12 @@ export interface FileStorage {
   downloadFile(path: string, url: string, headers: Record<string, string>, options: DownloadOptions): Promise<void>;
   /** Returns a URI that images, viewers and the share sheet can open, or null if the file does not exist. */
   findUri(path: string): Promise<string | null>;
+  /** Returns an empty list if `directory` does not exist. It must have no subdirectories. */
+  listFiles(directory: string): Promise<{ name: string; sizeBytes: number }[]>;
+  readSize(path: string): Promise<number>;
   readFirstBytes(path: string, byteCount: number): Promise<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes at the end of the file. */
+  readBytes(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
   readBase64(path: string): Promise<string>;
   /** Returns the value to append to a `FormData`. */
   createFormPart(path: string): Promise<Blob>;

@@ -1,3 +1,5 @@
 export type CatalogParams = {
   CatalogFile: { catalogFileId: string };
+  CatalogProduct: { productId: string };
+  PrepareForFair: undefined;
 };

@@ -1,0 +1,47 @@
+import { catalogFileSchema, type CatalogFile } from '@/domain/catalogFiles/schema';
+import { createAccountStorage } from '@/services/accountStorage';
+import { RequestError } from '@/services/api/requestError';
+import type { StoredFile } from '@/services/files/types';
+import type { Workspace } from '@/services/workspace';
+import { readDocuments } from '@/sync/storedDocuments';
+
+/** A marker records which `fileUrl` of a catalog file was downloaded last, so that a replacement can be detected. */
+const MARKER_KEY_PREFIX = 'offlineCatalogFile/';
+const markerSchema = catalogFileSchema.pick({ id: true, fileUrl: true });
+
+/** For background downloads: the file stays listed as not downloaded, and the next run retries it. */
+export function ignoreRequestError(error: unknown): void {
+  if (!(error instanceof RequestError)) throw error;
+}
+
+/** Returns the device's copy of a catalog file, downloading it first if necessary. */
+export async function loadOfflineCopy(
+  { account, mediaFiles }: Workspace,
+  { id, fileUrl }: CatalogFile,
+  signal?: AbortSignal,
+): Promise<StoredFile> {
+  const storedFile = await mediaFiles.loadDocument(fileUrl, { signal });
+  // A full disk must not prevent a stored file from opening.
+  await createAccountStorage(account)
+    .write(MARKER_KEY_PREFIX + id, JSON.stringify({ id, fileUrl }))
+    .catch(console.error);
+  return storedFile;
+}
+
+export async function removeOfflineCopy({ account, mediaFiles }: Workspace, file: CatalogFile): Promise<void> {
+  await mediaFiles.removeDocument(file.fileUrl);
+  await createAccountStorage(account).remove(MARKER_KEY_PREFIX + file.id);
+}
+
+/** Deletes the copies that are not among `currentFiles`, and downloads the replacement of each replaced one. */
+export async function refreshOfflineCopies(workspace: Workspace, currentFiles: CatalogFile[]): Promise<void> {
+  const { account, mediaFiles } = workspace;
+  for (const url of await mediaFiles.listDocumentUrls()) {
+    if (!currentFiles.some((file) => file.fileUrl === url)) await mediaFiles.removeDocument(url);
+  }
+  const markers = await readDocuments(createAccountStorage(account), MARKER_KEY_PREFIX, markerSchema);
+  for (const file of currentFiles) {
+    const isReplaced = markers.some((marker) => marker.id === file.id && marker.fileUrl !== file.fileUrl);
+    if (isReplaced) await loadOfflineCopy(workspace, file).catch(ignoreRequestError);
+  }
+}
