@@ -1,5 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useReminders } from '@/features/followUps';
+import { useOfflineCopyRefresh } from '@/features/catalog';
 import { useLanguageUpload } from '@/features/settings';
 import { useSelectedStand } from '@/features/stands';
 import { CurrentStandContext, reportDraftError, useWorkspace } from '@/hooks';
@@ -21,6 +22,7 @@ export function SignedInNavigator() {
   const navigationRef = useNavigationContainerRef<RootParams>();
   const currentStand = useSelectedStand();
   useLanguageUpload();
+  useOfflineCopyRefresh();
   useReminders(navigationRef, currentStand?.event.id);
 
   /** Returns to the form that was open when the app was killed or the session expired. */

@@ -70,6 +70,7 @@ export async function openWorkspace(
     stopScheduler();
     unsubscribeFromNetwork();
     unsubscribeFromConnection();
+    mediaFiles.close();
     try {
       await engine.close();
       await removeToken();
