@@ -1,15 +1,17 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useReminders } from '@/features/followUps';
+import { useState } from 'react';
 import { useOfflineCopyRefresh } from '@/features/catalog';
+import { useReminders } from '@/features/followUps';
 import { useLanguageUpload } from '@/features/settings';
 import { useSelectedStand } from '@/features/stands';
-import { CurrentStandContext, reportDraftError, useWorkspace } from '@/hooks';
+import { CurrentStandContext } from '@/hooks';
 import { useTheme } from '@/theme';
 import type { RootParams, Routes } from '@/types/navigation';
 import { HomeNavigator, SideRailLayout } from './HomeNavigator';
 import { createLinking, DOCUMENT_TITLE_OPTIONS, RootStack } from './RootStack';
 import { signedInRoutes } from './routes';
 import { TAB_PATHS } from './tabs';
+import { useDraftResumption } from './useDraftResumption';
 
 const allRoutes: Routes = { Home: { component: HomeNavigator, path: '' }, ...signedInRoutes };
 const routesWithoutStand: Routes = Object.fromEntries(
@@ -18,20 +20,13 @@ const routesWithoutStand: Routes = Object.fromEntries(
 const linking = createLinking(allRoutes, 'Home', { Home: { path: '', screens: TAB_PATHS } });
 
 export function SignedInNavigator() {
-  const { drafts } = useWorkspace();
   const navigationRef = useNavigationContainerRef<RootParams>();
   const currentStand = useSelectedStand();
   useLanguageUpload();
   useOfflineCopyRefresh();
   useReminders(navigationRef, currentStand?.event.id);
-
-  /** Returns to the form that was open when the app was killed or the session expired. */
-  function resumeInterruptedDraft() {
-    const openDrafts = drafts.all.get().filter((draft) => draft.isOpen);
-    const resumedDraft = openDrafts.find((draft) => draft.eventId === (currentStand?.event.id ?? null));
-    for (const draft of openDrafts) if (draft !== resumedDraft) drafts.close(draft.key).catch(reportDraftError);
-    if (resumedDraft) navigationRef.resetRoot({ routes: [{ name: 'Home' }, resumedDraft.route] });
-  }
+  const [isReady, setIsReady] = useState(false);
+  useDraftResumption(navigationRef, isReady, currentStand?.event.id ?? null);
 
   return (
     <CurrentStandContext value={currentStand}>
@@ -40,7 +35,7 @@ export function SignedInNavigator() {
         theme={useTheme()}
         linking={linking}
         documentTitle={DOCUMENT_TITLE_OPTIONS}
-        onReady={resumeInterruptedDraft}
+        onReady={() => setIsReady(true)}
       >
         <RootStack
           routes={currentStand ? allRoutes : routesWithoutStand}

@@ -13,6 +13,7 @@ export function describeError(error: unknown): RefusalBody {
   if (error instanceof Refusal) return describeRefusal(error, translateKey);
   if (error instanceof RequestError)
     return error.refusal ?? { code: 'unreachable', message: i18n.t('errors.unreachable') };
+  console.warn(error);
   return { code: 'storage_failed', message: i18n.t('errors.storage_failed') };
 }
 

@@ -14,9 +14,9 @@ export function getAccountKey({ serverUrl, userId }: Account): string {
 export function createAccountStorage(account: Account): KeyValueStorage {
   const qualifyKey = (key: string) => `${getAccountKey(account)}|${key}`;
   return {
-    async readValues(keyPrefix) {
+    async readEntries(keyPrefix) {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(qualifyKey(keyPrefix)));
-      return (await AsyncStorage.multiGet(keys)).flatMap(([, value]) => value ?? []);
+      return (await AsyncStorage.multiGet(keys)).map(([key, value]) => [key.slice(qualifyKey('').length), value ?? '']);
     },
     write: (key, value) => AsyncStorage.setItem(qualifyKey(key), value),
     remove: (key) => AsyncStorage.removeItem(qualifyKey(key)),

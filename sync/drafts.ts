@@ -24,6 +24,8 @@ export const draftSchema = z.object({
   isOpen: z.boolean(),
   /** Set while the user edits a write that needs attention; saving replaces that write. */
   replacedWriteId: z.string().nullable(),
+  /** Still equal to the form of the replaced write, so leaving it loses nothing. */
+  isUnchangedCopy: z.boolean().optional(),
   updatedAt: z.number(),
   /** One entry per step of a flow. `baseValues` is what the form started from, to find the edited fields. */
   forms: z.record(z.string(), z.object({ values: formValuesSchema, baseValues: formValuesSchema })),
@@ -46,7 +48,7 @@ export class DraftStore {
   constructor(private readonly storage: KeyValueStorage) {}
 
   async load(): Promise<void> {
-    const drafts = await readDocuments(this.storage, KEY_PREFIX, draftSchema);
+    const { documents: drafts } = await readDocuments(this.storage, KEY_PREFIX, draftSchema);
     this.all.set(drafts.sort((left, right) => right.updatedAt - left.updatedAt));
   }
 
@@ -79,7 +81,8 @@ export class DraftStore {
   /** Records that the user left the form. A draft without any input is removed. */
   async close(key: string): Promise<void> {
     const draft = this.find(key);
-    if (draft) await (hasInput(draft) ? this.save({ ...draft, isOpen: false }) : this.remove(key));
+    if (draft)
+      await (hasInput(draft) && !draft.isUnchangedCopy ? this.save({ ...draft, isOpen: false }) : this.remove(key));
   }
 
   remove(key: string): Promise<void> {

@@ -45,6 +45,14 @@ describe('saving', () => {
     expect(device.engine.records.find('conversations')).toEqual([]);
   });
 
+  it('does not overwrite a stored write that it cannot read', async () => {
+    await device.ports.storage.write('queue/1', '{"formatVersion":99}');
+    await device.restart();
+    await submitConversation();
+    await device.restart();
+    expect(device.engine.queue.unreadableEntries).toEqual(['{"formatVersion":99}']);
+  });
+
   it('keeps a pending edit on top of a refresh', async () => {
     const { id } = await createPerson(manager);
     await device.sync();
@@ -93,6 +101,16 @@ describe('sending', () => {
       ['next'],
       [{ problem: { code: 'repeated_failure' } }],
     ]);
+  });
+
+  it('retries a write that was set aside once the feed shows that it arrived', async () => {
+    await submitConversation('arrived');
+    device.network = (request, forward) =>
+      forward(request).then((response) => (request.path === '/health' ? response : null));
+    await device.sync(5);
+    device.goOnline();
+    await device.sync();
+    expect([await listServerNotes(), device.listWrites()]).toEqual([['arrived'], []]);
   });
 
   it('never sets a throttled write aside', async () => {
@@ -167,6 +185,12 @@ describe('pulling', () => {
       [],
       false,
     ]);
+  });
+
+  it('reports a feed that keeps failing while the API is healthy', async () => {
+    device.network = (request, forward) => (request.path === '/changes' ? { status: 200, body: {} } : forward(request));
+    await device.sync(3);
+    expect(device.engine.isPullFailing.get()).toBe(true);
   });
 
   it('does not notify readers when a poll finds nothing', async () => {

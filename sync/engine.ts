@@ -49,6 +49,10 @@ export class SyncEngine {
     return this.puller.progress;
   }
 
+  get isPullFailing() {
+    return this.puller.isFailing;
+  }
+
   async open(): Promise<void> {
     await this.confirmed.open();
     await this.queue.load(await this.context.acceptedWrites.readLastSequence());

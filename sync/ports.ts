@@ -4,7 +4,7 @@ import type { QueuedWrite } from './queuedWrite';
 
 /** Durable storage that belongs to one server and one user. */
 export interface KeyValueStorage {
-  readValues(keyPrefix: string): Promise<string[]>;
+  readEntries(keyPrefix: string): Promise<[key: string, value: string][]>;
   write(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
 }

@@ -8,32 +8,38 @@ import { UNREAD_SCOPE_STATE } from './acceptance';
 import type { SyncContext } from './context';
 import { Observable } from './observable';
 import type { ScopeState } from './ports';
-import { recoverFromRestore, retryRecoveringWrites } from './restoreRecovery';
+import { recoverFromRestore } from './restoreRecovery';
+import { retryResolvedWrites } from './retryPolicy';
 
 /** How often unselected events are refreshed, and how often an unchanged `syncedAt` is written to disk. */
 const BACKGROUND_INTERVAL_MS = 60_000;
+/** A poll that the network dropped must not delay the next one for long. */
+const POLL_TIMEOUT_MS = 3000;
+const REPORTED_FAILURE_COUNT = 3;
 
 /** Reads the change feeds into the replica. */
 export class Puller {
   /** From 0 to 1 while a feed of several pages is being read, otherwise null. */
   readonly progress = new Observable<number | null>(null);
+  /** The API is reachable, but its feed repeatedly fails or cannot be parsed. */
+  readonly isFailing = new Observable(false);
+  private readonly failureCountsByScope = new Map<string, number>();
 
   constructor(private readonly context: SyncContext) {}
 
   async pullChanges(): Promise<void> {
-    const { records, storageLock } = this.context;
+    const { records, connection, storageLock } = this.context;
+    if (connection.state.get() === 'offline' && !(await connection.checkHealth())) return;
     const previousPosition = this.getState(COMPANY_SCOPE).position;
     if (!(await this.pullScope(COMPANY_SCOPE))) return;
     // All scopes share one counter, so an event at the company's position has nothing new.
     const { position } = this.getState(COMPANY_SCOPE);
     const { eventIds } = records.getActor();
-    await storageLock.runExclusive(async () => {
-      await this.removeEventsExcept(eventIds);
-      if (position !== previousPosition) await retryRecoveringWrites(this.context);
-    });
+    await storageLock.runExclusive(() => this.removeEventsExcept(eventIds));
 
     const outdatedEventIds = eventIds.filter((eventId) => this.getState(eventId).position < position);
     if (records.eventId !== null && outdatedEventIds.includes(records.eventId)) await this.pullScope(records.eventId);
+    if (position !== previousPosition) await storageLock.runExclusive(() => retryResolvedWrites(this.context));
     // One page per poll, so downloading other events never delays the selected one.
     const backgroundEventId = outdatedEventIds.find((eventId) => eventId !== records.eventId && this.isDue(eventId));
     if (backgroundEventId) await this.pullPage(backgroundEventId);
@@ -78,13 +84,21 @@ export class Puller {
     return acceptedWrites.listUnverifiedCommitIds(MAX_VERIFIED_COMMITS_PER_REQUEST);
   }
 
+  private trackFailures(scope: string, hasFailed: boolean): void {
+    this.failureCountsByScope.set(scope, hasFailed ? (this.failureCountsByScope.get(scope) ?? 0) + 1 : 0);
+    this.isFailing.set(Math.max(...this.failureCountsByScope.values()) >= REPORTED_FAILURE_COUNT);
+  }
+
   private async pullPage(scope: string): Promise<ChangePage | undefined> {
     const { connection, acceptedWrites, storageLock } = this.context;
     const commitIds = await storageLock.runExclusive(() => this.listCommitsToVerify(scope));
     const query = { scope, cursor: this.getState(scope).cursor ?? undefined, commits: commitIds.join() || undefined };
-    const result = await connection.request({ method: 'GET', path: '/changes', query }, changePageSchema);
+    // A download, or a poll that may have failed only for being slow, gets the default timeout.
+    const timeoutMs =
+      this.getState(scope).isResetting || this.failureCountsByScope.get(scope) ? undefined : POLL_TIMEOUT_MS;
+    const result = await connection.request({ method: 'GET', path: '/changes', query, timeoutMs }, changePageSchema);
 
-    if (result.kind === 'failed') await connection.checkHealth();
+    this.trackFailures(scope, result.kind === 'failed' && (await connection.checkHealth()));
     if (result.kind === 'refused' && result.refusal.code === 'history_diverged') {
       await storageLock.runExclusive(() => recoverFromRestore(this.context));
     }

@@ -20,7 +20,7 @@ export const queuedWriteSchema = z.object({
   /** Names the affected record on the Sync screen, even when that record is no longer on the device. */
   subject: z.string(),
   /** The form that produced the write, so that Edit can reopen it. */
-  draft: draftSchema.nullable(),
+  draft: draftSchema.nullable().catch(null),
   queuedAt: z.number(),
   /** Files that must be uploaded before the command is sent. */
   mediaIds: z.array(z.string()),

@@ -3,9 +3,6 @@ import type { SyncContext } from './context';
 
 const RETENTION_MS = 14 * 24 * 60 * 60_000;
 
-/** After a restore these can mean that another device has not yet resent the record that a write refers to. */
-const MISSING_RECORD_CODES = ['not_found', 'event_forbidden', 'invalid_input'];
-
 /** Queues the accepted writes again and restarts every feed. Each step can be repeated after an interruption. */
 export async function recoverFromRestore({ acceptedWrites, queue, confirmed }: SyncContext): Promise<void> {
   const acceptedEntries = await acceptedWrites.list();
@@ -16,14 +13,6 @@ export async function recoverFromRestore({ acceptedWrites, queue, confirmed }: S
     await confirmed.updateScope(scope, { markStale: true, changes: [], state: { ...UNREAD_SCOPE_STATE, syncedAt } });
   }
   await acceptedWrites.remove(acceptedEntries.map((entry) => entry.write.id));
-}
-
-/** Called when the server has new changes, which may include the records that recovering writes were missing. */
-export async function retryRecoveringWrites({ queue }: SyncContext): Promise<void> {
-  for (const { id, isRecovering, problem } of queue.writes.get()) {
-    if (isRecovering && problem && MISSING_RECORD_CODES.includes(problem.code))
-      await queue.update(id, { problem: null });
-  }
 }
 
 export async function pruneAcceptedWrites({ acceptedWrites, mediaOutbox, clock }: SyncContext): Promise<void> {

@@ -1,3 +1,4 @@
+import { commands } from '@/domain/commands/registry';
 import type { RefusalBody } from '@/domain/protocol/http';
 import type { ApiResult } from './connection';
 import type { SyncContext } from './context';
@@ -9,6 +10,23 @@ const MAX_BACKOFF_MS = 30_000;
 
 /** Has no message of its own: the app translates the code. */
 const REPEATED_FAILURE: RefusalBody = { code: 'repeated_failure', message: '' };
+
+/** After a restore these can mean that another device has not yet resent the record that a write refers to. */
+const MISSING_RECORD_CODES = ['not_found', 'event_forbidden', 'invalid_input'];
+
+/** Called after the server's new changes were pulled, which may have removed the cause of a problem. */
+export async function retryResolvedWrites({ queue, records }: SyncContext): Promise<void> {
+  for (const { id, command, recordId, createdIds, isRecovering, problem } of queue.writes.get()) {
+    if (!problem) continue;
+    const mayHaveArrived = isRecovering && MISSING_RECORD_CODES.includes(problem.code);
+    // The record is in the feed, so only the responses were lost and a replay will succeed.
+    const isCommitted =
+      problem.code === REPEATED_FAILURE.code &&
+      createdIds.includes(recordId) &&
+      Boolean(records.get(commands[command].collection, recordId)?.version);
+    if (mayHaveArrived || isCommitted) await queue.update(id, { problem: null });
+  }
+}
 
 interface RetryState {
   attemptCount: number;

@@ -1,22 +1,12 @@
-/** Prevents overlapping runs of `task`. Calls made during a run share one further run after it. */
+import { Mutex } from 'async-mutex';
+
+/** Prevents overlapping runs of `task`. Calls made during a run share the next one. */
 export function createSingleFlight(task: () => Promise<void>): () => Promise<void> {
-  let activeRun: Promise<void> | undefined;
-  let isRunRequested = false;
-
-  async function runWhileRequested(): Promise<void> {
-    try {
-      while (isRunRequested) {
-        isRunRequested = false;
-        await task();
-      }
-    } finally {
-      activeRun = undefined;
-    }
-  }
-
-  return () => {
-    isRunRequested = true;
-    activeRun ??= Promise.resolve().then(runWhileRequested);
-    return activeRun;
-  };
+  const runLock = new Mutex();
+  let nextRun: Promise<void> | undefined;
+  return () =>
+    (nextRun ??= runLock.runExclusive(() => {
+      nextRun = undefined;
+      return task();
+    }));
 }

@@ -1,17 +1,20 @@
 import type { z } from 'zod';
 import type { KeyValueStorage } from './ports';
 
-/** Reads the JSON documents under `keyPrefix`. One that `schema` rejects is skipped but stays on disk. */
+/** Reads the JSON documents under `keyPrefix`. Those that `schema` rejects are returned as text, by key. */
 export async function readDocuments<Schema extends z.ZodType>(
   storage: KeyValueStorage,
   keyPrefix: string,
   schema: Schema,
-): Promise<z.output<Schema>[]> {
-  return (await storage.readValues(keyPrefix)).flatMap((json) => {
+) {
+  const documents: z.output<Schema>[] = [];
+  const unreadableEntries: Record<string, string> = {};
+  for (const [key, json] of await storage.readEntries(keyPrefix)) {
     try {
-      return [schema.parse(JSON.parse(json))];
+      documents.push(schema.parse(JSON.parse(json)));
     } catch {
-      return [];
+      unreadableEntries[key] = json;
     }
-  });
+  }
+  return { documents, unreadableEntries };
 }

@@ -1,5 +1,7 @@
 import { listStrings, type QueuedWrite } from './queuedWrite';
 
+const UNEDITED_INPUT_FIELDS = ['id', 'baseNotes'];
+
 function usesRecordCreatedBy(write: QueuedWrite, earlier: QueuedWrite): boolean {
   return earlier.createdIds.length > 0 && listStrings(write.input).some((value) => earlier.createdIds.includes(value));
 }
@@ -9,7 +11,7 @@ function conflictsWith(write: QueuedWrite, earlier: QueuedWrite): boolean {
   if (write.recordId !== earlier.recordId) return false;
   return (
     write.command !== earlier.command ||
-    Object.keys(write.input).some((field) => field !== 'id' && field in earlier.input)
+    Object.keys(write.input).some((field) => !UNEDITED_INPUT_FIELDS.includes(field) && field in earlier.input)
   );
 }
 

@@ -12,14 +12,22 @@ function sortBySequence(writes: QueuedWrite[]): QueuedWrite[] {
 /** Unsent writes in order, one storage key each. Memory changes only after the disk has. */
 export class WriteQueue {
   readonly writes = new Observable<readonly QueuedWrite[]>([]);
+  /** Entries that are damaged or come from a newer version of the app. They stay on disk and are not sent. */
+  unreadableEntries: string[] = [];
   private lastSequence = 0;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   async load(lastAcceptedSequence: number): Promise<void> {
-    const writes = sortBySequence(await readDocuments(this.storage, KEY_PREFIX, queuedWriteSchema));
-    this.lastSequence = Math.max(lastAcceptedSequence, writes.at(-1)?.sequence ?? 0);
-    this.writes.set(writes);
+    const { documents, unreadableEntries } = await readDocuments(this.storage, KEY_PREFIX, queuedWriteSchema);
+    const unreadableSequences = Object.keys(unreadableEntries).map((key) => Number(key.slice(KEY_PREFIX.length)));
+    this.lastSequence = Math.max(
+      lastAcceptedSequence,
+      ...unreadableSequences,
+      ...documents.map((write) => write.sequence),
+    );
+    this.unreadableEntries = Object.values(unreadableEntries);
+    this.writes.set(sortBySequence(documents));
   }
 
   allocateSequence(): number {

@@ -2,8 +2,11 @@ import type { z } from 'zod';
 import type { Actor } from '../access/permissions';
 import type { ChangeWriter } from '../records/changeSet';
 import type { CollectionName, RecordTypes } from '../records/collections';
-import { getRecord, type Reading } from '../records/reading';
+import { matchFields } from '../records/query';
+import { findRecord, type Reading } from '../records/reading';
 import { Refusal } from './refusal';
+
+const SHARED_ID_COLLECTIONS: CollectionName[] = ['people', 'leads', 'aliases'];
 
 export interface CommandContext {
   actor: Actor;
@@ -44,9 +47,10 @@ export function* claimId(
   context: CommandContext,
 ): Reading<string> {
   if (requestedId === undefined) return context.createId();
-  const isAliased = collection === 'people' || collection === 'leads';
-  const isInUse =
-    (yield* getRecord(collection, requestedId)) ?? (isAliased && (yield* getRecord('aliases', requestedId)));
-  if (isInUse) throw new Refusal(409, 'id_in_use');
+  // People and leads share the aliases, so their ids must be unique among all three.
+  const checkedCollections = SHARED_ID_COLLECTIONS.includes(collection) ? SHARED_ID_COLLECTIONS : [collection];
+  for (const checkedCollection of checkedCollections) {
+    if (yield* findRecord(checkedCollection, matchFields({ id: requestedId }))) throw new Refusal(409, 'id_in_use');
+  }
   return requestedId;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '@/components/layout';
 import { CountBadge, type IconName } from '@/components/ui';
-import { useObservableSelector, useStackNavigation, useWorkspace } from '@/hooks';
+import { useObservable, useObservableSelector, useStackNavigation, useWorkspace } from '@/hooks';
 import type { Tone } from '@/theme';
 
 interface SyncSummary {
@@ -13,9 +13,12 @@ interface SyncSummary {
 
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
-  const { queue, connection } = useWorkspace().engine;
+  const { queue, connection, isPullFailing } = useWorkspace().engine;
   const count = useObservableSelector(queue.writes, (writes) => writes.length);
-  const problemCount = useObservableSelector(queue.writes, (writes) => writes.filter((write) => write.problem).length);
+  const problemCount =
+    useObservableSelector(queue.writes, (writes) => writes.filter((write) => write.problem).length) +
+    queue.unreadableEntries.length;
+  const isFailing = useObservable(isPullFailing);
   const isOnline = useObservableSelector(connection.state, (state) => state === 'online');
 
   if (problemCount > 0) {
@@ -36,6 +39,7 @@ export function useSyncSummary(): SyncSummary {
   }
   if (count > 0)
     return { icon: 'upload-cloud-2-line', tone: 'warning', label: t('sync.summary.sending', { count }), count };
+  if (isFailing) return { icon: 'alert-line', tone: 'warning', label: t('sync.summary.failing'), count };
   return { icon: 'refresh-line', tone: 'success', label: t('sync.summary.upToDate'), count };
 }
 

@@ -54,7 +54,9 @@ export function ProblemCard({ write, problem }: { write: QueuedWrite; problem: R
   const { draft } = write;
 
   function editWrite({ route, ...fields }: Draft) {
-    drafts.save({ ...fields, route, isOpen: true, replacedWriteId: write.id }).catch(reportDraftError);
+    drafts
+      .save({ ...fields, route, isOpen: true, replacedWriteId: write.id, isUnchangedCopy: true })
+      .catch(reportDraftError);
     navigation.dispatch(StackActions.push(route.name, route.params));
   }
 

@@ -41,7 +41,11 @@ export function ShareUnsentWork() {
         baseName: `${t('sync.unsentFileName')} ${dayjs().format('YYYY-MM-DD')}`,
         extension: 'json',
         mediaType: 'application/json',
-        text: JSON.stringify({ ...workspace.account, writes }, null, 2),
+        text: JSON.stringify(
+          { ...workspace.account, writes, unreadableEntries: workspace.engine.queue.unreadableEntries },
+          null,
+          2,
+        ),
       });
     },
     onError: showErrorToast,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CardList, GroupHeading, IconBox, ListRow, Stack } from '@/components/ui';
+import { CardList, GroupHeading, IconBox, ListRow, Notice, Stack } from '@/components/ui';
 import { Screen } from '@/features/shell';
 import { useObservable, useWorkspace } from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
@@ -32,12 +32,15 @@ function SyncListItem({ item }: { item: ListItem }) {
 
 export function SyncScreen() {
   const { t } = useTranslation();
-  const writes = useObservable(useWorkspace().engine.queue.writes);
+  const { queue } = useWorkspace().engine;
+  const writes = useObservable(queue.writes);
+  const hasUnreadableEntries = queue.unreadableEntries.length > 0;
   const problemWrites = writes.filter((write) => write.problem);
   const pendingWrites = writes.filter((write) => !write.problem);
   const header = (
     <Stack style={{ paddingVertical: spacing.lg }}>
       <SyncStatusCard />
+      {hasUnreadableEntries && <Notice tone="error" message={t('sync.unreadable')} />}
     </Stack>
   );
   return (
@@ -46,7 +49,7 @@ export function SyncScreen() {
         data={[...addHeading(t('sync.needsAttention'), problemWrites), ...addHeading(t('sync.pending'), pendingWrites)]}
         renderItem={({ item }) => <SyncListItem item={item} />}
         ListHeaderComponent={header}
-        ListFooterComponent={writes.length > 0 ? <ShareUnsentWork /> : null}
+        ListFooterComponent={writes.length > 0 || hasUnreadableEntries ? <ShareUnsentWork /> : null}
       />
     </Screen>
   );

@@ -21,7 +21,8 @@ export function createRequestSender(serverUrl: string, defaultHeaders: Record<st
       });
       // XMLHttpRequest follows redirects silently, and may turn a POST into a GET on the way.
       const { responseURL } = response.request as XMLHttpRequest;
-      const isRedirected = Boolean(responseURL) && !responseURL.startsWith(serverUrl + path);
+      const isRedirected =
+        Boolean(responseURL) && !new URL(responseURL).href.startsWith(new URL(client.getUri({ url: path })).href);
       return isRedirected ? null : { status: response.status, body: response.data };
     } catch (error) {
       if (isAxiosError(error)) return null;

@@ -5,7 +5,7 @@ export function createMemoryKeyValueStorage() {
   const values = new Map();
   return {
     values,
-    readValues: async (keyPrefix) => [...values].filter(([key]) => key.startsWith(keyPrefix)).map(([, value]) => value),
+    readEntries: async (keyPrefix) => [...values].filter(([key]) => key.startsWith(keyPrefix)),
     write: async (key, value) => void values.set(key, value),
     remove: async (key) => void values.delete(key),
   };
