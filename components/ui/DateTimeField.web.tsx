@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { spacing, typography, useTheme } from '@/theme';
 import type { DateTimeFieldProps } from './dateTimeValue';
@@ -5,7 +6,8 @@ import { Field, useFieldBoxStyle } from './Field';
 
 export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTimeFieldProps) {
   const theme = useTheme();
-  const boxStyle = useFieldBoxStyle({ error: fieldProps.error });
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ isFocused, error: fieldProps.error });
   return (
     <Field {...fieldProps}>
       <View style={boxStyle}>
@@ -15,6 +17,8 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
           aria-invalid={Boolean(fieldProps.error)}
           value={value}
           onChange={(event) => onChange(event.target.value)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={{
             flex: 1,
             alignSelf: 'stretch',

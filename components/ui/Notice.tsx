@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing, TONE_COLORS, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
@@ -38,11 +38,7 @@ export function Notice({ message, tone = 'primary', icon = TONE_ICONS[tone], act
           {message}
         </Text>
       </Row>
-      {actions && (
-        <Row wrap justify="flex-end" style={styles.actions}>
-          {actions}
-        </Row>
-      )}
+      {actions && <View style={styles.actions}>{actions}</View>}
     </Stack>
   );
 }
@@ -50,5 +46,5 @@ export function Notice({ message, tone = 'primary', icon = TONE_ICONS[tone], act
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.control },
   withActions: { paddingBottom: 0 },
-  actions: { columnGap: spacing.xl, rowGap: 0 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.xl },
 });
