@@ -11,6 +11,7 @@ interface SessionState {
   userId: string | null;
   /** The account whose session ended without the user signing out. */
   expiredEmail: string | null;
+  /** The email of the signed-in account or, before that, the one typed on the sign-in screen. */
   email: string | null;
   selectionsByUserId: Record<string, Selection>;
 }
@@ -31,7 +32,11 @@ export const sessionSlice = createSlice({
       state.serverUrl = payload;
       state.expiredEmail = null;
     },
-    startSession(state, { payload }: PayloadAction<{ userId: string; email: string }>) {
+    rememberEmail(state, { payload }: PayloadAction<string>) {
+      state.email = payload;
+    },
+    /** `serverUrl` undoes a change of server during the request, so a token only goes to the server that issued it. */
+    startSession(state, { payload }: PayloadAction<{ serverUrl: string | null; userId: string; email: string }>) {
       return { ...state, ...payload, expiredEmail: null };
     },
     endSession(state, { payload }: PayloadAction<{ isExpired: boolean }>) {
@@ -43,4 +48,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { changeServer, startSession, endSession, selectStand } = sessionSlice.actions;
+export const { changeServer, rememberEmail, startSession, endSession, selectStand } = sessionSlice.actions;

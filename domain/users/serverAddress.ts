@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { requiredLineField } from '../validation/fields';
+import { sanitizeLine } from '../validation/fields';
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\/\//i;
 
@@ -23,7 +23,9 @@ function parseOrigin(address: string): string {
 export function createServerAddressSchema(defaultServerUrl: string) {
   const allowsHttp = defaultServerUrl.startsWith('http://');
   return z.object({
-    address: requiredLineField
+    address: z
+      .string()
+      .overwrite(sanitizeLine)
       .overwrite(parseOrigin)
       .refine((origin) => origin !== '', 'invalid_server_address')
       .refine((origin) => allowsHttp || origin.startsWith('https://'), 'https_required'),

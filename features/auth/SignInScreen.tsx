@@ -1,63 +1,52 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
-import { EMAIL_INPUT_PROPS, FormPasswordField, FormTextField } from '@/components/form';
 import { PlainFrame } from '@/components/layout';
-import { Button, Notice, Row, Stack } from '@/components/ui';
-import { credentialsSchema, signInResponseSchema } from '@/domain/users/signIn';
+import { Button, Row, Stack, Text } from '@/components/ui';
+import { formatServerUrl } from '@/domain/users/serverAddress';
 import { LanguageChips } from '@/features/settings';
-import { describeError, useSchemaForm, useServerUrl } from '@/hooks';
-import { createPublicApi } from '@/services/api/publicApi';
-import { describeDevice } from '@/services/credentials';
-import { useDeviceState } from '@/store';
+import { useServerUrl, useStackNavigation } from '@/hooks';
+import { CAN_CHANGE_SERVER } from '@/services/api/defaultServer';
 import { BrandHeading } from './BrandHeading';
-import { useCompleteSignIn } from './useCompleteSignIn';
+import { SignInForm } from './SignInForm';
+
+/** Takes the place of the form in a build without a default server. */
+function FirstServerChoice() {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <>
+      <BrandHeading subtitle={t('server.firstMessage')} />
+      <Button icon="qr-scan-2-line" label={t('server.scan')} onPress={() => navigation.navigate('ScanServer')} />
+      <Button variant="secondary" label={t('server.type')} onPress={() => navigation.navigate('EnterServer')} />
+    </>
+  );
+}
+
+function ServerFooter({ serverUrl }: { serverUrl: string }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <Row wrap justify="center" style={{ rowGap: 0 }}>
+      <Text variant="caption" color="caption">
+        {formatServerUrl(serverUrl)}
+      </Text>
+      <Button variant="link" label={t('server.change')} onPress={() => navigation.navigate('EnterServer')} />
+    </Row>
+  );
+}
 
 export function SignInScreen() {
-  const { t, i18n } = useTranslation();
   const serverUrl = useServerUrl();
-  const completeSignIn = useCompleteSignIn();
-  const expiredEmail = useDeviceState((state) => state.session.expiredEmail);
-  const form = useSchemaForm(credentialsSchema, { email: expiredEmail ?? '', password: '' });
-
-  const signIn = useMutation({
-    async mutationFn(credentials: z.output<typeof credentialsSchema>) {
-      const callApi = createPublicApi(serverUrl, i18n.language);
-      const body = { ...credentials, device: await describeDevice(serverUrl) };
-      await completeSignIn(await callApi({ method: 'POST', path: '/auth/login', body }, signInResponseSchema));
-    },
-  });
-  const submitForm = () => void form.handleSubmit((credentials) => signIn.mutate(credentials))();
-
+  const hasServer = serverUrl !== '';
   return (
     <PlainFrame>
       <Row justify="flex-end">
         <LanguageChips isCompact />
       </Row>
       <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
-        <BrandHeading subtitle={t('signIn.subtitle')} />
-        {expiredEmail !== null && <Notice tone="warning" message={t('signIn.sessionExpired')} />}
-        <FormTextField
-          form={form}
-          name="email"
-          next="password"
-          label={t('signIn.email')}
-          placeholder={t('signIn.emailPlaceholder')}
-          autoComplete="username"
-          {...EMAIL_INPUT_PROPS}
-        />
-        <FormPasswordField
-          form={form}
-          name="password"
-          label={t('signIn.password')}
-          placeholder={t('signIn.passwordPlaceholder')}
-          autoComplete="current-password"
-          enterKeyHint="done"
-          onSubmitEditing={submitForm}
-        />
-        {signIn.error && <Notice tone="error" message={describeError(signIn.error).message} />}
-        <Button label={t('signIn.submit')} isBusy={signIn.isPending} onPress={submitForm} />
+        {/* The key clears a password that was typed for another server. */}
+        {hasServer ? <SignInForm key={serverUrl} /> : <FirstServerChoice />}
       </Stack>
+      {hasServer && CAN_CHANGE_SERVER && <ServerFooter serverUrl={serverUrl} />}
     </PlainFrame>
   );
 }

@@ -3,10 +3,12 @@ import { Avatar, Card, IconBox, ListRow, ListRowContent, SingleChoiceChips } fro
 import { Screen } from '@/features/shell';
 import { useRecord, useWorkspace } from '@/hooks';
 import { chooseTheme, THEME_PREFERENCES, useDeviceDispatch, useDeviceState } from '@/store';
+import type { ScreenProps } from '@/types/navigation';
 import { LanguageChips } from './LanguageChips';
 import { SignOutRow } from './SignOutRow';
+import { VersionFooter } from './VersionFooter';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const dispatch = useDeviceDispatch();
   const theme = useDeviceState((state) => state.preferences.theme);
@@ -33,7 +35,13 @@ export function SettingsScreen() {
           onChange={(value) => dispatch(chooseTheme(value))}
         />
       </Card>
+      <ListRow
+        title={t('password.change')}
+        leading={<IconBox icon="lock-password-line" />}
+        onPress={() => navigation.navigate('ChangePassword')}
+      />
       <SignOutRow />
+      <VersionFooter />
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { showToast } from '@/components/ui';
+import { invitedUserSchema } from '@/domain/users/accounts';
+import { useWorkspace } from '@/hooks';
+import type { CallApi } from '@/services/api/publicApi';
+
+const ACCOUNT_QUERY_KEY = 'account';
+const REFETCH_INTERVAL_MS = 15_000;
+
+/** Reads a part of an account that is not replicated to devices. */
+export function useAccountResource<Body>(
+  userId: string,
+  resource: 'devices' | 'invitation' | 'workload',
+  schema: z.ZodType<Body>,
+) {
+  const { callApi } = useWorkspace();
+  return useQuery({
+    queryKey: [ACCOUNT_QUERY_KEY, userId, resource],
+    queryFn: () => callApi({ method: 'GET', path: `/users/${userId}/${resource}` }, schema),
+    refetchInterval: REFETCH_INTERVAL_MS,
+    gcTime: 0,
+  });
+}
+
+/** Like `callApi`, for requests that change an account: a success refreshes what the screens show. */
+export function useAccountApi(): CallApi {
+  const { callApi, syncNow } = useWorkspace();
+  const queryClient = useQueryClient();
+  return async (request, schema) => {
+    const body = await callApi(request, schema);
+    void syncNow();
+    void queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+    return body;
+  };
+}
+
+export function useInvitationResend(userId: string) {
+  const { t } = useTranslation();
+  const callAccountApi = useAccountApi();
+  return useMutation({
+    mutationFn: () =>
+      callAccountApi({ method: 'POST', path: `/users/${userId}/invitation`, body: {} }, invitedUserSchema),
+    onSuccess({ mailDelivery }) {
+      if (mailDelivery === 'sent') showToast({ message: t('accounts.invite.sent') });
+    },
+  });
+}

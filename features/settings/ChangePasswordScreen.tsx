@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { FormPasswordField } from '@/components/form';
+import { Notice, showToast } from '@/components/ui';
+import { passwordChangeSchema } from '@/domain/users/passwords';
+import { emptyResponseSchema } from '@/domain/users/signIn';
+import { RequestBar, Screen } from '@/features/shell';
+import { useFormRequest, useSchemaForm, useWorkspace } from '@/hooks';
+import type { ScreenProps } from '@/types/navigation';
+import { NewPasswordField } from './NewPasswordField';
+
+/** Keeps no draft, because a draft would write the passwords to disk. */
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
+  const { t } = useTranslation();
+  const { callApi } = useWorkspace();
+  const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
+  const request = useFormRequest(
+    form,
+    (body) => callApi({ method: 'PUT', path: '/me/password', body }, emptyResponseSchema),
+    () => {
+      showToast({ message: t('password.changed') });
+      navigation.goBack();
+    },
+  );
+  return (
+    <Screen title={t('password.change')} footer={<RequestBar request={request} label={t('common.save')} />}>
+      <FormPasswordField
+        form={form}
+        name="currentPassword"
+        next="newPassword"
+        label={t('password.current')}
+        autoComplete="current-password"
+      />
+      <NewPasswordField form={form} name="newPassword" onSubmitEditing={request.submit} />
+      <Notice message={t('password.otherDevices')} />
+    </Screen>
+  );
+}
