@@ -1,0 +1,71 @@
+import { formatMoney, formatNumber } from '@/domain/numbers/formatNumber';
+import { componentsField, MAX_COMPONENT_COUNT, type Template } from '@/domain/products/schema';
+import { parseRowInput, RowError, type Note } from '../notes';
+import { NameIndex } from './nameIndex';
+import type { BrandItem } from './productItem';
+
+type Component = Template['components'][number];
+
+function createRuleNote(name: string, { ruleType, factor }: Component): Note {
+  const style = ruleType === 'share' ? 'percent' : 'decimal';
+  return {
+    key: `imports.changes.${ruleType}`,
+    values: (language) => ({ name, factor: formatNumber(factor, language, { style }) }),
+  };
+}
+
+function createPriceNote(name: string, currency: string, oldPrice: number | undefined, newPrice: number): Note {
+  const prices = oldPrice === undefined ? [newPrice] : [oldPrice, newPrice];
+  return {
+    key: 'imports.changes.price',
+    values: (language) => ({ name, price: prices.map((price) => formatMoney(price, currency, language)).join(' → ') }),
+  };
+}
+
+function listChanges(brandName: string, stored: Component | undefined, component: Component): Note[] {
+  const name = `${brandName} · ${component.name}`;
+  const isRuleChanged = stored?.ruleType !== component.ruleType || stored.factor !== component.factor;
+  const notes = isRuleChanged ? [createRuleNote(name, component)] : [];
+  for (const [currency, price] of Object.entries(component.listPrices)) {
+    const oldPrice = stored?.listPrices[currency];
+    if (oldPrice !== price) notes.push(createPriceNote(name, currency, oldPrice, price));
+  }
+  return notes;
+}
+
+/** A workbook stores 75% as 0.75, so a fraction without a rule is a share. */
+function createComponent(name: string, factor = 1): Component {
+  return { name, ruleType: factor > 0 && factor < 1 ? 'share' : 'perKit', factor, listPrices: {} };
+}
+
+/** Returns the name of the component that a row without one refers to. */
+function getImpliedName(productName: string, stored: Component[], componentsByName: NameIndex<Component>): string {
+  const [firstComponent] = stored;
+  if (!firstComponent || componentsByName.get(productName)) return productName;
+  if (stored.length > 1) throw new RowError({ key: 'imports.reasons.missingComponent' });
+  return firstComponent.name;
+}
+
+/** Updates the `stored` components by name and appends new ones. Those that the file omits stay. */
+export function applyComponents(productName: string, brand: BrandItem, stored: Component[]) {
+  const cell = { field: 'brand', text: brand.name } as const;
+  if (brand.components.length > MAX_COMPONENT_COUNT) {
+    throw new RowError({ ...cell, key: 'validation.too_many', values: { limit: MAX_COMPONENT_COUNT } });
+  }
+  const components = structuredClone(stored);
+  const componentsByName = new NameIndex<Component>();
+  for (const component of components) componentsByName.getOrInsert(component.name, component);
+
+  for (const item of brand.components) {
+    const name = item.name ?? getImpliedName(productName, stored, componentsByName);
+    const component = componentsByName.getOrInsert(name, createComponent(name, item.factor));
+    if (!components.includes(component)) components.push(component);
+    component.ruleType = item.ruleType ?? component.ruleType;
+    component.factor = item.factor ?? component.factor;
+    Object.assign(component.listPrices, item.listPrices);
+  }
+  return {
+    components: parseRowInput(componentsField, components, cell),
+    notes: components.flatMap((component, index) => listChanges(brand.name, stored[index], component)),
+  };
+}
