@@ -16,14 +16,21 @@ export const createLead = defineCommand({
   method: 'POST',
   path: '/leads',
   collection: 'leads',
-  input: attendeeReferenceSchema.extend({ id: idField.optional(), ownerId: idField.optional() }),
+  input: attendeeReferenceSchema.extend({
+    id: idField.optional(),
+    ownerId: idField.optional(),
+    joinsExistingLead: z
+      .boolean()
+      .optional()
+      .describe('Makes id an alias of an existing lead instead of answering 409.'),
+  }),
   *run(input, context) {
     const { actor } = context;
     const { id: eventId } = yield* requireEvent(input.eventId, actor);
     const { id: personId } = yield* resolveAttendee(input, context);
     const existingLead = yield* findLead({ eventId, personId });
     // A refusal would discard the inline person, who was just joined into the person of that lead.
-    if (existingLead && !input.personId) {
+    if (existingLead && (!input.personId || input.joinsExistingLead)) {
       return yield* ensureLead({ id: input.id ?? existingLead.id, eventId, personId }, context);
     }
     if (existingLead) throw new Refusal(409, 'lead_exists', { existingLeadId: existingLead.id });

@@ -6,6 +6,13 @@ export const COMPANY_SCOPE = 'company';
 
 export const MAX_VERIFIED_COMMITS_PER_REQUEST = 50;
 
+export const baseCommitField = z
+  .string()
+  .regex(/^[\w-]{1,32}$/)
+  .describe('The commit of the last accepted write. If a restore lost it, the answer is 409 history_diverged.');
+
+const serverTimeField = z.number().describe('Epoch milliseconds on the clock of the server.');
+
 /** The state of one record at `version`. A null `record` is a removal. */
 export interface FeedChange {
   collection: CollectionName;
@@ -27,6 +34,8 @@ const feedChangeSchema = z.discriminatedUnion(
 export const changePageSchema = z.object({
   cursor: z.string().describe('Opaque. Pass it to the next request for this scope.'),
   position: z.number().describe('Every change of this scope up to this version has been delivered.'),
+  commitId: z.string().describe('The newest commit of any scope.'),
+  serverTime: serverTimeField,
   isReset: z.boolean().describe('The feed starts over: records that it does not deliver again no longer exist.'),
   remainingCount: z.number().describe('How many changes follow this page.'),
   changes: z.array(feedChangeSchema),
@@ -36,6 +45,8 @@ export const changePageSchema = z.object({
 export const commitResponseSchema = z.object({
   commitId: z.string(),
   recordId: z.string(),
+  serverTime: serverTimeField,
+  occurredAt: z.string().describe('When the user made the write, on the clock of the server.'),
   changesByScope: z.record(z.string(), z.array(feedChangeSchema)),
 });
 

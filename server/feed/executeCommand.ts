@@ -13,6 +13,7 @@ import { findOne, runStoreReading } from '../store/reads';
 import type { Head, Store, StoreReader } from '../store/store';
 import { prepareCommit } from './commit';
 import { groupByScope, listPublications, type Publication, type SyncedChange } from './feedEntries';
+import { assertCommitsExist } from './history';
 import type { Commit } from './records';
 
 export interface CommandRequest {
@@ -20,18 +21,20 @@ export interface CommandRequest {
   input: unknown;
   occurredAt: string;
   idempotencyKey?: string;
+  /** The commit of the previous write of the device. Checking it keeps this write from overtaking a lost one. */
+  baseCommitId?: string;
 }
 
 export interface CommandResult {
   /** The main record, or only its id when the actor can no longer read it. */
   record: Identified;
-  commit: CommitResponse;
+  commit: Omit<CommitResponse, 'serverTime' | 'occurredAt'>;
 }
 
 function buildResult(
   command: Command,
   actor: Actor,
-  commit: Omit<CommitResponse, 'changesByScope'>,
+  commit: Pick<CommitResponse, 'commitId' | 'recordId'>,
   publications: Publication[],
 ): CommandResult {
   const visible = publications.filter(({ entry }) => entry.eventId === null || canAccessEvent(actor, entry.eventId));
@@ -73,6 +76,7 @@ export async function executeCommand(store: Store, command: Command, request: Co
   const input = parseInput(command.input, request.input);
 
   return store.runTransaction(async (reader, head) => {
+    await assertCommitsExist(reader, head, [request.baseCommitId]);
     const earlierCommit =
       idempotencyKey && (await findOne(reader, 'commits', matchFields({ userId: actor.id, idempotencyKey })));
     if (earlierCommit)

@@ -1,8 +1,9 @@
 import { isAdministrator, type Actor } from '@/domain/access/permissions';
-import { createFieldRefusal, Refusal } from '@/domain/commands/refusal';
+import { createFieldRefusal } from '@/domain/commands/refusal';
 import { COMPANY_SCOPE, type ChangePage } from '@/domain/protocol/changeFeed';
 import { hashSecret } from '../auth/secrets';
 import type { Store } from '../store/store';
+import { assertCommitsExist } from './history';
 
 const CURSOR_PATTERN = /^(\d{1,15})\.([\w-]+)\.([\w-]*)$/;
 const ACCESS_DIGEST_LENGTH = 10;
@@ -13,6 +14,7 @@ export interface ChangesRequest {
   /** Commits that the device saw accepted. One that is unknown here was lost in a restore. */
   commitIds: string[];
   limit: number;
+  serverTime: number;
 }
 
 function parseCursor(cursor: string) {
@@ -21,16 +23,9 @@ function parseCursor(cursor: string) {
   return { position: Number(position), commitId, accessDigest };
 }
 
-async function assertCommitsExist(store: Store, commitIds: string[]): Promise<void> {
-  const uniqueIds = [...new Set(commitIds)];
-  if (uniqueIds.length === 0) return;
-  const commits = await store.find('commits', { where: [{ field: 'id', oneOf: uniqueIds }] });
-  if (commits.length < uniqueIds.length) throw new Refusal(409, 'history_diverged');
-}
-
 /** Returns the next `ChangePage` of a scope, serialized. */
 export async function readChangePage(store: Store, actor: Actor, request: ChangesRequest): Promise<string> {
-  const { scope, limit } = request;
+  const { scope, limit, serverTime } = request;
   const visibleEventIds = scope === COMPANY_SCOPE && !isAdministrator(actor) ? [...actor.eventIds].sort() : undefined;
   const accessDigest = visibleEventIds ? hashSecret(visibleEventIds.join()).slice(0, ACCESS_DIGEST_LENGTH) : '';
   const cursor = request.cursor === undefined ? undefined : parseCursor(request.cursor);
@@ -39,16 +34,14 @@ export async function readChangePage(store: Store, actor: Actor, request: Change
 
   const slice = await store.readFeed({ scope, limit, visibleEventIds, afterVersion: isReset ? 0 : cursor.position });
   const { head, remainingCount } = slice;
-  const claimedCommitIds = cursor ? [cursor.commitId, ...request.commitIds] : request.commitIds;
-  await assertCommitsExist(
-    store,
-    claimedCommitIds.filter((commitId) => commitId !== head.commitId),
-  );
+  await assertCommitsExist(store, head, [cursor?.commitId, ...request.commitIds]);
 
   const position = remainingCount > 0 ? slice.lastVersion : head.version;
   const envelope: Omit<ChangePage, 'changes'> = {
     cursor: `${position}.${head.commitId}.${accessDigest}`,
     position,
+    commitId: head.commitId,
+    serverTime,
     isReset,
     remainingCount,
   };

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { listPathParameters, type Command } from '@/domain/commands/command';
-import { COMMIT_PREFERENCE, IDEMPOTENCY_KEY_HEADER, WRITE_AGE_HEADER } from '@/domain/protocol/http';
+import { baseCommitField } from '@/domain/protocol/changeFeed';
+import {
+  BASE_COMMIT_HEADER,
+  COMMIT_PREFERENCE,
+  IDEMPOTENCY_KEY_HEADER,
+  WRITE_AGE_HEADER,
+  WRITE_TIME_HEADER,
+} from '@/domain/protocol/http';
 import { recordSchemas } from '@/domain/records/collections';
+import { timestampField } from '@/domain/validation/fields';
 import { executeCommand } from '../feed/executeCommand';
 import type { Api } from './api';
 
@@ -16,8 +24,16 @@ const writeHeadersSchema = z.looseObject({
     .optional()
     .describe('A repeated key changes nothing and succeeds.'),
   [WRITE_AGE_HEADER]: z.coerce.number().min(0).default(0).describe('Milliseconds since the user made the write.'),
+  [WRITE_TIME_HEADER]: timestampField.optional().describe('When the user made the write. Overrides the age.'),
+  [BASE_COMMIT_HEADER]: baseCommitField.optional(),
   prefer: z.string().optional().describe(`"${COMMIT_PREFERENCE}" answers with every changed record.`),
 });
+
+function getOccurrenceTime(headers: z.output<typeof writeHeadersSchema>, serverTime: number): string {
+  const writeTime = headers[WRITE_TIME_HEADER];
+  const writeAgeMs = writeTime ? Math.max(0, serverTime - Date.parse(writeTime)) : headers[WRITE_AGE_HEADER];
+  return new Date(serverTime - Math.min(writeAgeMs, MAX_WRITE_AGE_MS)).toISOString();
+}
 
 function describeInput(command: Command) {
   const parameterNames = listPathParameters(command.path);
@@ -45,14 +61,17 @@ export function registerCommandRoute(api: Api, command: Command): void {
       documentedSchema: { ...describeInput(command), response: { [status]: recordSchemas[command.collection] } },
     },
     async handler({ caller, headers, params, body }, reply) {
-      const writeAgeMs = Math.min(headers[WRITE_AGE_HEADER], MAX_WRITE_AGE_MS);
+      const serverTime = clock.now().getTime();
+      const occurredAt = getOccurrenceTime(headers, serverTime);
       const { record, commit } = await executeCommand(store, command, {
         actor: caller.actor,
         input: { ...body, ...(params as object) },
-        occurredAt: new Date(clock.now().getTime() - writeAgeMs).toISOString(),
+        occurredAt,
+        baseCommitId: headers[BASE_COMMIT_HEADER],
         idempotencyKey: headers[IDEMPOTENCY_KEY_HEADER],
       });
-      return reply.status(status).send(headers.prefer === COMMIT_PREFERENCE ? commit : record);
+      const responseBody = headers.prefer === COMMIT_PREFERENCE ? { ...commit, serverTime, occurredAt } : record;
+      return reply.status(status).send(responseBody);
     },
   });
 }

@@ -26,7 +26,11 @@ export function registerChangeRoutes(api: Api): void {
     },
     async ({ query, caller }, reply) => {
       if (query.scope !== COMPANY_SCOPE) assertEventAccess(caller.actor, query.scope);
-      const request = { ...query, commitIds: query.commits?.split(',') ?? [] };
+      const request = {
+        ...query,
+        commitIds: query.commits?.split(',') ?? [],
+        serverTime: api.dependencies.clock.now().getTime(),
+      };
       const pageJson = await readChangePage(api.dependencies.store, caller.actor, request);
       return reply.type('application/json').send(pageJson);
     },
