@@ -10,7 +10,7 @@ import { getRecord, requireRecord, type Reading } from '../records/reading';
 import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
 import { buildSearchText } from '../text/search';
 import { applyQuantityRules, computeTotals } from './arithmetic';
-import { appendEdit, findRecordWithEdit, followEdit, isContinuation } from './editHistory';
+import { appendEdit, findRecordWithEdit, followEdit, isBasedOn } from './editHistory';
 import { quotationInputSchema, type QuotationInput } from './fields';
 import { createIdentity, type QuotationIdentity } from './identity';
 import { documentSchema, type Quotation, type QuotationDocument } from './schema';
@@ -41,7 +41,8 @@ function* resolveEditIdentity(
   stored: Quotation,
   context: CommandContext,
 ): Reading<QuotationIdentity> {
-  if (isContinuation(stored, input) || isSameDocument(stored, document)) {
+  const isUnconditional = input.editId === undefined;
+  if (isUnconditional || isBasedOn(stored, input.baseEditIds) || isSameDocument(stored, document)) {
     if (stored.status === 'sent') throw new Refusal(409, 'quotation_sent');
     return stored;
   }

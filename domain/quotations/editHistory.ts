@@ -1,6 +1,6 @@
 import { matchFields } from '../records/query';
 import { findRecords, type Reading } from '../records/reading';
-import { MAX_EDIT_HISTORY_LENGTH, type QuotationInput } from './fields';
+import { MAX_EDIT_HISTORY_LENGTH } from './fields';
 import type { Quotation } from './schema';
 
 /*
@@ -9,9 +9,9 @@ import type { Quotation } from './schema';
  * it, or has diverged from it, in whichever order the saves arrive.
  */
 
-/** Whether the save is based on the current state of `quotation`. A save without `editId` is unconditional. */
-export function isContinuation(quotation: Quotation, { editId, baseEditIds }: QuotationInput): boolean {
-  return editId === undefined || baseEditIds.includes(quotation.editIds.at(-1) ?? '');
+/** Whether a save with `baseEditIds` started from the current state of `quotation`. */
+export function isBasedOn(quotation: Quotation, baseEditIds: string[]): boolean {
+  return baseEditIds.includes(quotation.editIds.at(-1) ?? '');
 }
 
 export function appendEdit(editIds: string[], editId: string): string[] {

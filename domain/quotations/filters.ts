@@ -5,14 +5,21 @@ import type { Quotation, QuotationStatus } from './schema';
 export interface QuotationCriteria {
   eventId: string;
   personId?: string;
+  createdBy?: string;
   status?: QuotationStatus;
   q?: string;
 }
 
-export function buildQuotationFilter({ eventId, personId, status, q }: QuotationCriteria): FilterOf<Quotation> {
+export function buildQuotationFilter({
+  eventId,
+  personId,
+  createdBy,
+  status,
+  q,
+}: QuotationCriteria): FilterOf<Quotation> {
   return {
     where: [
-      ...matchFields({ eventId, personId, status }),
+      ...matchFields({ eventId, personId, createdBy, status }),
       ...matchSearch<'searchText' | 'personId'>(q, [matchOwnText, matchPersonText]),
     ],
     orderBy: { field: 'updatedAt', direction: 'desc' },

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Row, Stack, Text } from '@/components/ui';
+import { getRevisionLabel, type Quotation, type QuotationStatus } from '@/domain/quotations/schema';
+import { getDisplayName } from '@/features/people';
+import { SyncBadge, useSyncState } from '@/features/shell';
+import { useDateFormatter } from '@/i18n/dates';
+import { spacing, type Tone } from '@/theme';
+import { Amount } from './Amount';
+
+const STATUS_TONES: Record<QuotationStatus, Tone> = { draft: 'neutral', saved: 'primary', sent: 'success' };
+
+export function QuotationBadges({ quotation }: { quotation: Quotation }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap style={{ flexShrink: 1 }}>
+      <Badge tone="neutral" label={t('quotations.revisionLabel', { revision: getRevisionLabel(quotation) })} />
+      <Badge tone={STATUS_TONES[quotation.status]} label={t(`quotationStatuses.${quotation.status}`)} />
+      <SyncBadge state={useSyncState('quotations', quotation.id)} />
+    </Row>
+  );
+}
+
+interface QuotationRowProps {
+  quotation: Quotation;
+  onPress: () => void;
+}
+
+export function QuotationRow({ quotation, onPress }: QuotationRowProps) {
+  const { formatDayAndTime } = useDateFormatter();
+  const { number, buyer, total, currency, updatedAt } = quotation;
+  return (
+    <Card testID="quotation-row" onPress={onPress} style={{ gap: spacing.sm }}>
+      <Stack gap="none">
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+          <Text variant="heading">{getDisplayName(buyer)}</Text>
+          <Amount amount={total} currency={currency} />
+        </Row>
+        <Text variant="small" color="secondaryText">
+          {buyer.company}
+        </Text>
+        <Text variant="caption" color="caption">{`${number} · ${formatDayAndTime(updatedAt)}`}</Text>
+      </Stack>
+      <QuotationBadges quotation={quotation} />
+    </Card>
+  );
+}
+
+/** Another revision of a quotation whose number and buyer are already on screen. */
+export function RevisionRow({ quotation, onPress }: QuotationRowProps) {
+  return (
+    <Card testID="revision-row" onPress={onPress}>
+      <Row wrap justify="space-between">
+        <QuotationBadges quotation={quotation} />
+        <Amount variant="small" color="caption" amount={quotation.total} currency={quotation.currency} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button, SearchField, Text } from '@/components/ui';
+import type { Section } from '@/domain/quotations/schema';
+import { StepIndicator } from '@/features/capture';
+import { Screen } from '@/features/shell';
+import { BrandChoices } from './BrandChoices';
+import { ProductChoices } from './ProductChoices';
+
+interface ProductSelectionProps {
+  productIds: string[];
+  onChange: (productIds: string[]) => void;
+  onAdd: (sections: Section[]) => void;
+  onCancel: () => void;
+}
+
+/** Returns the parts of the current step: the products, then their brand. */
+function useSelectionStep({ productIds, onChange, onAdd, onCancel }: ProductSelectionProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [isChoosingBrand, setIsChoosingBrand] = useState(false);
+  const showProducts = () => setIsChoosingBrand(false);
+
+  if (isChoosingBrand) {
+    return {
+      step: 3,
+      title: t('quotations.chooseBrand'),
+      content: <BrandChoices productIds={productIds} onAdd={onAdd} />,
+      button: <Button fill variant="secondary" label={t('quotations.changeSelection')} onPress={showProducts} />,
+      goBack: showProducts,
+    };
+  }
+  const count = productIds.length;
+  const label = count === 0 ? t('common.continue') : t('quotations.continueWith', { count });
+  return {
+    step: 2,
+    title: t('quotations.chooseProducts'),
+    searchField: <SearchField placeholder={t('quotations.productSearch')} value={query} onChange={setQuery} />,
+    content: <ProductChoices query={query} productIds={productIds} onChange={onChange} />,
+    button: <Button fill label={label} disabled={count === 0} onPress={() => setIsChoosingBrand(true)} />,
+    goBack: onCancel,
+  };
+}
+
+/** Steps 2 and 3 of a new quotation. */
+export function ProductSelectionScreen({ buyerLabel, ...props }: ProductSelectionProps & { buyerLabel: string }) {
+  const { step, title, searchField, content, button, goBack } = useSelectionStep(props);
+  return (
+    <Screen title={title} actions={<StepIndicator purpose="quotation" step={step} />} footer={button} onBack={goBack}>
+      <Text variant="label">{buyerLabel}</Text>
+      {searchField}
+      {content}
+    </Screen>
+  );
+}
+
+/** The same steps above a quotation that already has sections. */
+export function ProductSelectionSheet(props: ProductSelectionProps) {
+  const { title, searchField, content, button } = useSelectionStep(props);
+  return (
+    <BottomSheet title={title} header={searchField} footer={button} onClose={props.onCancel}>
+      {content}
+    </BottomSheet>
+  );
+}

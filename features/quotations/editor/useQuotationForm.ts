@@ -1,0 +1,101 @@
+import { Mutex } from 'async-mutex';
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Person } from '@/domain/people/schema';
+import { saveQuotation } from '@/domain/quotations/commands';
+import { findRecordWithEdit } from '@/domain/quotations/editHistory';
+import { isSameDocument } from '@/domain/quotations/snapshot';
+import { runReading } from '@/domain/records/reading';
+import type { Language } from '@/domain/users/schema';
+import { getDisplayName } from '@/features/people';
+import { showErrorToast, useCurrentStand, useDraftForm, useRecord, useStackNavigation, useWorkspace } from '@/hooks';
+import { readInstallationCode } from '@/services/credentials';
+import { createId } from '@/services/ids';
+import { issueQuotationNumber } from '@/services/quotationNumbers';
+import type { QuotationParams } from '@/types/navigation/quotations';
+import { quotationFormSchema, type QuotationFields, type QuotationValues } from './quotationForm';
+import { buildDocument, resolveTarget, type EditorTarget } from './saveInput';
+
+export interface QuotationEditorProps extends EditorTarget {
+  buyer: Person;
+  /** Starts a selection with this product. */
+  productId?: string;
+  /** Receives the parameters with which to open the saved quotation. */
+  onSaved: (params: QuotationParams['Quotation']) => void;
+}
+
+function useInitialValues({ quotationId, parent, buyer }: QuotationEditorProps): QuotationValues {
+  const { i18n } = useTranslation();
+  const { event } = useCurrentStand();
+  const stored = useRecord('quotations', quotationId);
+  const source = stored ?? parent;
+  return {
+    personId: buyer.id,
+    number: source?.number ?? null,
+    baseEditIds: stored?.editIds ?? [],
+    shouldRefreshSnapshot: false,
+    language: source?.language ?? (i18n.language as Language),
+    currency: source?.currency ?? event.currency,
+    generalNote: source?.generalNote ?? '',
+    sections: source?.sections ?? [],
+  };
+}
+
+export function useQuotationForm(props: QuotationEditorProps) {
+  const { quotationId, buyer, onSaved } = props;
+  const navigation = useStackNavigation();
+  const { account, drafts, engine } = useWorkspace();
+  const { event } = useCurrentStand();
+  const [saveLock] = useState(() => new Mutex());
+  const subject = getDisplayName(buyer);
+  const draftKey = `quotation/${quotationId}`;
+  const { form, saver } = useDraftForm({
+    schema: quotationFormSchema,
+    initialValues: useInitialValues(props),
+    draftKey,
+    getSubject: () => subject,
+  });
+
+  /** Resolves to the id of the record that holds `fields`, or to null if they were not saved. */
+  async function saveFields(fields: QuotationFields): Promise<string | null> {
+    const { records } = engine;
+    const stored = records.get('quotations', quotationId);
+    const document = buildDocument(records, { ...fields, personId: buyer.id }, stored, dayjs().format('YYYY-MM-DD'));
+    const isReplacingWrite = Boolean(drafts.find(draftKey)?.replacedWriteId);
+    if (stored && stored.status !== 'draft' && !isReplacingWrite && isSameDocument(stored, document)) {
+      await drafts.remove(draftKey);
+      return stored.id;
+    }
+
+    const installationCode = await readInstallationCode(account.serverUrl);
+    // Kept in the form, so that a save which is repeated after a refusal has the same number.
+    if (fields.number === null && installationCode !== null) {
+      form.setValue('number', await issueQuotationNumber(installationCode, document.issuedOn));
+    }
+    const editId = createId();
+    const input = {
+      ...document,
+      ...resolveTarget(records, props, { editId, baseEditIds: fields.baseEditIds, isReplacingWrite }),
+      eventId: event.id,
+      personId: buyer.id,
+      number: form.getValues('number'),
+      installationCode,
+    };
+    const write = await saver.save(saveQuotation, input, { subject });
+    // The server may have found a concurrent edit and stored this one as a record of its own.
+    return write && (runReading(records, findRecordWithEdit(event.id, editId))?.id ?? write.recordId);
+  }
+
+  /** Ignores taps from the first one until the screen closes; validating and numbering precede the saver's own guard. */
+  async function submitForm(action?: QuotationParams['Quotation']['action']): Promise<void> {
+    if (saveLock.isLocked() || !navigation.isFocused()) return;
+    const saveAndOpen = form.handleSubmit(async (fields) => {
+      const savedId = await saveFields(fields).catch(showErrorToast);
+      if (savedId) onSaved({ quotationId: savedId, action });
+    });
+    await saveLock.runExclusive(() => saveAndOpen());
+  }
+
+  return { form, saver, submitForm };
+}

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { saveQuotation } from '@/domain/quotations/commands';
+import { pickLatestRevisions } from '@/domain/quotations/revisions';
+import { getRevisionLabel } from '@/domain/quotations/schema';
+import { createPerson, eventId } from '../support/builders';
+import { describeContract } from '../support/contract';
+import { buildQuotation, createQuotation, putQuotation } from '../support/quotations';
+import { openTestDevice } from '../support/testDevice';
+
+const FROM_FIRST_DEVICE = { number: 'Q27-AAAA-001', installationCode: 'AAAA' };
+
+/** The next save after the record or the earlier save `base`. */
+function buildEdit(base, fields) {
+  const { editIds = [...(base.baseEditIds ?? []), base.editId], ...document } = base;
+  return { ...document, editId: randomUUID(), baseEditIds: editIds, ...fields };
+}
+
+function buildRevision(parent, fields) {
+  return buildEdit(parent, {
+    clientRequestId: randomUUID(),
+    baseEditIds: [],
+    parentId: parent.id,
+    parentEditId: parent.editIds.at(-1),
+    ...fields,
+  });
+}
+
+/** Queues a save and returns the record as the device then shows it. */
+async function queueSave(device, input) {
+  const { recordId } = await device.submit(saveQuotation, input);
+  return device.engine.records.get('quotations', recordId);
+}
+
+describeContract('quotations on devices that are apart', (context) => {
+  const listRecords = ({ personId }) => context.manager.list('/quotations', { eventId, personId });
+  const listSummaries = async (quotation) =>
+    (await listRecords(quotation))
+      .map((record) => `${getRevisionLabel(record)} ${record.status} ${record.generalNote}`)
+      .sort();
+
+  async function openSharedQuotation() {
+    const quotation = await createQuotation(context.staff, { ...FROM_FIRST_DEVICE, generalNote: 'original' });
+    const first = await openTestDevice(context, 'staff');
+    const second = await openTestDevice(context, 'manager');
+    return { quotation, first, second, syncInOrder: () => first.sync().then(() => second.sync()) };
+  }
+
+  async function buildCreation() {
+    const { id: personId } = await createPerson(context.staff);
+    return buildQuotation({ ...FROM_FIRST_DEVICE, personId, editId: randomUUID() });
+  }
+
+  it('stores a queued save, edit and sending as one record', async () => {
+    const creation = await buildCreation();
+    const device = await openTestDevice(context, 'staff');
+    const edited = await queueSave(device, buildEdit(await queueSave(device, creation), { generalNote: 'edited' }));
+    await queueSave(device, buildEdit(edited, { status: 'sent' }));
+    await device.sync();
+    expect(await listSummaries(creation)).toEqual(['1 sent edited']);
+  });
+
+  it('keeps both revisions of one quotation', async () => {
+    const { quotation, first, second, syncInOrder } = await openSharedQuotation();
+    await queueSave(first, buildRevision(quotation, { generalNote: 'first' }));
+    await queueSave(second, buildRevision(quotation, { generalNote: 'second', installationCode: 'BBBB' }));
+    await syncInOrder();
+    expect(await listSummaries(quotation)).toEqual(['1 saved original', '2 saved first', '2-BBBB saved second']);
+  });
+
+  it('applies the rest of a chain to the record that its first edit diverged into', async () => {
+    const { quotation, first, second, syncInOrder } = await openSharedQuotation();
+    await queueSave(first, buildEdit(quotation, { generalNote: 'first' }));
+    const edited = await queueSave(second, buildEdit(quotation, { generalNote: 'second', installationCode: 'BBBB' }));
+    await queueSave(second, buildEdit(edited, { status: 'sent' }));
+    await syncInOrder();
+    expect(await listSummaries(quotation)).toEqual(['1 saved first', '1-BBBB sent second']);
+  });
+
+  it('keeps an edit of a quotation that was sent meanwhile', async () => {
+    const { quotation, first, second, syncInOrder } = await openSharedQuotation();
+    await queueSave(first, buildEdit(quotation, { status: 'sent' }));
+    await queueSave(second, buildEdit(quotation, { generalNote: 'second', installationCode: 'BBBB' }));
+    await syncInOrder();
+    expect(await listSummaries(quotation)).toEqual(['1 sent original', '1-BBBB saved second']);
+  });
+
+  it('keeps the sent document of a quotation that was edited meanwhile', async () => {
+    const { quotation, first, second, syncInOrder } = await openSharedQuotation();
+    await queueSave(first, buildEdit(quotation, { generalNote: 'first', installationCode: 'BBBB' }));
+    await queueSave(second, buildEdit(quotation, { status: 'sent' }));
+    await syncInOrder();
+    expect(await listSummaries(quotation)).toEqual(['1 sent original', '1-BBBB saved first']);
+  });
+
+  it('keeps one record when both mark the same document as sent', async () => {
+    const { quotation, first, second, syncInOrder } = await openSharedQuotation();
+    for (const device of [first, second]) await queueSave(device, buildEdit(quotation, { status: 'sent' }));
+    await syncInOrder();
+    expect(await listSummaries(quotation)).toEqual(['1 sent original']);
+  });
+
+  it('makes the diverged record the parent of a revision that was copied from it', async () => {
+    const { quotation, first, second, syncInOrder } = await openSharedQuotation();
+    await queueSave(first, buildEdit(quotation, { generalNote: 'first' }));
+    const divergingEdit = buildEdit(quotation, { generalNote: 'second', installationCode: 'BBBB' });
+    await queueSave(second, buildRevision(await queueSave(second, divergingEdit)));
+    await syncInOrder();
+    expect(pickLatestRevisions(await listRecords(quotation))).toMatchObject([{ parentId: divergingEdit.editId }]);
+  });
+
+  it('forbids staff a diverging edit of the quotation of a colleague', async () => {
+    const quotation = await createQuotation(context.manager);
+    const edit = buildEdit(quotation, { generalNote: 'edited', baseEditIds: [] });
+    expect((await putQuotation(context.staff, edit)).status).toBe(403);
+  });
+
+  it('ends with the last edit when saves are replayed out of order', async () => {
+    const creation = await buildCreation();
+    const firstEdit = buildEdit(creation, { generalNote: 'first' });
+    const secondEdit = buildEdit(firstEdit, { generalNote: 'second' });
+    for (const save of [creation, secondEdit, firstEdit, creation]) await putQuotation(context.staff, save);
+    expect(await listSummaries(creation)).toEqual(['1 saved second']);
+  });
+
+  it('answers an edit that is replayed before its creation with a code that devices retry', async () => {
+    const edit = buildEdit(await buildCreation(), { generalNote: 'edited' });
+    expect((await putQuotation(context.manager, edit)).body.code).toBe('not_found');
+  });
+});
