@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useState } from 'react';
 import { useOfflineCopyRefresh } from '@/features/catalog';
 import { useReminders } from '@/features/followUps';
+import { useLogoPrefetch } from '@/features/quotations';
 import { useLanguageUpload } from '@/features/settings';
 import { useSelectedStand } from '@/features/stands';
 import { CurrentStandContext } from '@/hooks';
@@ -23,6 +24,7 @@ export function SignedInNavigator() {
   const navigationRef = useNavigationContainerRef<RootParams>();
   const currentStand = useSelectedStand();
   useLanguageUpload();
+  useLogoPrefetch();
   useOfflineCopyRefresh();
   useReminders(navigationRef, currentStand?.event.id);
   const [isReady, setIsReady] = useState(false);
