@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
-import { findChromium } from '../../support/chromium';
+import { CHROMIUM_ARGUMENTS, findChromium } from '../../support/chromium';
 import { startTestServer } from '../../support/testServer';
 import { createCamera } from './camera';
 import { Device } from './device';
@@ -37,7 +37,7 @@ export const test = baseTest.extend({
       provide({
         executablePath: findChromium(),
         args: [
-          '--disable-gpu',
+          ...CHROMIUM_ARGUMENTS,
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${camera.filePath}`,
         ],
