@@ -7,7 +7,7 @@ import { applyPatch } from '../records/patch';
 import { findRecords, requireRecord, type Reading } from '../records/reading';
 import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
 import { idField } from '../validation/fields';
-import { archivedField, eventFieldsSchema, standFieldsSchema, type FairEvent } from './schema';
+import { archivedField, DEFAULT_CURRENCY, eventFieldsSchema, standFieldsSchema, type FairEvent } from './schema';
 
 const membershipSchema = z.object({ id: idField, userId: idField });
 
@@ -27,7 +27,7 @@ export const createEvent = defineCommand({
   input: eventFieldsSchema.extend({
     id: idField.optional(),
     timeZone: eventFieldsSchema.shape.timeZone.default('UTC'),
-    currency: eventFieldsSchema.shape.currency.default('EUR'),
+    currency: eventFieldsSchema.shape.currency.default(DEFAULT_CURRENCY),
     memberIds: eventFieldsSchema.shape.memberIds.default([]),
   }),
   *run(input, context) {

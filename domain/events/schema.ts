@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { syncedRecordSchema } from '../records/syncedRecord';
 import { currencyField, dateField, idField, lineField, requiredLineField } from '../validation/fields';
 
+export const DEFAULT_CURRENCY = 'EUR';
+/** Offered as choices. Any three-letter code is valid. */
+export const COMMON_CURRENCIES = [DEFAULT_CURRENCY, 'USD', 'TRY', 'GBP', 'CHF'];
 const MAX_MEMBER_COUNT = 500;
 
 /** Archiving changes no permission, so queued writes still arrive and exports still work. */
@@ -52,6 +55,6 @@ export const eventFieldsSchema = z.object({
 
 export const standFieldsSchema = z.object({ name: requiredLineField, hall: lineField.nullish() });
 
-export function getStandLabel(stand: Stand): string {
+export function getStandLabel(stand: z.infer<typeof standFieldsSchema>): string {
   return [stand.hall, stand.name].filter(Boolean).join(', ');
 }

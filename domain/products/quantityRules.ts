@@ -7,9 +7,17 @@ export interface QuantityRule {
   factor: number;
 }
 
+const isShare = (rule: QuantityRule) => rule.ruleType === 'share';
+
+export function sumShares(rules: readonly QuantityRule[]): number {
+  return rules
+    .filter(isShare)
+    .reduce((sum, { factor }) => sum.plus(factor), Big(0))
+    .toNumber();
+}
+
 export function doSharesAddUp(rules: readonly QuantityRule[]): boolean {
-  const shares = rules.filter((rule) => rule.ruleType === 'share');
-  return shares.length === 0 || shares.reduce((sum, { factor }) => sum.plus(factor), Big(0)).eq(1);
+  return !rules.some(isShare) || sumShares(rules) === 1;
 }
 
 /** Returns the quantity of each rule. A share rounds half up, never past the remainder, and the last takes the rest. */

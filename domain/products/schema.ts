@@ -36,6 +36,7 @@ export const templateSchema = syncedRecordSchema.extend({
 export type Brand = z.infer<typeof brandSchema>;
 export type Product = z.infer<typeof productSchema>;
 export type Template = z.infer<typeof templateSchema>;
+export type TemplateComponent = Template['components'][number];
 
 export const factorField = createDecimalField(MAX_FACTOR, QUANTITY_DECIMALS);
 

@@ -1,0 +1,58 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardList, EmptyState, FloatingButton, Stack } from '@/components/ui';
+import { DraftNotices, LoadedGate, Screen } from '@/features/shell';
+import { spacing } from '@/theme';
+import type { RouteName } from '@/types/navigation';
+
+interface ListScreenProps<Item> extends Pick<ComponentProps<typeof CardList>, 'paging'> {
+  title: string;
+  toolbar?: ReactNode;
+  items: Item[];
+  renderRow: (item: Item) => ReactElement;
+  emptyState: ComponentProps<typeof EmptyState>;
+  /** A search is active, so an empty list means no match instead of `emptyState`. */
+  isFiltered?: boolean;
+  /** The form whose unsaved drafts are offered above the rows. */
+  formRouteName: RouteName;
+  createAction?: ComponentProps<typeof FloatingButton>;
+}
+
+export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>) {
+  const { title, toolbar, items, renderRow, paging, emptyState, isFiltered, formRouteName, createAction } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const header = (
+    <View style={!toolbar && styles.withoutToolbar}>
+      <DraftNotices isCompanyData routeNames={[formRouteName]} />
+    </View>
+  );
+  const emptyContent = (
+    <LoadedGate isCompanyData>
+      {isFiltered ? (
+        <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
+      ) : (
+        <EmptyState {...emptyState} />
+      )}
+    </LoadedGate>
+  );
+  return (
+    <Screen title={title} layout="fill" toolbar={toolbar}>
+      {/* No tab bar lies below these lists to keep them clear of the home indicator. */}
+      <Stack fill gap="none" style={{ marginBottom: insets.bottom }}>
+        <CardList
+          data={items}
+          renderItem={({ item }) => renderRow(item)}
+          paging={paging}
+          ListHeaderComponent={header}
+          ListEmptyComponent={emptyContent}
+        />
+        {createAction && <FloatingButton {...createAction} />}
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ withoutToolbar: { paddingTop: spacing.lg } });

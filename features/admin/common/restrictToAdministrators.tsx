@@ -1,0 +1,24 @@
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAdministrator } from '@/domain/access/permissions';
+import { ForbiddenScreen, MissingRecordScreen } from '@/features/shell';
+import { useRecord, useWorkspace } from '@/hooks';
+
+function AdministratorGate({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const user = useRecord('users', useWorkspace().account.userId);
+  // The role is unknown until the first download after sign-in.
+  if (!user) return <MissingRecordScreen title={t('tabs.admin')} />;
+  return isAdministrator(user) ? children : <ForbiddenScreen title={t('tabs.admin')} />;
+}
+
+/** Hiding the tab is not enough: a link opens any route, and a role can change while a screen is open. */
+export function restrictToAdministrators<Props extends object>(Component: ComponentType<Props>): ComponentType<Props> {
+  return function RestrictedScreen(props: Props) {
+    return (
+      <AdministratorGate>
+        <Component {...props} />
+      </AdministratorGate>
+    );
+  };
+}

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { Refusal } from '@/domain/commands/refusal';
+import { BYTES_PER_MEGABYTE } from '@/domain/media/mediaTypes';
+import { findMediaId, getMediaUrl } from '@/domain/media/mediaUrl';
+import { describeError, formatRefusal, useWorkspace } from '@/hooks';
+import type { MediaFiles } from '@/services/files/mediaFiles';
+import { pickFile, type PickedFile } from '@/services/files/pickFile';
+
+export interface FileKind {
+  mediaTypes: string[];
+  maxMegabytes: number;
+  /** Adds the file to the outbox and returns its media id, or throws a `Refusal` if its content has another type. */
+  storeFile: (mediaFiles: MediaFiles, sourceUri: string) => Promise<string>;
+}
+
+export interface MediaUrls {
+  /** The form's current value. */
+  url: string;
+  /** The value that editing started from. */
+  baseUrl: string;
+}
+
+/** Returns the `mediaIds` of a write: the file that was picked in this form, if any. */
+export function listPickedMediaIds({ url, baseUrl }: MediaUrls): string[] {
+  const mediaId = findMediaId(url);
+  return mediaId && url !== baseUrl ? [mediaId] : [];
+}
+
+/** Picks a file, checks its size and type by the server's limits, and stores it for a queued upload. */
+export function useFileImport(kind: FileKind, urls: MediaUrls, onImported: (url: string, file: PickedFile) => void) {
+  const { mediaFiles, engine } = useWorkspace();
+
+  /** A write that is being edited keeps its file, because the user may still retry it. */
+  function discardPickedFile(): void {
+    const queuedMediaIds = engine.queue.writes.get().flatMap((write) => write.mediaIds);
+    for (const mediaId of listPickedMediaIds(urls))
+      if (!queuedMediaIds.includes(mediaId)) mediaFiles.remove(mediaId).catch(console.error);
+  }
+
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn() {
+      const file = await pickFile(kind.mediaTypes);
+      if (!file) return;
+      if (file.sizeBytes > kind.maxMegabytes * BYTES_PER_MEGABYTE)
+        throw new Refusal(413, 'file_too_large', { values: { megabytes: kind.maxMegabytes } });
+      const mediaId = await kind.storeFile(mediaFiles, file.uri);
+      discardPickedFile();
+      onImported(getMediaUrl(mediaId), file);
+    },
+  });
+
+  return {
+    importFile: () => mutate(),
+    discardPickedFile,
+    isImporting: isPending,
+    importError: error ? formatRefusal(describeError(error)) : undefined,
+  };
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, CardList, EmptyState, Row, SearchField, Text } from '@/components/ui';
+import { isEventMember } from '@/domain/events/members';
+import type { FairEvent } from '@/domain/events/schema';
+import { buildSearchText, foldText } from '@/domain/text/search';
+import type { User } from '@/domain/users/schema';
+import { MissingRecordScreen, Screen, SyncBadge, useSyncState } from '@/features/shell';
+import { useRecord, useRecords } from '@/hooks';
+import { spacing } from '@/theme';
+import type { ScreenProps } from '@/types/navigation';
+import { MemberRow } from './MemberRow';
+
+/** Ordered by name alone, so that a row stays in position when it is toggled. */
+function listCandidates(users: User[], event: FairEvent, query: string) {
+  const words = foldText(query).split(' ');
+  return users
+    .filter((user) => user.status !== 'disabled' || event.memberIds.includes(user.id))
+    .map((user) => ({ ...user, searchText: buildSearchText(user.displayName, user.email) }))
+    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
+}
+
+export function MemberListScreen({ route, navigation }: ScreenProps<'AdminEventMembers'>) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const event = useRecord('events', route.params.eventId);
+  const syncState = useSyncState('events', route.params.eventId);
+  const users = useRecords('users', {});
+  if (!event) return <MissingRecordScreen title={t('admin.members.title')} />;
+
+  const memberCount = users.filter((user) => isEventMember(user, event)).length;
+  const toolbar = (
+    <>
+      <SearchField placeholder={t('admin.members.searchPlaceholder')} value={query} onChange={setQuery} />
+      <Row justify="space-between" style={styles.summary}>
+        <Text variant="caption" color="caption" numberOfLines={1}>
+          {`${t('admin.members.count', { count: memberCount })} · ${event.name}`}
+        </Text>
+        <SyncBadge state={syncState} />
+      </Row>
+    </>
+  );
+  const inviteButton = (
+    <Button
+      variant="secondary"
+      icon="user-add-line"
+      label={t('admin.setup.steps.account.action')}
+      onPress={() => navigation.navigate('Accounts')}
+    />
+  );
+  return (
+    <Screen title={t('admin.members.title')} layout="fill" toolbar={toolbar} footer={inviteButton}>
+      <CardList
+        data={listCandidates(users, event, query)}
+        // The key keeps an open confirmation from moving to another account when the list recycles the row.
+        renderItem={({ item }) => <MemberRow key={item.id} user={item} event={event} />}
+        ListEmptyComponent={
+          <EmptyState icon="search-line" title={t('common.noMatches')} message={t('admin.members.noMatches')} />
+        }
+      />
+    </Screen>
+  );
+}
+
+// As high as the badge, so that the rows do not shift when it appears.
+const styles = StyleSheet.create({ summary: { minHeight: spacing.xl } });
