@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Notice, showToast } from '@/components/ui';
+import { createFieldRefusal } from '@/domain/commands/refusal';
 import { workloadSchema } from '@/domain/users/accounts';
 import { userSchema, type User } from '@/domain/users/schema';
 import { RequestErrorNotice } from '@/features/shell';
@@ -22,6 +23,7 @@ export function DisableSheet({ user, onClose }: { user: User; onClose: () => voi
 
   const disabling = useMutation({
     mutationFn() {
+      if (action === 'handOver' && !hasSuccessor) throw createFieldRefusal('successorId', 'successor_required');
       const body = hasSuccessor ? { successorId } : {};
       return callAccountApi({ method: 'POST', path: `/users/${user.id}/disable`, body }, userSchema);
     },
@@ -38,7 +40,7 @@ export function DisableSheet({ user, onClose }: { user: User; onClose: () => voi
       message={t(`accounts.${action}.message`, { name: user.displayName })}
       confirmLabel={t(`accounts.${action}.confirm`)}
       isBusy={disabling.isPending || workload.isPending}
-      onConfirm={action === 'disable' || hasSuccessor ? () => disabling.mutate() : onClose}
+      onConfirm={() => disabling.mutate()}
       onClose={onClose}
     >
       <RequestErrorNotice error={disabling.error ?? workload.error} />

@@ -55,7 +55,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'InviteAccount'>
   function handleInvited({ mailDelivery }: InvitedUser) {
     if (mailDelivery !== 'sent') return setDeliveryProblem(mailDelivery);
     showToast({ message: t('accounts.invite.sent') });
-    navigation.goBack();
+    navigation.popTo('Accounts');
   }
 
   const request = useFormRequest(form, inviteUser, handleInvited);
@@ -70,7 +70,11 @@ export function InviteScreen({ route, navigation }: ScreenProps<'InviteAccount'>
       </FormProvider>
       <FormControl form={form} name="eventIds" render={(field) => <EventsField {...field} />} />
       {deliveryProblem && (
-        <UndeliveredInvitationSheet userId={userId} problem={deliveryProblem} onClose={() => navigation.goBack()} />
+        <UndeliveredInvitationSheet
+          userId={userId}
+          problem={deliveryProblem}
+          onClose={() => navigation.popTo('Accounts')}
+        />
       )}
     </Screen>
   );

@@ -5,9 +5,11 @@ import type { Workload } from '@/domain/users/accounts';
 
 export function WorkloadNotice({ workload, actions }: { workload: Workload; actions?: ReactNode }) {
   const { t } = useTranslation();
-  const message = t('accounts.workload.summary', {
-    leads: t('accounts.workload.leads', { count: workload.leadCount }),
-    followUps: t('accounts.workload.followUps', { count: workload.openFollowUpCount }),
-  });
+  const { leadCount, openFollowUpCount } = workload;
+  const counts = [
+    leadCount > 0 && t('accounts.workload.leads', { count: leadCount }),
+    openFollowUpCount > 0 && t('accounts.workload.followUps', { count: openFollowUpCount }),
+  ].filter(Boolean);
+  const message = t('accounts.workload.summary', { counts: counts.join(` ${t('accounts.workload.and')} `) });
   return <Notice tone="warning" icon="user-star-line" message={message} actions={actions} />;
 }
