@@ -3,10 +3,13 @@ import { adminRoutes } from '@/features/admin';
 import { captureRoutes } from '@/features/capture';
 import { catalogRoutes } from '@/features/catalog';
 import { conversationRoutes } from '@/features/conversations';
+import { duplicateRoutes } from '@/features/duplicates';
 import { followUpRoutes } from '@/features/followUps';
 import { importRoutes } from '@/features/imports';
 import { leadRoutes } from '@/features/leads';
+import { overviewRoutes } from '@/features/overview';
 import { peopleRoutes } from '@/features/people';
+import { personalDataRoutes } from '@/features/personalData';
 import { quotationRoutes } from '@/features/quotations';
 import { settingsRoutes } from '@/features/settings';
 import { standRoutes } from '@/features/stands';
@@ -20,10 +23,13 @@ export const signedInRoutes: Routes = {
   ...captureRoutes,
   ...catalogRoutes,
   ...conversationRoutes,
+  ...duplicateRoutes,
   ...followUpRoutes,
   ...importRoutes,
   ...leadRoutes,
+  ...overviewRoutes,
   ...peopleRoutes,
+  ...personalDataRoutes,
   ...quotationRoutes,
   ...settingsRoutes,
   ...standRoutes,

@@ -5,6 +5,7 @@ import { productsAndMedia } from './003-productsAndMedia';
 import { followUps } from './004-followUps';
 import { quotations } from './005-quotations';
 import { accountCodes } from './006-accountCodes';
+import { personalData } from './007-personalData';
 
 /** Applied in key order. A released migration is never edited; add a new one. */
 const SCRIPTS = {
@@ -14,6 +15,7 @@ const SCRIPTS = {
   '004-followUps': followUps,
   '005-quotations': quotations,
   '006-accountCodes': accountCodes,
+  '007-personalData': personalData,
 };
 
 function createMigration(script: string): Migration {

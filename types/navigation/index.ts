@@ -7,6 +7,8 @@ import type { CaptureParams, CaptureResult } from './capture';
 import type { CatalogParams } from './catalog';
 import type { ImportParams } from './imports';
 import type { LeadParams } from './leads';
+import type { OverviewParams } from './overview';
+import type { PersonalDataParams } from './personalData';
 import type { QuotationParams } from './quotations';
 
 export type TabParams = {
@@ -37,6 +39,8 @@ export type RootParams = CoreParams &
   CatalogParams &
   ImportParams &
   LeadParams &
+  OverviewParams &
+  PersonalDataParams &
   QuotationParams;
 
 export type RouteName = keyof RootParams;

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const AUDIT_ACTIONS = ['event_export', 'person_export', 'merge', 'erasure'] as const;
+
+/** Holds ids only, so that it can outlive an erasure. */
+export const auditEntrySchema = z.object({
+  id: z.string(),
+  action: z.enum(AUDIT_ACTIONS),
+  userId: z.string(),
+  eventId: z.string().nullable(),
+  personId: z.string().nullable(),
+  createdAt: z.string(),
+});
+
+export type AuditEntry = z.infer<typeof auditEntrySchema>;

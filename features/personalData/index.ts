@@ -1,0 +1,3 @@
+import type { Routes } from '@/types/navigation';
+
+export const personalDataRoutes: Routes = {};

@@ -1,0 +1,5 @@
+import type { AuditEntry } from '@/domain/audit/schema';
+
+export interface PersonalDataRecordTypes {
+  auditEntries: AuditEntry;
+}

@@ -1,0 +1,3 @@
+export type OverviewParams = {
+  Overview: undefined;
+};

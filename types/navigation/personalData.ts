@@ -1,0 +1,4 @@
+export type PersonalDataParams = {
+  Duplicates: undefined;
+  AuditLog: undefined;
+};
