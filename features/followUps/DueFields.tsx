@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormControl } from '@/components/form';
-import { DateTimeField, Field, Notice, Row, SingleChoiceChips, Stack } from '@/components/ui';
+import { DateTimeField, Field, Notice, Row, SingleChoiceChips } from '@/components/ui';
 import { useCurrentStand, type SchemaForm } from '@/hooks';
 import { subscribeToClock, useCurrentDay } from '@/i18n/useCurrentTime';
 import { useLayout } from '@/theme';
@@ -36,7 +36,7 @@ export function DueFields({ form }: { form: SchemaForm<FollowUpFormValues> }) {
     form.setValue('dueTime', due.dueTime, { shouldValidate: true });
   }
 
-  const Container = hasLargeText ? Stack : Row;
+  const fieldStyle = hasLargeText ? styles.fullWidthField : styles.field;
   return (
     <>
       <Field label={t('followUps.due')}>
@@ -47,25 +47,25 @@ export function DueFields({ form }: { form: SchemaForm<FollowUpFormValues> }) {
           onChange={(preset) => preset && applyPreset(preset, Date.now())}
         />
       </Field>
-      <Container align="stretch">
-        <View style={!hasLargeText && styles.date}>
+      <Row wrap align="flex-start">
+        <View style={fieldStyle}>
           <FormControl
             form={form}
             name="dueDate"
             render={(props) => <DateTimeField mode="date" label={t('followUps.date')} {...props} />}
           />
         </View>
-        <View style={!hasLargeText && styles.time}>
+        <View style={fieldStyle}>
           <FormControl
             form={form}
             name="dueTime"
             render={(props) => <DateTimeField mode="time" label={t('followUps.time')} {...props} />}
           />
         </View>
-      </Container>
+      </Row>
       {isPast && <Notice tone="warning" message={t('followUps.pastDue')} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 5 }, time: { flex: 4 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 150 }, fullWidthField: { width: '100%' } });

@@ -1,21 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  CardList,
-  EmptyState,
-  FloatingButton,
-  GroupHeading,
-  Row,
-  SingleChoiceChips,
-  Stack,
-} from '@/components/ui';
+import { Button, CardList, EmptyState, FloatingButton, GroupHeading, Row, SingleChoiceChips } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import { FOLLOW_UP_STATUSES, type FollowUpStatus } from '@/domain/followUps/schema';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
 import { useActor, useCurrentStand, usePaging, useRecordSelector, useStackNavigation } from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
 import { createId } from '@/services/ids';
+import { spacing } from '@/theme';
 import { selectFollowUpList, selectStatusCounts, type FollowUpListItem } from './followUpList';
 import { FollowUpRow, SelectableFollowUpRow } from './FollowUpRow';
 import { SelectionBar } from './SelectionBar';
@@ -68,15 +60,17 @@ export function FollowUpListScreen() {
     { value: false, label: t('followUps.everyone') },
   ];
   const toolbar = (
-    <Stack gap="none">
-      <SingleChoiceChips
-        isScrollable
-        label={t('followUps.status')}
-        options={statusOptions}
-        value={status}
-        onChange={setStatus}
-      />
-      <Row wrap justify="space-between">
+    <SingleChoiceChips
+      isScrollable
+      label={t('followUps.status')}
+      options={statusOptions}
+      value={status}
+      onChange={setStatus}
+    />
+  );
+  const listHeader = (
+    <>
+      <Row wrap justify="space-between" style={{ marginBottom: spacing.sm }}>
         <SingleChoiceChips
           label={t('followUps.assignee')}
           options={assigneeOptions}
@@ -88,19 +82,20 @@ export function FollowUpListScreen() {
           <Button variant="link" label={t('followUps.select')} onPress={() => setSelectedIds([])} />
         )}
       </Row>
-    </Stack>
+      <DraftNotices routeNames={['NewFollowUp', 'EditFollowUp']} />
+    </>
   );
   return (
     <TabScreen title={t('tabs.followUps')} layout="fill" toolbar={toolbar}>
       <CardList
         // Another segment starts at its top.
-        key={`${status}/${isMineOnly}`}
+        key={status}
         data={items}
         extraData={selectedIds}
         getItemType={(item) => item.kind}
         renderItem={renderItem}
         paging={paging}
-        ListHeaderComponent={<DraftNotices routeNames={['NewFollowUp', 'EditFollowUp']} />}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyList status={status} />}
       />
       {selectedIds ? (

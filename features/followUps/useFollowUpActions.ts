@@ -28,7 +28,7 @@ export function useFollowUpActions() {
     isCompleting.current = false;
     if (!write) return;
     showToast({
-      message: t('writes.completeFollowUp', { subject: title }),
+      message: t('followUps.completed'),
       durationMs: UNDO_DURATION_MS,
       action: { label: t('followUps.undo'), onPress: () => undoCompletion(write.id).catch(showErrorToast) },
     });

@@ -21,7 +21,7 @@ export function OwnerRow({ lead, personName }: { lead: Lead; personName: string 
   }
 
   return (
-    <Row justify="space-between">
+    <Row wrap justify="space-between">
       <Text variant="small" color="secondaryText">
         {t('leads.ownedBy', { name: owner?.displayName })}
       </Text>

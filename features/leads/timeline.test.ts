@@ -31,5 +31,7 @@ it('starts with the open follow-ups, earliest due first', () => {
 });
 
 it.each([{ personId: 'other' }, { eventId: 'other' }])('omits a conversation with %j', (fields) => {
-  expect(listEntryIds({ conversations: [{ id: 'conversation', createdAt: getTime(13), ...fields }] })).toEqual(['move-0']);
+  expect(listEntryIds({ conversations: [{ id: 'conversation', createdAt: getTime(13), ...fields }] })).toEqual([
+    'move-0',
+  ]);
 });

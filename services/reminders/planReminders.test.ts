@@ -27,10 +27,16 @@ it('cancels a reminder that is no longer a candidate', () => {
   expect(planReminders([], [createReminder(1)], NOW).toCancel).toEqual([createReminder(1)]);
 });
 
-it.each([{ title: 'Write' }, { body: 'Elif Aydın' }, { dueAt: '2027-04-01T08:00:00.000Z' }])('replaces a reminder after the edit %j', (patch) => {
-  const edited = createReminder(1, patch);
-  expect(planReminders([edited], [createReminder(1)], NOW)).toEqual({ toCancel: [createReminder(1)], toSchedule: [edited] });
-});
+it.each([{ title: 'Write' }, { body: 'Elif Aydın' }, { dueAt: '2027-04-01T08:00:00.000Z' }])(
+  'replaces a reminder after the edit %j',
+  (patch) => {
+    const edited = createReminder(1, patch);
+    expect(planReminders([edited], [createReminder(1)], NOW)).toEqual({
+      toCancel: [createReminder(1)],
+      toSchedule: [edited],
+    });
+  },
+);
 
 it('schedules the 64 earliest of more candidates', () => {
   expect(planReminders(createReminders(100).reverse(), [], NOW).toSchedule).toEqual(createReminders(64));

@@ -55,13 +55,20 @@ beforeEach(async () => {
   admin = await server.signIn('admin');
   device = await openTestDevice(server, 'staff');
   notifier = createMemoryNotifier();
-  scheduler = new ReminderScheduler({ engine: device.engine, notifier, readStoredFollowUps, onPermissionChecked: vi.fn() });
+  scheduler = new ReminderScheduler({
+    engine: device.engine,
+    notifier,
+    readStoredFollowUps,
+    onPermissionChecked: vi.fn(),
+  });
 });
 afterEach(() => server.stop());
 
 it('schedules a reminder with the title and the person of the follow-up', async () => {
   const { id, dueAt, title } = await receiveFollowUp({ leadId: (await createLead(admin)).id });
-  expect(await notifier.listScheduled()).toEqual([{ followUpId: id, eventId, dueAt, title, body: 'Elif Aydın · Aydın Dental' }]);
+  expect(await notifier.listScheduled()).toEqual([
+    { followUpId: id, eventId, dueAt, title, body: 'Elif Aydın · Aydın Dental' },
+  ]);
 });
 
 it('requests no permission for the follow-up of a colleague', async () => {

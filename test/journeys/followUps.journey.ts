@@ -9,7 +9,10 @@ const openSegment = (device, name) => device.tap(device.getByRole('radio', name)
 function recordNotifications() {
   window.shownNotifications = [];
   window.Notification = class {
-    static permission = 'granted';
+    static get permission() {
+      window.wasPermissionRead = true;
+      return 'granted';
+    }
     constructor(title, { body }) {
       window.shownNotifications.push(Object.assign(this, { title, body }));
     }
@@ -44,7 +47,10 @@ test('a follow-up for tomorrow is saved within three taps of a conversation', as
   expect(device.tapCount).toBeLessThanOrEqual(3);
 });
 
-test('a follow-up made in Berlin for 00:30 in Istanbul turns overdue in both at that instant', async ({ openDevice, server }) => {
+test('a follow-up made in Berlin for 00:30 in Istanbul turns overdue in both at that instant', async ({
+  openDevice,
+  server,
+}) => {
   const dueDate = `${new Date().getFullYear() + 1}-01-15`;
   const dueAt = `${dueDate}T21:30:00.000Z`;
   const devices = await Promise.all([openDevice('staff'), openDevice('staff', { timezoneId: 'Europe/Istanbul' })]);
@@ -80,7 +86,9 @@ test('an undone completion never reaches the server', async ({ openDevice, serve
   await device.getButton('Complete: Mistake').waitFor();
   await device.tap('Complete: Finished');
 
-  await expect.poll(() => client.list('/followups', { eventId, status: 'completed' })).toMatchObject([{ title: 'Finished' }]);
+  await expect
+    .poll(() => client.list('/followups', { eventId, status: 'completed' }))
+    .toMatchObject([{ title: 'Finished' }]);
 });
 
 test('a manager reopens and reassigns several follow-ups at once', async ({ openDevice, server }) => {
@@ -90,7 +98,10 @@ test('a manager reopens and reassigns several follow-ups at once', async ({ open
   await device.openTab('Follow-ups');
   await openSegment(device, 'Everyone’s');
 
-  for (const [segment, action] of [['Completed 2', 'Reopen (2)'], ['Open 2', 'Reassign (2)']]) {
+  for (const [segment, action] of [
+    ['Completed 2', 'Reopen (2)'],
+    ['Open 2', 'Reassign (2)'],
+  ]) {
     await openSegment(device, segment);
     await device.tap('Select');
     await device.tap(device.getByRole('checkbox', 'All'));
@@ -103,23 +114,23 @@ test('a manager reopens and reassigns several follow-ups at once', async ({ open
 });
 
 test('the reminder of an event that is not selected opens its follow-up', async ({ openDevice, server }) => {
+  const device = await openDevice('staff');
+  const { page } = device;
+  await device.goOffline();
   const fair = await createFair(await server.signIn('admin'), ['staff']);
   const client = await server.signIn('staff');
   const { id: leadId } = await createLead(client, fair);
   await createFollowUp(client, { eventId: fair.eventId, leadId, dueAt: getTimeFromNow(HOUR_MS) });
-  const device = await openDevice('staff');
-  const { page } = device;
   await page.addInitScript(recordNotifications);
   await page.clock.install();
   await page.reload();
-  await device.getText('No conversations yet').waitFor();
+  await device.goOnline();
+  // The app reads the permission only when it has a reminder to schedule.
+  await expect.poll(() => page.evaluate(() => window.wasPermissionRead)).toBe(true);
 
-  // Advances in steps, because the other event is downloaded in the background and must arrive before it is due.
-  await expect(async () => {
-    await page.clock.fastForward(HOUR_MS / 10);
-    const bodies = await page.evaluate(() => window.shownNotifications.map(({ body }) => body));
-    expect(bodies).toEqual(['Elif Aydın · Aydın Dental']);
-  }).toPass({ intervals: [250], timeout: 20_000 });
+  await page.clock.fastForward(HOUR_MS);
+  const readBodies = () => page.evaluate(() => window.shownNotifications.map(({ body }) => body));
+  await expect.poll(readBodies).toEqual(['Elif Aydın · Aydın Dental']);
   await page.evaluate(() => window.shownNotifications[0].onclick());
 
   await expect(device.getByRole('heading', 'Send the price list')).toBeVisible();

@@ -27,12 +27,18 @@ test('a manager moves a lead, and staff see its history but cannot move it', asy
   await manager.fillFields({ 'Reason (optional)': 'Opens a second practice' });
   await manager.tap('Save');
 
-  await expect(staff.getRows('timeline-entry')).toHaveText([/Moved to Qualified.*Miriam Vogt.*Opens a second practice/, /Lead created.*Deniz Kaya/]);
+  await expect(staff.getRows('timeline-entry')).toHaveText([
+    /Moved to Qualified.*Miriam Vogt.*Opens a second practice/,
+    /Lead created.*Deniz Kaya/,
+  ]);
   await expect(staff.getByRole('group', 'Current stage: Qualified')).toBeVisible();
   await expect(staff.getButton(/Move to|Mark lost|Change owner/)).toHaveCount(0);
 });
 
-test('two offline leads for one visitor become one person and one lead with both follow-ups', async ({ openDevice, server }) => {
+test('two offline leads for one visitor become one person and one lead with both follow-ups', async ({
+  openDevice,
+  server,
+}) => {
   const devices = await Promise.all([openDevice('staff'), openDevice('manager')]);
   for (const [index, device] of devices.entries()) {
     await device.goOffline();
