@@ -39,7 +39,7 @@ export async function refreshOfflineCopies(workspace: Workspace, currentFiles: C
   for (const url of await mediaFiles.listDocumentUrls()) {
     if (!currentFiles.some((file) => file.fileUrl === url)) await mediaFiles.removeDocument(url);
   }
-  const markers = await readDocuments(createAccountStorage(account), MARKER_KEY_PREFIX, markerSchema);
+  const { documents: markers } = await readDocuments(createAccountStorage(account), MARKER_KEY_PREFIX, markerSchema);
   for (const file of currentFiles) {
     const isReplaced = markers.some((marker) => marker.id === file.id && marker.fileUrl !== file.fileUrl);
     if (isReplaced) await loadOfflineCopy(workspace, file).catch(ignoreRequestError);
