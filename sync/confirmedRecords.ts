@@ -14,6 +14,7 @@ import type { Replica, ScopeState, ScopeUpdate } from './ports';
 const LOAD_SLICE_SIZE = 1000;
 /** What the header and the context picker need before the first screen can render. */
 const STARTUP_COLLECTIONS: CollectionName[] = ['users', 'events', 'stands'];
+const UNREAD_SCOPE_STATE: ScopeState = { cursor: null, position: 0, commitId: null, isResetting: true, syncedAt: null };
 
 /** Keeps the replica and the records in memory in step. */
 export class ConfirmedRecords {
@@ -46,6 +47,22 @@ export class ConfirmedRecords {
 
   waitUntilLoaded(): Promise<void> {
     return this.currentLoad;
+  }
+
+  getScopeState(scope: string): ScopeState {
+    return this.scopeStates.get()[scope] ?? UNREAD_SCOPE_STATE;
+  }
+
+  /** Whether a feed is being read again, so that some records on the device may no longer exist. */
+  hasStaleRecords(): boolean {
+    return Object.values(this.scopeStates.get()).some((state) => state.isResetting);
+  }
+
+  /** The records stay readable until their feed has been read again. The caller holds the storage lock. */
+  async restartFeeds(): Promise<void> {
+    for (const [scope, { syncedAt }] of Object.entries(this.scopeStates.get())) {
+      await this.updateScope(scope, { markStale: true, changes: [], state: { ...UNREAD_SCOPE_STATE, syncedAt } });
+    }
   }
 
   /** The caller holds the storage lock. */

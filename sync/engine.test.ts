@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createConversation, updateConversation } from '@/domain/conversations/commands';
+import { createFollowUp } from '@/domain/followUps/commands';
 import { createLead } from '@/domain/leads/commands';
 import { updatePerson } from '@/domain/people/commands';
 import { buildConversation, buildPerson, createPerson, eventId } from '@/test/support/builders';
-import { openTestDevice } from '@/test/support/testDevice';
+import { buildFollowUp } from '@/test/support/followUps';
+import { buildEditDraft, openTestDevice } from '@/test/support/testDevice';
 import { startTestServer } from '@/test/support/testServer';
 
 const FORBIDDEN = { status: 403, body: { code: 'forbidden', message: 'Refused' } };
@@ -60,6 +62,46 @@ describe('saving', () => {
     await manager.update(`/people/${id}`, { company: 'New Clinic' });
     await device.engine.pullChanges();
     expect(device.engine.records.get('people', id)).toMatchObject({ jobTitle: 'Owner', company: 'New Clinic' });
+  });
+
+  it('keeps a pending follow-up when a refresh shows that its pending lead is a second one', async () => {
+    const { id: personId } = await createPerson(manager);
+    await device.sync();
+    const { recordId: leadId } = await device.submit(createLead, { id: randomUUID(), eventId, personId });
+    const { recordId } = await device.submit(createFollowUp, buildFollowUp({ id: randomUUID(), leadId }));
+    const existingLead = await manager.create('/leads', { eventId, personId });
+    await device.engine.pullChanges();
+    await device.restart();
+    expect(device.engine.records.get('followUps', recordId)).toMatchObject({ leadId: existingLead.id });
+  });
+
+  it('sends a write that was stored in format version 1', async () => {
+    const input = buildConversation({
+      id: randomUUID(),
+      person: buildPerson({ id: randomUUID() }),
+      generalNote: 'old',
+    });
+    const storedWrite = {
+      formatVersion: 1,
+      id: randomUUID(),
+      sequence: 1,
+      command: 'createConversation',
+      input,
+      eventId,
+      recordId: input.id,
+      createdIds: [input.id],
+      subject: '',
+      draft: null,
+      queuedAt: Date.now(),
+      mediaIds: [],
+      isUploaded: true,
+      isRecovering: false,
+      problem: null,
+    };
+    await device.ports.storage.write('queue/1', JSON.stringify(storedWrite));
+    await device.restart();
+    await device.sync();
+    expect(await listServerNotes()).toEqual(['old']);
   });
 
   it('restores the confirmed record when a write is discarded', async () => {
@@ -138,6 +180,38 @@ describe('sending', () => {
     const independent = await submitConversation();
     await device.engine.discardWrite(first.id);
     expect(device.listWrites()).toEqual([independent]);
+  });
+
+  it('does not undo a write whose response was lost', async () => {
+    const write = await submitConversation();
+    device.network = (request, forward) => forward(request).then(() => null);
+    await device.engine.sendWrites();
+    expect(await device.engine.discardWrite(write.id)).toBe(false);
+  });
+
+  it('replaces a write that was retried while its form was open', async () => {
+    const original = await submitConversation('refused');
+    answerNoteWith('refused', FORBIDDEN);
+    await device.sync();
+    await device.engine.retryWrite(original.id);
+    await device.submit(
+      createConversation,
+      { ...original.input, generalNote: 'edited' },
+      { draft: buildEditDraft(original.id) },
+    );
+    await device.sync();
+    expect([await listServerNotes(), device.listWrites()]).toEqual([['edited'], []]);
+  });
+
+  it('holds back a write that refers to a file which an earlier write has yet to upload', async () => {
+    const [first, second] = [await createPerson(manager), await createPerson(manager)];
+    await device.sync();
+    const mediaId = randomUUID();
+    const cardImageUrl = `/media/${mediaId}`;
+    await device.submit(updatePerson, { id: first.id, cardImageUrl }, { mediaIds: [mediaId] });
+    await device.submit(updatePerson, { id: second.id, cardImageUrl });
+    await device.engine.sendWrites();
+    expect(device.listWrites()).toMatchObject([{ problem: null }, { problem: null }]);
   });
 
   it('pauses on 401 and keeps the queue', async () => {

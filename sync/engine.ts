@@ -8,15 +8,12 @@ import { LocalRecords } from './localRecords';
 import type { SyncPorts } from './ports';
 import { Puller } from './puller';
 import type { QueuedWrite } from './queuedWrite';
-import { pruneAcceptedWrites } from './restoreRecovery';
+import { RestoreRecovery } from './restoreRecovery';
 import { Sender } from './sender';
 import { createSingleFlight } from './singleFlight';
 import { buildQueuedWrite, type SubmitOptions } from './submission';
 import { listDependents } from './writeDependencies';
 import { WriteQueue } from './writeQueue';
-
-/** Keeps the sender from picking up a write while it is being removed from disk. */
-const DISCARD_HOLD_MS = 5000;
 
 /** The offline data layer of one user on one server. It has no timers; `startScheduler` drives it. */
 export class SyncEngine {
@@ -40,8 +37,9 @@ export class SyncEngine {
     this.connection = new Connection(ports.sendRequest);
     const { queue, records, confirmed, connection } = this;
     this.context = { ...ports, queue, records, confirmed, connection, storageLock };
-    this.sender = new Sender(this.context);
-    this.puller = new Puller(this.context);
+    const recovery = new RestoreRecovery(this.context);
+    this.sender = new Sender(this.context, recovery);
+    this.puller = new Puller(this.context, recovery);
     queue.writes.subscribe(() => records.setWrites(queue.writes.get()));
   }
 
@@ -56,7 +54,6 @@ export class SyncEngine {
   async open(): Promise<void> {
     await this.confirmed.open();
     await this.queue.load(await this.context.acceptedWrites.readLastSequence());
-    await pruneAcceptedWrites(this.context);
   }
 
   /** Keeps the storage lock, so a response that arrives later cannot touch the storage of the next user. */
@@ -71,12 +68,16 @@ export class SyncEngine {
     options: SubmitOptions,
   ): Promise<QueuedWrite> {
     await this.confirmed.waitUntilLoaded();
-    return this.context.storageLock.runExclusive(async () => {
+    const queueWrite = async () => {
       const write = buildQueuedWrite(this.context, command, input, options);
       if (options.holdMs) this.sender.holdWrite(write.id, options.holdMs);
       await this.queue.put(write);
       return write;
-    });
+    };
+    const replacedWriteId = options.draft?.replacedWriteId;
+    return replacedWriteId
+      ? this.sender.runBetweenAttempts(replacedWriteId, queueWrite)
+      : this.context.storageLock.runExclusive(queueWrite);
   }
 
   /** Whether the API is reachable and no other write goes first, so that a form can wait for the answer. */
@@ -88,18 +89,23 @@ export class SyncEngine {
     return this.context.storageLock.runExclusive(() => this.queue.update(writeId, { problem: null }));
   }
 
-  /** Removes a write with its dependents. Returns false if it has been sent or is being sent. */
-  discardWrite(writeId: string, { keepFiles = false } = {}): Promise<boolean> {
-    return this.context.storageLock.runExclusive(async () => {
-      const write = this.queue.find(writeId);
-      if (!write || (!write.problem && this.sender.isInFlight(writeId))) return false;
+  /** Removes a write with its dependents. Returns false if the write is not under "Needs attention" and was sent. */
+  async discardWrite(writeId: string, { keepFiles = false } = {}): Promise<boolean> {
+    if (!this.findDiscardableWrite(writeId)) return false;
+    return this.sender.runBetweenAttempts(writeId, async () => {
+      const write = this.findDiscardableWrite(writeId);
+      if (!write) return false;
       // Dependents go first, so an interruption leaves none without the write that it needs.
       const discardedWrites = [write, ...listDependents(this.queue.writes.get(), write)].reverse();
-      this.sender.holdWrite(writeId, DISCARD_HOLD_MS);
       for (const discarded of discardedWrites) await this.queue.remove(discarded);
       const mediaIds = keepFiles ? [] : discardedWrites.flatMap((discarded) => discarded.mediaIds);
       for (const mediaId of mediaIds) await this.context.mediaOutbox.remove(mediaId);
       return true;
     });
+  }
+
+  private findDiscardableWrite(writeId: string): QueuedWrite | undefined {
+    const write = this.queue.find(writeId);
+    return write?.problem || !this.sender.hasAttempted(writeId) ? write : undefined;
   }
 }

@@ -3,7 +3,7 @@ import type { Command } from '@/domain/commands/command';
 import { Refusal } from '@/domain/commands/refusal';
 import { commands } from '@/domain/commands/registry';
 import type { FeedChange } from '@/domain/protocol/changeFeed';
-import { ChangeSet, getRecordKey } from '@/domain/records/changeSet';
+import { ChangeSet, getRecordKey, type Change } from '@/domain/records/changeSet';
 import {
   EVENT_COLLECTIONS,
   type CollectionName,
@@ -15,7 +15,7 @@ import { runReading } from '@/domain/records/reading';
 import { Observable } from './observable';
 import { Overlay, type SyncState } from './overlay';
 import type { ScopeUpdate } from './ports';
-import type { QueuedWrite } from './queuedWrite';
+import { joinExistingLead, type QueuedWrite } from './queuedWrite';
 
 const STALE_VERSION = 0;
 
@@ -131,13 +131,14 @@ export class LocalRecords implements LocalReader {
     this.revision.set(this.revision.get() + 1);
   }
 
-  private runQueuedWrite(write: QueuedWrite) {
+  private runQueuedWrite(write: QueuedWrite): Change<CollectionName>[] {
     try {
       return this.evaluateCommand(commands[write.command], write.input, write.queuedAt).changes;
     } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const input = joinExistingLead(write.input, error.details);
       // The server decides whether the write is refused; locally it only has no effect for now.
-      if (error instanceof Refusal) return [];
-      throw error;
+      return input ? this.runQueuedWrite({ ...write, input }) : [];
     }
   }
 }

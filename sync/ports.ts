@@ -13,6 +13,8 @@ export interface KeyValueStorage {
 export interface ScopeState {
   cursor: string | null;
   position: number;
+  /** The newest commit of the server when the last page was read. */
+  commitId: string | null;
   /** The feed is being read from its start; stale records are removed when it ends. */
   isResetting: boolean;
   /** When the feed was last read to its end, in epoch milliseconds. Null during the first download. */
@@ -44,20 +46,19 @@ export interface Replica {
 export interface AcceptedWrite {
   write: QueuedWrite;
   commitId: string;
+  /** Epoch milliseconds on the clock of the server. */
   acceptedAt: number;
 }
 
 /** Writes that the server accepted, kept in case it is restored from an older backup. */
 export interface AcceptedWriteLog {
-  /** Inserts or replaces the entry with the same write id, as unverified. */
+  /** Appends the entry, removing any earlier one with the same write id. */
   add(entry: AcceptedWrite): Promise<void>;
+  /** In the order in which the entries were added. */
   list(filter?: { acceptedBefore: number }): Promise<AcceptedWrite[]>;
   remove(writeIds: string[]): Promise<void>;
   readLastSequence(): Promise<number>;
-  /** A commit is verified once a stored cursor from the same history covers it. */
-  listUnverifiedCommitIds(limit: number): Promise<string[]>;
-  markVerified(commitIds: string[]): Promise<void>;
-  markAllUnverified(): Promise<void>;
+  readLastCommitId(): Promise<string | undefined>;
 }
 
 export interface HttpRequest {

@@ -1,21 +1,16 @@
-import {
-  changePageSchema,
-  COMPANY_SCOPE,
-  MAX_VERIFIED_COMMITS_PER_REQUEST,
-  type ChangePage,
-} from '@/domain/protocol/changeFeed';
-import { UNREAD_SCOPE_STATE } from './acceptance';
+import { changePageSchema, COMPANY_SCOPE, type ChangePage } from '@/domain/protocol/changeFeed';
+import { pruneAcceptedWrites } from './acceptance';
 import type { SyncContext } from './context';
 import { Observable } from './observable';
-import type { ScopeState } from './ports';
-import { recoverFromRestore } from './restoreRecovery';
-import { retryResolvedWrites } from './retryPolicy';
+import type { HttpRequest, ScopeState } from './ports';
+import { isHistoryDiverged, type RestoreRecovery } from './restoreRecovery';
 
 /** How often unselected events are refreshed, and how often an unchanged `syncedAt` is written to disk. */
 const BACKGROUND_INTERVAL_MS = 60_000;
 /** A poll that the network dropped must not delay the next one for long. */
 const POLL_TIMEOUT_MS = 3000;
 const REPORTED_FAILURE_COUNT = 3;
+const PRUNE_INTERVAL_MS = 60 * 60_000;
 
 /** Reads the change feeds into the replica. */
 export class Puller {
@@ -24,22 +19,22 @@ export class Puller {
   /** The API is reachable, but its feed repeatedly fails or cannot be parsed. */
   readonly isFailing = new Observable(false);
   private readonly failureCountsByScope = new Map<string, number>();
+  private nextPruneTime = 0;
 
-  constructor(private readonly context: SyncContext) {}
+  constructor(
+    private readonly context: SyncContext,
+    private readonly recovery: RestoreRecovery,
+  ) {}
 
   async pullChanges(): Promise<void> {
     const { records, connection, storageLock } = this.context;
     if (connection.state.get() === 'offline' && !(await connection.checkHealth())) return;
-    const previousPosition = this.getState(COMPANY_SCOPE).position;
     if (!(await this.pullScope(COMPANY_SCOPE))) return;
-    // All scopes share one counter, so an event at the company's position has nothing new.
-    const { position } = this.getState(COMPANY_SCOPE);
     const { eventIds } = records.getActor();
     await storageLock.runExclusive(() => this.removeEventsExcept(eventIds));
 
-    const outdatedEventIds = eventIds.filter((eventId) => this.getState(eventId).position < position);
+    const outdatedEventIds = eventIds.filter((eventId) => this.isOutdated(eventId));
     if (records.eventId !== null && outdatedEventIds.includes(records.eventId)) await this.pullScope(records.eventId);
-    if (position !== previousPosition) await storageLock.runExclusive(() => retryResolvedWrites(this.context));
     // One page per poll, so downloading other events never delays the selected one.
     const backgroundEventId = outdatedEventIds.find((eventId) => eventId !== records.eventId && this.isDue(eventId));
     if (backgroundEventId) await this.pullPage(backgroundEventId);
@@ -61,7 +56,13 @@ export class Puller {
   }
 
   private getState(scope: string): ScopeState {
-    return this.context.confirmed.scopeStates.get()[scope] ?? UNREAD_SCOPE_STATE;
+    return this.context.confirmed.getScopeState(scope);
+  }
+
+  /** All scopes share one counter. An event that is ahead of the company may hold records that a restore lost. */
+  private isOutdated(eventId: string): boolean {
+    const [event, company] = [this.getState(eventId), this.getState(COMPANY_SCOPE)];
+    return event.position !== company.position || event.commitId !== company.commitId;
   }
 
   private isDue(scope: string): boolean {
@@ -76,12 +77,14 @@ export class Puller {
     }
   }
 
-  private async listCommitsToVerify(scope: string): Promise<string[]> {
-    if (scope !== COMPANY_SCOPE) return [];
-    const { acceptedWrites } = this.context;
-    // The cursor that covered the verified commits is gone, for example after a sign-out.
-    if (this.getState(scope).cursor === null) await acceptedWrites.markAllUnverified();
-    return acceptedWrites.listUnverifiedCommitIds(MAX_VERIFIED_COMMITS_PER_REQUEST);
+  /** The caller holds the storage lock. */
+  private async prepareRequest(scope: string): Promise<{ request: HttpRequest; generation: number }> {
+    await this.recovery.flagWritesWithoutCursor();
+    const { cursor, isResetting } = this.getState(scope);
+    const query = { scope, cursor: cursor ?? undefined, commits: await this.context.acceptedWrites.readLastCommitId() };
+    // A download, or a poll that may have failed only for being slow, gets the default timeout.
+    const timeoutMs = isResetting || this.failureCountsByScope.get(scope) ? undefined : POLL_TIMEOUT_MS;
+    return { request: { method: 'GET', path: '/changes', query, timeoutMs }, generation: this.recovery.generation };
   }
 
   private trackFailures(scope: string, hasFailed: boolean): void {
@@ -90,29 +93,30 @@ export class Puller {
   }
 
   private async pullPage(scope: string): Promise<ChangePage | undefined> {
-    const { connection, acceptedWrites, storageLock } = this.context;
-    const commitIds = await storageLock.runExclusive(() => this.listCommitsToVerify(scope));
-    const query = { scope, cursor: this.getState(scope).cursor ?? undefined, commits: commitIds.join() || undefined };
-    // A download, or a poll that may have failed only for being slow, gets the default timeout.
-    const timeoutMs =
-      this.getState(scope).isResetting || this.failureCountsByScope.get(scope) ? undefined : POLL_TIMEOUT_MS;
-    const result = await connection.request({ method: 'GET', path: '/changes', query, timeoutMs }, changePageSchema);
+    const { connection, storageLock } = this.context;
+    const { request, generation } = await storageLock.runExclusive(() => this.prepareRequest(scope));
+    const result = await connection.request(request, changePageSchema);
 
     this.trackFailures(scope, result.kind === 'failed' && (await connection.checkHealth()));
-    if (result.kind === 'refused' && result.refusal.code === 'history_diverged') {
-      await storageLock.runExclusive(() => recoverFromRestore(this.context));
-    }
+    if (isHistoryDiverged(result)) await this.recovery.recoverWrites(generation);
     if (result.kind !== 'accepted') return undefined;
-    await storageLock.runExclusive(async () => {
+    return storageLock.runExclusive(async () => {
+      if (generation !== this.recovery.generation) return undefined;
       await this.storePage(scope, result.body);
-      if (commitIds.length > 0) await acceptedWrites.markVerified(commitIds);
+      await this.pruneIfDue(result.body.serverTime);
+      return result.body;
     });
-    return result.body;
+  }
+
+  private async pruneIfDue(serverTime: number): Promise<void> {
+    if (serverTime < this.nextPruneTime) return;
+    this.nextPruneTime = serverTime + PRUNE_INTERVAL_MS;
+    await pruneAcceptedWrites(this.context, serverTime);
   }
 
   private async storePage(
     scope: string,
-    { cursor, position, isReset, remainingCount, changes }: ChangePage,
+    { cursor, position, commitId, isReset, remainingCount, changes }: ChangePage,
   ): Promise<void> {
     const previous = this.getState(scope);
     if (cursor === previous.cursor && !this.isDue(scope)) return;
@@ -125,6 +129,7 @@ export class Puller {
       state: {
         cursor,
         position,
+        commitId,
         isResetting: isResetting && !isLastPage,
         syncedAt: isLastPage ? this.context.clock.getWallTime() : previous.syncedAt,
       },

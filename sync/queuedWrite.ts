@@ -22,10 +22,12 @@ export const queuedWriteSchema = z.object({
   /** The form that produced the write, so that Edit can reopen it. */
   draft: draftSchema.nullable().catch(null),
   queuedAt: z.number(),
+  /** The time that the server gave the write when it first accepted it. A resend after a restore keeps it. */
+  occurredAt: z.string().optional(),
   /** Files that must be uploaded before the command is sent. */
   mediaIds: z.array(z.string()),
   isUploaded: z.boolean(),
-  /** Queued again, or still queued, after the server was restored from a backup. */
+  /** May refer to something that a restore of the server lost and another device has yet to resend. */
   isRecovering: z.boolean(),
   /** Set while the write needs attention. */
   problem: refusalBodySchema.nullable(),
@@ -33,10 +35,15 @@ export const queuedWriteSchema = z.object({
 
 export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
 
-/** Returns a copy of `value` in which `mapString` has been applied to every string. */
-export function mapStrings<Value>(value: Value, mapString: (text: string) => string): Value {
-  const json = JSON.stringify(value, (_key, item: unknown) => (typeof item === 'string' ? mapString(item) : item));
-  return JSON.parse(json) as Value;
+/**
+ * Answers the 409 for a second lead. The returned input makes the id of the new lead an alias of the existing one, so
+ * every write and screen that uses the id reaches that lead. Returns undefined for any other refusal.
+ */
+export function joinExistingLead(
+  input: QueuedWrite['input'],
+  refusal: { existingLeadId?: string },
+): QueuedWrite['input'] | undefined {
+  return refusal.existingLeadId && !input.joinsExistingLead ? { ...input, joinsExistingLead: true } : undefined;
 }
 
 export function listStrings(value: unknown): string[] {

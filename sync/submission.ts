@@ -4,7 +4,7 @@ import { EVENT_COLLECTIONS } from '@/domain/records/collections';
 import { parseInput } from '@/domain/validation/parseInput';
 import type { SyncContext } from './context';
 import type { Draft } from './drafts';
-import { mapStrings, QUEUE_FORMAT_VERSION, type QueuedWrite } from './queuedWrite';
+import { QUEUE_FORMAT_VERSION, type QueuedWrite } from './queuedWrite';
 
 export interface SubmitOptions {
   /** Names the affected record for the user, such as the visitor's name. */
@@ -24,14 +24,10 @@ export function buildQueuedWrite(
   rawInput: unknown,
   options: SubmitOptions,
 ): QueuedWrite {
-  const { records, queue, clock } = context;
+  const { records, queue, clock, confirmed } = context;
   const { subject, mediaIds = [], draft = null } = options;
-  // An alias that came from a 409 exists only on this device, so the server must receive its target.
-  const input = mapStrings(
-    parseInput(command.input, rawInput),
-    (value) => records.get('aliases', value)?.targetId ?? value,
-  );
-  const replacedWrite = queue.writes.get().find((write) => write.id === draft?.replacedWriteId && write.problem);
+  const input = parseInput(command.input, rawInput);
+  const replacedWrite = draft?.replacedWriteId ? queue.find(draft.replacedWriteId) : undefined;
   const { sequence, queuedAt } = replacedWrite ?? { sequence: queue.allocateSequence(), queuedAt: clock.getWallTime() };
 
   const evaluate = () => {
@@ -50,9 +46,10 @@ export function buildQueuedWrite(
     subject,
     draft,
     queuedAt,
+    occurredAt: replacedWrite?.occurredAt,
     mediaIds,
     isUploaded: mediaIds.length === 0,
-    isRecovering: false,
+    isRecovering: Boolean(replacedWrite?.isRecovering) || confirmed.hasStaleRecords(),
     problem: null,
   };
 }

@@ -1,9 +1,15 @@
+import { getMediaUrl } from '@/domain/media/mediaUrl';
 import { listStrings, type QueuedWrite } from './queuedWrite';
 
-const UNEDITED_INPUT_FIELDS = ['id', 'baseNotes'];
+const UNEDITED_INPUT_FIELDS = ['id', 'baseNote', 'baseNotes'];
 
 function usesRecordCreatedBy(write: QueuedWrite, earlier: QueuedWrite): boolean {
   return earlier.createdIds.length > 0 && listStrings(write.input).some((value) => earlier.createdIds.includes(value));
+}
+
+/** For example, a quotation that shows a logo which is still being uploaded. */
+function usesFileOf(write: QueuedWrite, earlier: QueuedWrite): boolean {
+  return !earlier.isUploaded && earlier.mediaIds.some((id) => listStrings(write.input).includes(getMediaUrl(id)));
 }
 
 /** Two edits of different fields commute; any other pair of writes to one record must keep its order. */
@@ -24,7 +30,9 @@ export function findFirstSendable(
   for (const write of writes) {
     const mustWait =
       isBlocked(write) ||
-      blockedWrites.some((earlier) => usesRecordCreatedBy(write, earlier) || conflictsWith(write, earlier));
+      blockedWrites.some(
+        (earlier) => usesRecordCreatedBy(write, earlier) || usesFileOf(write, earlier) || conflictsWith(write, earlier),
+      );
     if (!mustWait) return write;
     blockedWrites.push(write);
   }

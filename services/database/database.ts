@@ -10,10 +10,10 @@ const MIGRATIONS = [
    create index newest_conversations on records (scope, created_at) where collection = 'conversations';
    create table scopes (scope text primary key, account text not null, state text not null);
    create table accepted_writes (
-     id text primary key, account text not null, sequence integer not null, commit_id text not null,
-     accepted_at integer not null, is_verified integer not null, body text not null
+     position integer primary key autoincrement, id text not null unique, account text not null,
+     sequence integer not null, commit_id text not null, accepted_at integer not null, body text not null
    );
-   create index unverified_writes on accepted_writes (account, is_verified, sequence);`,
+   create index accepted_writes_by_account on accepted_writes (account, position);`,
 ];
 
 async function openAndMigrate(): Promise<SQLiteDatabase> {

@@ -11,8 +11,8 @@ export function createSqliteAcceptedWriteLog(database: SQLiteDatabase, accountKe
   return {
     add: (entry) =>
       runForAccount(
-        `insert or replace into accepted_writes (account, id, sequence, commit_id, accepted_at, is_verified, body)
-         values (?, ?, ?, ?, ?, 0, ?)`,
+        `insert or replace into accepted_writes (account, id, sequence, commit_id, accepted_at, body)
+         values (?, ?, ?, ?, ?, ?)`,
         entry.write.id,
         entry.write.sequence,
         entry.commitId,
@@ -23,7 +23,7 @@ export function createSqliteAcceptedWriteLog(database: SQLiteDatabase, accountKe
     list: (filter) =>
       readJsonRows(
         database,
-        'select body from accepted_writes where account = ? and accepted_at < ? order by sequence',
+        'select body from accepted_writes where account = ? and accepted_at < ? order by position',
         [accountKey, filter?.acceptedBefore ?? Number.MAX_SAFE_INTEGER],
       ),
 
@@ -38,19 +38,9 @@ export function createSqliteAcceptedWriteLog(database: SQLiteDatabase, accountKe
       return (await database.getFirstAsync<{ sequence: number | null }>(query, [accountKey]))?.sequence ?? 0;
     },
 
-    listUnverifiedCommitIds: (limit) =>
-      readJsonRows(
-        database,
-        'select json_quote(commit_id) as body from accepted_writes where account = ? and is_verified = 0 limit ?',
-        [accountKey, limit],
-      ),
-
-    markVerified: (commitIds) =>
-      runForAccount(
-        'update accepted_writes set is_verified = 1 where account = ? and commit_id in (select value from json_each(?))',
-        JSON.stringify(commitIds),
-      ),
-
-    markAllUnverified: () => runForAccount('update accepted_writes set is_verified = 0 where account = ?'),
+    async readLastCommitId() {
+      const query = 'select commit_id from accepted_writes where account = ? order by position desc limit 1';
+      return (await database.getFirstAsync<{ commit_id: string }>(query, [accountKey]))?.commit_id;
+    },
   };
 }

@@ -45,21 +45,13 @@ export function createMemoryReplica() {
 }
 
 export function createMemoryAcceptedWriteLog() {
-  const entries = new Map();
-  const listEntries = () => [...entries.values()].sort((left, right) => left.write.sequence - right.write.sequence);
+  let entries = [];
+  const listOthers = (writeIds) => entries.filter((entry) => !writeIds.includes(entry.write.id));
   return {
-    add: async (entry) => void entries.set(entry.write.id, { ...entry, isVerified: false }),
-    list: async ({ acceptedBefore = Infinity } = {}) =>
-      listEntries().filter((entry) => entry.acceptedAt < acceptedBefore),
-    remove: async (writeIds) => writeIds.forEach((writeId) => entries.delete(writeId)),
-    readLastSequence: async () => listEntries().at(-1)?.write.sequence ?? 0,
-    listUnverifiedCommitIds: async (limit) =>
-      listEntries()
-        .filter((entry) => !entry.isVerified)
-        .map((entry) => entry.commitId)
-        .slice(0, limit),
-    markVerified: async (commitIds) =>
-      entries.forEach((entry) => (entry.isVerified ||= commitIds.includes(entry.commitId))),
-    markAllUnverified: async () => entries.forEach((entry) => (entry.isVerified = false)),
+    add: async (entry) => void (entries = [...listOthers([entry.write.id]), entry]),
+    list: async ({ acceptedBefore = Infinity } = {}) => entries.filter((entry) => entry.acceptedAt < acceptedBefore),
+    remove: async (writeIds) => void (entries = listOthers(writeIds)),
+    readLastSequence: async () => Math.max(0, ...entries.map((entry) => entry.write.sequence)),
+    readLastCommitId: async () => entries.at(-1)?.commitId,
   };
 }

@@ -1,21 +1,40 @@
 import { randomUUID } from 'node:crypto';
 import { DEV_USERS } from '@/dev/accounts';
+import { DRAFT_FORMAT_VERSION } from '@/sync/drafts';
 import { SyncEngine } from '@/sync/engine';
 import { eventId } from './builders';
 import { createMemoryAcceptedWriteLog, createMemoryKeyValueStorage, createMemoryReplica } from './memoryPorts';
 
 const LONGER_THAN_ANY_BACKOFF_MS = 60_000;
 
+export function formatRequestUrl({ path, query = {} }) {
+  return `${path}?${new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined))}`;
+}
+
+/** The draft of a form that was opened with Edit under "Needs attention". */
+export function buildEditDraft(replacedWriteId) {
+  return {
+    formatVersion: DRAFT_FORMAT_VERSION,
+    key: replacedWriteId,
+    eventId: null,
+    route: { name: 'Form' },
+    subject: '',
+    isOpen: true,
+    replacedWriteId,
+    updatedAt: 0,
+    forms: {},
+  };
+}
+
 /** The real sync engine over in-memory storage, driven step by step. */
 export async function openTestDevice(server, userName, selectedEventId = eventId) {
   const client = await server.signIn(userName);
   let elapsedMs = 0;
 
-  function forwardRequest({ method, path, query = {}, headers, body }) {
-    const parameters = new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined));
-    return body instanceof Buffer
-      ? client.upload(`${path}?${parameters}`, body)
-      : client.sendRequest(method, `${path}?${parameters}`, body, headers);
+  function forwardRequest(request) {
+    const { method, headers, body } = request;
+    const url = formatRequestUrl(request);
+    return body instanceof Buffer ? client.upload(url, body) : client.sendRequest(method, url, body, headers);
   }
 
   const sendRequest = async (request) => device.network(request, forwardRequest);
