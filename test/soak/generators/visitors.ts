@@ -1,0 +1,90 @@
+import { CONVERSATION_TYPES } from '@/domain/conversations/schema';
+import { LEAD_STAGES } from '@/domain/leads/schema';
+import { assignFields, editNote } from './context';
+
+/** Few enough that several devices capture the same visitor. */
+const VISITOR_COUNT = 25;
+
+function generatePerson({ random, createId }) {
+  const index = random.drawInteger(1, VISITOR_COUNT);
+  return {
+    id: createId(),
+    firstName: 'Visitor',
+    lastName: `Number ${index}`,
+    company: 'Clinic',
+    email: `visitor${index}@clinic.example`,
+  };
+}
+
+function generateAttendee(context) {
+  const { random, eventId, pickRecord } = context;
+  return random.drawBoolean()
+    ? { eventId, person: generatePerson(context) }
+    : { eventId, personId: pickRecord('people').id };
+}
+
+export const visitorGenerators = {
+  createPerson: {
+    weight: 4,
+    generateSave(context) {
+      const person = generatePerson(context);
+      return assignFields(person.id, { email: person.email }, { ...person, eventId: context.eventId });
+    },
+  },
+  updatePerson: {
+    weight: 8,
+    generateSave: ({ random, pickRecord, attachFile, text }) =>
+      assignFields(
+        pickRecord('people').id,
+        random.drawBoolean() ? { jobTitle: text } : { cardImageUrl: attachFile('photo') },
+      ),
+  },
+  createConversation: {
+    weight: 10,
+    generateSave(context) {
+      const { random, eventId, userId, createId, pickRecord, text } = context;
+      const fields = {
+        standId: pickRecord('stands', (stand) => stand.eventId === eventId).id,
+        type: 'sales',
+        eventId,
+        userId,
+      };
+      const otherInput = {
+        ...generateAttendee(context),
+        generalNote: text,
+        leadId: random.drawBoolean() ? createId() : undefined,
+      };
+      return { ...assignFields(createId(), fields, otherInput), note: { field: 'generalNote', deletedText: '' } };
+    },
+  },
+  updateConversation: {
+    weight: 10,
+    permission: 'owner',
+    generateSave(context) {
+      const { random, pickRecord } = context;
+      const conversation = pickRecord('conversations');
+      if (random.drawBoolean(0.3)) return assignFields(conversation.id, { type: random.pickItem(CONVERSATION_TYPES) });
+      const field = random.pickItem(['generalNote', 'generalNote', 'interestNote']);
+      const { editedNote, note } = editNote(context, conversation, field);
+      return {
+        ...assignFields(conversation.id, {}, { [field]: editedNote, baseNotes: { [field]: conversation[field] } }),
+        note,
+      };
+    },
+  },
+  createLead: {
+    weight: 6,
+    generateSave: (context) => assignFields(context.createId(), {}, generateAttendee(context)),
+  },
+  moveLeadStage: {
+    weight: 6,
+    permission: 'manager',
+    generateSave: ({ random, pickRecord, createId }) =>
+      assignFields(pickRecord('leads').id, { stage: random.pickItem(LEAD_STAGES) }, { moveId: createId() }),
+  },
+  changeLeadOwner: {
+    weight: 2,
+    permission: 'manager',
+    generateSave: ({ pickRecord, pickUserId }) => assignFields(pickRecord('leads').id, { ownerId: pickUserId() }),
+  },
+};
