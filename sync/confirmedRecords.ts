@@ -95,6 +95,7 @@ export class ConfirmedRecords {
     const remainingCollections = COMPANY_COLLECTIONS.filter((collection) => !STARTUP_COLLECTIONS.includes(collection));
     this.companyLoad ??= this.loadCollections(COMPANY_SCOPE, remainingCollections);
     await this.companyLoad;
+    this.records.reapplyWrites();
   }
 
   private async loadCollections(scope: string, collections: CollectionName[]): Promise<void> {

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createConversation, updateConversation } from '@/domain/conversations/commands';
 import { createFollowUp } from '@/domain/followUps/commands';
 import { createLead } from '@/domain/leads/commands';
-import { updatePerson } from '@/domain/people/commands';
+import { createPerson as createPersonCommand, updatePerson } from '@/domain/people/commands';
 import { buildConversation, buildPerson, createPerson, eventId } from '@/test/support/builders';
 import { buildFollowUp } from '@/test/support/followUps';
 import { buildEditDraft, openTestDevice } from '@/test/support/testDevice';
@@ -39,6 +39,14 @@ describe('saving', () => {
     const { recordId } = await submitConversation();
     await device.restart();
     expect(device.engine.records.getSyncState('conversations', recordId)).toBe('pending');
+  });
+
+  it('shows one person after a restart when a pending capture joins a known one', async () => {
+    const { id, email } = await createPerson(manager);
+    await device.sync();
+    await device.submit(createPersonCommand, buildPerson({ id: randomUUID(), eventId, email }));
+    await device.restart();
+    expect(device.engine.records.find('people')).toMatchObject([{ id }]);
   });
 
   it('shows nothing when the disk refuses the write', async () => {
@@ -244,6 +252,16 @@ describe('sending', () => {
     await device.submit(updatePerson, { id, jobTitle: 'Owner' });
     await device.engine.sendWrites();
     expect(await manager.read(`/people/${id}`)).toMatchObject({ jobTitle: 'Owner', cardImageUrl: null });
+  });
+
+  it('sends a second capture of a person while their photo waits for its upload', async () => {
+    const { id, email } = await createPerson(manager);
+    await device.sync();
+    const mediaId = randomUUID();
+    await device.submit(updatePerson, { id, cardImageUrl: `/media/${mediaId}` }, { mediaIds: [mediaId] });
+    await device.submit(createPersonCommand, buildPerson({ id: randomUUID(), eventId, email, jobTitle: 'Owner' }));
+    await device.engine.sendWrites();
+    expect(await manager.read(`/people/${id}`)).toMatchObject({ jobTitle: 'Owner' });
   });
 });
 

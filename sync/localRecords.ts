@@ -95,6 +95,13 @@ export class LocalRecords implements LocalReader {
     this.publish();
   }
 
+  /** Runs every queued write again. One that ran on partly loaded records may have missed an existing person or lead. */
+  reapplyWrites(): void {
+    if (this.writes.length === 0) return;
+    this.overlay.reconcile([]);
+    this.publish();
+  }
+
   /** Mirrors `Replica.updateScope` for a scope that consists of `collections`. */
   applyConfirmed(collections: CollectionName[], { markStale, changes, removeStale }: ScopeUpdate): void {
     if (!markStale && !removeStale && changes.length === 0) return;

@@ -12,13 +12,14 @@ function usesFileOf(write: QueuedWrite, earlier: QueuedWrite): boolean {
   return !earlier.isUploaded && earlier.mediaIds.some((id) => listStrings(write.input).includes(getMediaUrl(id)));
 }
 
-/** Two edits of different fields commute; any other pair of writes to one record must keep its order. */
+/**
+ * Two edits of different fields commute, and so does attaching a file with any write of other fields. Any other pair of
+ * writes to one record must keep its order.
+ */
 function conflictsWith(write: QueuedWrite, earlier: QueuedWrite): boolean {
   if (write.recordId !== earlier.recordId) return false;
-  return (
-    write.command !== earlier.command ||
-    Object.keys(write.input).some((field) => !UNEDITED_INPUT_FIELDS.includes(field) && field in earlier.input)
-  );
+  if (write.command !== earlier.command && earlier.mediaIds.length === 0) return true;
+  return Object.keys(write.input).some((field) => !UNEDITED_INPUT_FIELDS.includes(field) && field in earlier.input);
 }
 
 /** Returns the first write that is neither blocked itself nor dependent on a blocked one. */

@@ -17,7 +17,8 @@ function createAccount(user) {
 
 /** Reads the queue of `account` from its disk, without the engine. */
 export function listStoredWrites(account) {
-  const writes = [...account.storage.values.values()].map((json) => JSON.parse(json));
+  const entries = [...account.storage.values].filter(([key]) => key.startsWith('queue/'));
+  const writes = entries.map(([, json]) => JSON.parse(json));
   return writes.sort((left, right) => left.sequence - right.sequence);
 }
 

@@ -2,16 +2,18 @@ import { MUTATIONS } from './mutations';
 import { SoakServer } from './server';
 import { runSeed } from './simulation';
 
-async function runSeeds({ seeds, actionCount, mutationName, hasTrace }) {
-  // After an interruption the current seed still ends, so that the database is dropped.
-  let isInterrupted = false;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (isInterrupted = true));
+/** A seed spends much of its time waiting for PostgreSQL, so several run at once, each on its own database. */
+const CONCURRENT_SEED_COUNT = 3;
 
+async function runPendingSeeds(pendingSeeds, { actionCount, mutationName, hasTrace }) {
   const server = await SoakServer.start();
   try {
-    for (const seed of seeds) {
-      if (isInterrupted || !process.connected) break;
-      const result = await runSeed(server, { seed, actionCount, mutation: MUTATIONS[mutationName] });
+    while (pendingSeeds.length > 0 && process.connected) {
+      const result = await runSeed(server, {
+        seed: pendingSeeds.shift(),
+        actionCount,
+        mutation: MUTATIONS[mutationName],
+      });
       await new Promise((resolve) => process.send({ ...result, trace: hasTrace ? result.trace : [] }, resolve));
     }
   } finally {
@@ -19,4 +21,9 @@ async function runSeeds({ seeds, actionCount, mutationName, hasTrace }) {
   }
 }
 
-process.once('message', (job) => void runSeeds(job));
+process.once('message', ({ seeds, ...options }) => {
+  // After an interruption the current seeds still end, so that the databases are dropped.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => seeds.splice(0));
+  const serverCount = Math.min(CONCURRENT_SEED_COUNT, seeds.length);
+  for (let index = 0; index < serverCount; index++) void runPendingSeeds(seeds, options);
+});
