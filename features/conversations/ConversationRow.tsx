@@ -11,13 +11,22 @@ export function DayHeading({ day }: { day: DayHeadingData }) {
   return <GroupHeading label={[formatDay(day.id), day.conversationCount].filter(Boolean).join(' · ')} />;
 }
 
-export function ConversationRow({ row: { conversation, person, hasLead, syncState } }: { row: ConversationRowData }) {
+interface ConversationRowProps {
+  row: ConversationRowData;
+  /** Replaces the time of day in the device's time zone. */
+  timeLabel?: string;
+}
+
+export function ConversationRow({
+  row: { conversation, person, hasLead, syncState },
+  timeLabel,
+}: ConversationRowProps) {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const navigation = useStackNavigation();
   const time = (
-    <Text variant="caption" color="caption" style={{ flexShrink: 0 }}>
-      {formatTime(conversation.createdAt)}
+    <Text variant="caption" color="caption" align="right" style={{ flexShrink: 0 }}>
+      {timeLabel ?? formatTime(conversation.createdAt)}
     </Text>
   );
   const badges = (

@@ -25,6 +25,17 @@ export interface DayHeadingData {
 
 export type ConversationListItem = ConversationRowData | DayHeadingData;
 
+export function selectConversationRow(records: LocalReader, conversation: Conversation): ConversationRowData {
+  return {
+    kind: 'row',
+    id: conversation.id,
+    conversation,
+    person: records.get('people', conversation.personId),
+    hasLead: runReading(records, findLead(conversation)) !== undefined,
+    syncState: records.getSyncState('conversations', conversation.id),
+  };
+}
+
 /** Returns the first `limit` conversations with a heading before each day. */
 export function selectConversationList(
   records: LocalReader,
@@ -46,14 +57,7 @@ export function selectConversationList(
       while ((conversations[dayEndIndex]?.createdAt ?? '') >= dayStart) dayEndIndex++;
       items.push({ kind: 'day', id: dayStart, conversationCount: isSearch ? null : dayEndIndex - index });
     }
-    items.push({
-      kind: 'row',
-      id: conversation.id,
-      conversation,
-      person: records.get('people', conversation.personId),
-      hasLead: runReading(records, findLead(conversation)) !== undefined,
-      syncState: records.getSyncState('conversations', conversation.id),
-    });
+    items.push(selectConversationRow(records, conversation));
   });
   return items;
 }
