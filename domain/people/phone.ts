@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js';
 
 const MIN_DIGIT_COUNT = 5;
 
@@ -6,11 +6,16 @@ export function hasEnoughDigits(phone: string): boolean {
   return (phone.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_DIGIT_COUNT;
 }
 
-/** Returns `phone` in E.164 when the number or `country` determines it without loss, otherwise unchanged. */
-export function normalizePhone(phone: string, country?: string | null): string {
+/** Parses a number in international format, or in the national format of `country`. */
+export function parsePhone(phone: string, country?: string | null): PhoneNumber | undefined {
   const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
   const withPlusPrefix = phone.replace(/^\(?(?:00|\+) ?(\d+)\)?/, '+$1');
-  const parsed = parsePhoneNumberFromString(withPlusPrefix, { defaultCountry, extract: false });
+  return parsePhoneNumberFromString(withPlusPrefix, { defaultCountry, extract: false });
+}
+
+/** Returns `phone` in E.164 when the number or `country` determines it without loss, otherwise unchanged. */
+export function normalizePhone(phone: string, country?: string | null): string {
+  const parsed = parsePhone(phone, country);
   return parsed?.isValid() && !parsed.ext ? parsed.number : phone;
 }
 

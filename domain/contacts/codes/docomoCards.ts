@@ -1,0 +1,47 @@
+import { hasEnoughDigits } from '../../people/phone';
+import type { Contact } from '../contact';
+import { findTrailingCountry } from '../countries';
+import { findEmail } from '../emails';
+import { splitFullName, stripTitles } from '../names';
+import { splitUnescaped, unescapeValue } from './encodings';
+
+/** Parses the `SCHEME:KEY:value;KEY:value;;` syntax that MECARD, BIZCARD and MATMSG share. */
+function parseFields(payload: string) {
+  const fields = splitUnescaped(payload.slice(payload.indexOf(':') + 1), ';').map((field) => field.trim());
+  const listRawValues = (key: string) =>
+    fields.filter((field) => field.toUpperCase().startsWith(`${key}:`)).map((field) => field.slice(key.length + 1));
+  const listValues = (...keys: string[]) => keys.flatMap(listRawValues).map(unescapeValue).filter(Boolean);
+  return { listRawValues, listValues };
+}
+
+export function readMeCard(payload: string): Contact {
+  const { listRawValues, listValues } = parseFields(payload);
+  const [lastName = '', firstName] = splitUnescaped(listRawValues('N')[0] ?? '', ',')
+    .map(unescapeValue)
+    .map(stripTitles);
+  return {
+    ...(firstName ? { firstName, lastName } : splitFullName(lastName)),
+    company: listValues('ORG')[0],
+    jobTitle: listValues('TITLE')[0],
+    email: listValues('EMAIL').map(findEmail).find(Boolean),
+    phone: listValues('TEL', 'TEL-AV').find(hasEnoughDigits),
+    country: listValues('ADR').map(findTrailingCountry).find(Boolean),
+  };
+}
+
+export function readBizCard(payload: string): Contact {
+  const { listValues } = parseFields(payload);
+  return {
+    firstName: listValues('N').map(stripTitles)[0],
+    lastName: listValues('X')[0],
+    company: listValues('C')[0],
+    jobTitle: listValues('T')[0],
+    email: listValues('E').map(findEmail).find(Boolean),
+    phone: listValues('M', 'B').find(hasEnoughDigits),
+    country: listValues('A').map(findTrailingCountry).find(Boolean),
+  };
+}
+
+export function readMailMessage(payload: string): Contact {
+  return { email: parseFields(payload).listValues('TO').map(findEmail).find(Boolean) };
+}
