@@ -11,16 +11,21 @@ import { useWorkspace } from './useWorkspace';
 
 const SLOW_SAVE_THRESHOLD_MS = 3000;
 
+export interface SaveOptions extends SubmitOptions {
+  /** Runs after `write` is queued and before the draft is removed, so that a kill in between loses nothing. */
+  queueRelatedWrites?: (write: QueuedWrite) => Promise<void>;
+}
+
 /** Resolves to the queued write, or to null after showing why there is none. */
-export type RunCommand = <Schema extends z.ZodObject>(
+export type RunCommand<Options = SubmitOptions> = <Schema extends z.ZodObject>(
   command: Command<Schema>,
   input: z.input<Schema>,
-  options: SubmitOptions,
+  options: Options,
 ) => Promise<QueuedWrite | null>;
 
 export interface Saver {
   /** Also resolves to null when the screen was left meanwhile, so the caller navigates only if it is still shown. */
-  save: RunCommand;
+  save: RunCommand<SaveOptions>;
   /** `slow` offers `stopWaiting`. */
   status: 'idle' | 'saving' | 'slow';
   error: RefusalBody | null;
@@ -44,13 +49,14 @@ export function useSave(form?: FormBinding): Saver {
   async function submitAndWait(
     command: Command,
     input: Record<string, unknown>,
-    options: SubmitOptions,
+    { queueRelatedWrites, ...options }: SaveOptions,
     signal: AbortSignal,
   ) {
     await form?.storeDraft();
     const draft = form && drafts.find(form.draftKey);
     const write = await engine.submit(command, input, { ...options, draft });
-    // The write is safe by now, so a draft that cannot be removed must not report the save as failed.
+    // The write is safe by now, so a failure of the next two steps must not report the save as failed.
+    await queueRelatedWrites?.(write).catch(showErrorToast);
     if (draft) await drafts.remove(draft.key).catch(console.error);
 
     const outcome = await waitForOutcome(engine, write.id, signal);
@@ -69,7 +75,7 @@ export function useSave(form?: FormBinding): Saver {
     return null;
   }
 
-  const save: RunCommand = (command, input, options) => {
+  const save: RunCommand<SaveOptions> = (command, input, options) => {
     if (activeSave.current) return Promise.resolve(null);
     activeSave.current = new AbortController();
     setStatus('saving');

@@ -19,7 +19,7 @@ export function getAttendanceId(eventId: string, personId: string): string {
   return `${eventId}:${personId}`;
 }
 
-function* linkToEvent(
+export function* linkToEvent(
   person: Person,
   eventId: string,
   badgeId: string | null | undefined,

@@ -31,7 +31,8 @@ export function* findSamePerson(identity: PersonIdentity, actor: Actor): Reading
 export function* findPersonByBadge(eventId: string, badgeId: string): Reading<Person | undefined> {
   const where = [...matchFields({ eventId }), { field: 'badgeIds', hasElement: badgeId } as const];
   const attendance = yield* findRecord('attendances', where);
-  return attendance && (yield* getRecord('people', attendance.personId));
+  const person = attendance && (yield* getRecord('people', attendance.personId));
+  return person?.erasedAt === null ? person : undefined;
 }
 
 /** A person outside the actor's events is refused like a missing one, so their existence does not leak. */

@@ -1,70 +1,57 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { CameraView, type BarcodeScanningResult } from 'expo-camera';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { BarcodeScanningResult, BarcodeType } from 'expo-camera';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { prepareBarcodeDecoder } from '@/services/barcodeDecoder';
 import { playHapticTap } from '@/services/haptics';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { CameraGate } from './CameraGate';
+import { createScanFilter } from './scanFilter';
+import { Viewfinder } from './Viewfinder';
+
+const LINEAR_TYPES: BarcodeType[] = ['code128', 'code39', 'code93', 'itf14', 'ean13'];
+const SCANNER_SETTINGS = {
+  barcodeTypes: ['qr', 'pdf417', 'datamatrix', 'aztec', ...LINEAR_TYPES] satisfies BarcodeType[],
+};
+const GUIDE_SIZE = { width: 250, height: 250 };
 
 interface CodeScannerProps {
   /** Called once for each distinct code. */
   onScan: (payload: string) => void;
+  /** Shown below the picture while the camera runs. */
+  hint?: ReactNode;
   alternatives: ReactNode;
 }
 
-export function CodeScanner({ onScan, alternatives }: CodeScannerProps) {
-  const styles = useStyles();
-  const isFocused = useIsFocused();
-  const scannedPayloads = useRef(new Set<string>());
+export function CodeScanner({ onScan, hint, alternatives }: CodeScannerProps) {
+  const insets = useSafeAreaInsets();
+  const [acceptDetection] = useState(() => createScanFilter(() => performance.now()));
   const decoder = useQuery({
     queryKey: ['barcodeDecoder'],
     queryFn: () => prepareBarcodeDecoder().then(() => true),
     throwOnError: true,
   });
 
-  function handleScan({ raw, data }: BarcodeScanningResult) {
+  function handleDetection({ raw, data, type }: BarcodeScanningResult) {
     // On Android, `data` is only a display value, such as the name in a vCard.
     const payload = raw ?? data;
-    if (scannedPayloads.current.has(payload)) return;
-    scannedPayloads.current.add(payload);
+    if (!acceptDetection({ payload, isLinear: LINEAR_TYPES.some((linearType) => linearType === type) })) return;
     playHapticTap();
     onScan(payload);
   }
 
-  const renderCamera = (onUnavailable: () => void) => (
-    <View style={styles.viewfinder}>
-      {isFocused && decoder.isSuccess && (
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={handleScan}
+  const renderCamera = (onUnavailable: () => void) =>
+    decoder.isSuccess && (
+      <>
+        <Viewfinder
+          guideSize={GUIDE_SIZE}
+          barcodeScannerSettings={SCANNER_SETTINGS}
+          onBarcodeScanned={handleDetection}
           onMountError={onUnavailable}
         />
-      )}
-      <View style={styles.frame} />
-    </View>
-  );
+        {hint && <View style={{ marginHorizontal: spacing.lg, marginBottom: spacing.lg + insets.bottom }}>{hint}</View>}
+      </>
+    );
   return <CameraGate alternatives={alternatives} renderCamera={renderCamera} />;
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  viewfinder: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    margin: spacing.lg,
-    overflow: 'hidden',
-    borderRadius: radii.sheet,
-    backgroundColor: colors.viewfinder,
-  },
-  frame: {
-    width: 220,
-    height: 220,
-    maxHeight: '85%',
-    borderRadius: radii.sheet,
-    borderWidth: 3,
-    borderColor: colors.onHeader,
-  },
-}));

@@ -1,1 +1,3 @@
+export * from './CameraGate';
+export * from './CardCamera';
 export * from './CodeScanner';

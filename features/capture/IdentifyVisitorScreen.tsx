@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionTiles, Button, SearchField, Text } from '@/components/ui';
+import { ActionTiles, Button, Notice, SearchField, Text } from '@/components/ui';
 import { buildPeopleFilter } from '@/domain/people/filters';
 import { KnownPersonCard } from '@/features/people';
 import { LoadedGate, Screen } from '@/features/shell';
 import { useCurrentStand, useRecords } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
+import type { Capture } from '@/types/navigation/capture';
+import { findDraftPerson } from './captureDraft';
 import { StepIndicator } from './StepIndicator';
+import { useCaptureDraft, useCaptureDraftActions } from './useCaptureDraft';
 import { useCaptureFlow } from './useCaptureFlow';
 
 const MAX_RESULT_COUNT = 10;
@@ -33,6 +36,14 @@ function SearchResults({ query, onChoose }: { query: string; onChoose: (personId
   );
 }
 
+function PendingBadgeNotice({ capture }: { capture: Capture }) {
+  const { t } = useTranslation();
+  const { removeBadge } = useCaptureDraftActions(capture);
+  if (!findDraftPerson(useCaptureDraft(capture))?.badgeId) return null;
+  const removeButton = <Button variant="link" label={t('capture.forgetBadge')} onPress={removeBadge} />;
+  return <Notice icon="barcode-line" message={t('capture.pendingBadge')} actions={removeButton} />;
+}
+
 export function IdentifyVisitorScreen({ route: { params: capture }, navigation }: ScreenProps<'IdentifyVisitor'>) {
   const { t } = useTranslation();
   const flow = useCaptureFlow(capture);
@@ -47,9 +58,15 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
             label: t('capture.scanCode'),
             onPress: () => navigation.navigate('ScanCode', capture),
           },
+          {
+            icon: 'id-card-line',
+            label: t('capture.readCard'),
+            onPress: () => navigation.navigate('ReadCard', capture),
+          },
           { icon: 'edit-line', label: t('capture.typeIn'), onPress: openPersonForm },
         ]}
       />
+      <PendingBadgeNotice capture={capture} />
       <SearchField
         label={t('capture.searchLabel')}
         placeholder={t('capture.searchPlaceholder')}

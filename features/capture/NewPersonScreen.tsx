@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
@@ -12,12 +12,18 @@ import {
 } from '@/domain/people/schema';
 import { PersonFields, type PersonFormValues } from '@/features/people';
 import { SaveBar, Screen } from '@/features/shell';
-import { useCurrentStand, useDraftForm, useRecordSelector, type SchemaForm } from '@/hooks';
+import { useCurrentStand, useDraftForm, useRecordSelector, useWorkspace, type SchemaForm } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
+import { queueAttachments } from './attachments';
+import { findDraftPerson, getCaptureDraftKey, PERSON_STEP, selectSamePerson } from './captureDraft';
+import { ScanSummary } from './ScanSummary';
 import { StepIndicator } from './StepIndicator';
-import { createBlankPerson, getCaptureDraftKey, PERSON_STEP, selectSamePerson, useCaptureFlow } from './useCaptureFlow';
+import { createBlankPerson } from './useCaptureDraft';
+import { useCaptureFlow } from './useCaptureFlow';
 
-function findFirstMissingField(values: PersonFormValues): ContactField | undefined {
+/** The first missing field, unless the keyboard would hide a card that the user has yet to check. */
+function findFieldToFocus(values: PersonFormValues): ContactField | undefined {
+  if (values.source === 'card') return undefined;
   const missingField = (['firstName', 'lastName', 'company'] as const).find((field) => !values[field]);
   return missingField ?? (hasContactChannel(values) ? undefined : 'email');
 }
@@ -41,18 +47,27 @@ function SamePersonOffer({
   );
 }
 
-export function NewPersonScreen({ route: { params: capture } }: ScreenProps<'NewPerson'>) {
+export function NewPersonScreen({ route: { params: capture }, navigation }: ScreenProps<'NewPerson'>) {
   const { t } = useTranslation();
   const { event } = useCurrentStand();
+  const { engine, drafts } = useWorkspace();
   const flow = useCaptureFlow(capture);
+  const draftKey = getCaptureDraftKey(capture.captureId);
   const { form, storeDraft, saver } = useDraftForm({
     schema: newPersonSchema,
     initialValues: createBlankPerson(),
-    draftKey: getCaptureDraftKey(capture.captureId),
+    draftKey,
     step: PERSON_STEP,
     getSubject: getFullName,
   });
-  const [focusedField] = useState(() => findFirstMissingField(form.getValues()));
+  const [focusedField] = useState(() => findFieldToFocus(form.getValues()));
+  useEffect(() => {
+    // The card camera, or this form opened again from the next step, changes the draft meanwhile.
+    return navigation.addListener('focus', () => {
+      const values = findDraftPerson(drafts.find(draftKey));
+      if (values) form.reset(values, { keepFieldsRef: true });
+    });
+  }, [navigation, drafts, draftKey, form]);
 
   const confirmPerson = form.handleSubmit(async (person) => {
     if (capture.purpose !== 'quotation') {
@@ -60,7 +75,11 @@ export function NewPersonScreen({ route: { params: capture } }: ScreenProps<'New
       return flow.openNextStep();
     }
     // A conversation or lead is saved together with its person, but a quotation needs an existing buyer.
-    const write = await saver.save(createPerson, { ...person, eventId: event.id }, { subject: getFullName(person) });
+    const write = await saver.save(
+      createPerson,
+      { ...person, eventId: event.id },
+      { subject: getFullName(person), queueRelatedWrites: ({ draft }) => queueAttachments(engine, draft, person.id) },
+    );
     if (write) flow.openNextStep(write.recordId, 'replace');
   });
 
@@ -76,6 +95,7 @@ export function NewPersonScreen({ route: { params: capture } }: ScreenProps<'New
       actions={<StepIndicator purpose={capture.purpose} step={1} />}
       footer={footer}
     >
+      <ScanSummary capture={capture} form={form} />
       <PersonFields form={form} focusedField={focusedField} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { Routes } from '@/types/navigation';
 import { IdentifyVisitorScreen } from './IdentifyVisitorScreen';
 import { NewPersonScreen } from './NewPersonScreen';
+import { ReadCardScreen } from './ReadCardScreen';
 import { ScanCodeScreen } from './ScanCodeScreen';
 
 export * from './StepIndicator';
@@ -10,5 +11,6 @@ export * from './useVisitor';
 export const captureRoutes: Routes = {
   IdentifyVisitor: { component: IdentifyVisitorScreen, path: 'capture/:purpose/:captureId', needsStand: true },
   ScanCode: { component: ScanCodeScreen, path: 'capture/:purpose/:captureId/code', needsStand: true },
+  ReadCard: { component: ReadCardScreen, path: 'capture/:purpose/:captureId/card', needsStand: true },
   NewPerson: { component: NewPersonScreen, path: 'capture/:purpose/:captureId/person', needsStand: true },
 };

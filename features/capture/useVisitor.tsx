@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { getFullName, type Person } from '@/domain/people/schema';
 import { KnownPersonCard, PersonCard, type PersonFormValues } from '@/features/people';
-import { useRecord, useStackNavigation, useWorkspace } from '@/hooks';
-import type { DraftStore } from '@/sync/drafts';
-import type { SubmitOptions } from '@/sync/submission';
+import { useRecord, useStackNavigation, useWorkspace, type SaveOptions } from '@/hooks';
 import type { Capture, CapturePurpose, CaptureResult } from '@/types/navigation/capture';
-import { getCaptureDraftKey, PERSON_STEP, useCaptureFlow } from './useCaptureFlow';
+import { queueAttachments } from './attachments';
+import { findDraftPerson, getCaptureDraftKey } from './captureDraft';
+import { useCaptureFlow } from './useCaptureFlow';
 
 /** The result of the first step, for the form that follows it. */
 export interface Visitor {
@@ -19,26 +19,25 @@ export interface Visitor {
   /** Spread into the input of the command that creates the record. */
   reference: { personId?: string; person?: PersonFormValues };
   /** Pass to `saver.save` with that command. */
-  saveOptions: SubmitOptions;
+  saveOptions: SaveOptions;
   /** Call after that command was saved. Closes every screen of the capture. */
   completeCapture: () => void;
 }
 
-function readNewPerson(drafts: DraftStore, draftKey: string) {
-  return drafts.find(draftKey)?.forms[PERSON_STEP]?.values as PersonFormValues | undefined;
-}
-
 export function useVisitor(purpose: CapturePurpose, { captureId, personId }: CaptureResult): Visitor | undefined {
-  const { drafts } = useWorkspace();
+  const { engine, drafts } = useWorkspace();
   const navigation = useStackNavigation();
   const capture = { purpose, captureId };
   const { closeFlow } = useCaptureFlow(capture);
   const draftKey = getCaptureDraftKey(captureId);
   const knownPerson = useRecord('people', personId);
   // Held in state, because saving removes the draft while the form is still on screen.
-  const [newPerson, setNewPerson] = useState(() => readNewPerson(drafts, draftKey));
+  const [newPerson, setNewPerson] = useState(() => findDraftPerson(drafts.find(draftKey)));
   useEffect(
-    () => navigation.addListener('focus', () => setNewPerson((current) => readNewPerson(drafts, draftKey) ?? current)),
+    () =>
+      navigation.addListener('focus', () =>
+        setNewPerson((current) => findDraftPerson(drafts.find(draftKey)) ?? current),
+      ),
     [navigation, drafts, draftKey],
   );
 
@@ -51,7 +50,10 @@ export function useVisitor(purpose: CapturePurpose, { captureId, personId }: Cap
       name: getFullName(person),
       knownPerson,
       reference,
-      saveOptions: { subject: getFullName(person) },
+      saveOptions: {
+        subject: getFullName(person),
+        queueRelatedWrites: () => queueAttachments(engine, drafts.find(draftKey), person.id),
+      },
       completeCapture: closeFlow,
     }
   );

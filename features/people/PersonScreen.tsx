@@ -7,6 +7,7 @@ import { MissingRecordScreen, Screen, SyncBadge, useSyncState } from '@/features
 import { useCurrentStand, useRecord, useRecords, useStackNavigation } from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
 import type { ScreenProps } from '@/types/navigation';
+import { CardPhoto } from './CardPhoto';
 import { ContactActions } from './ContactActions';
 import { ContactDetails } from './ContactDetails';
 import { PersonCard } from './PersonCard';
@@ -51,6 +52,11 @@ function PersonDetails({ person }: { person: Person }) {
         <>
           <ContactActions person={person} extraActions={[editAction]} />
           <ContactDetails person={person} />
+          {person.cardImageUrl !== null && (
+            <Section title={t('person.businessCard')}>
+              <CardPhoto url={person.cardImageUrl} />
+            </Section>
+          )}
         </>
       )}
       <Section title={t('conversations.title')}>

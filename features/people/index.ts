@@ -2,6 +2,7 @@ import type { Routes } from '@/types/navigation';
 import { EditPersonScreen } from './EditPersonScreen';
 import { PersonScreen } from './PersonScreen';
 
+export * from './CardPhoto';
 export * from './ContactActions';
 export * from './ContactDetails';
 export * from './KnownPersonCard';

@@ -10,5 +10,6 @@ export type CaptureResult = { captureId: string; personId?: string };
 export type CaptureParams = {
   IdentifyVisitor: Capture;
   ScanCode: Capture;
+  ReadCard: Capture;
   NewPerson: Capture;
 };

@@ -1,0 +1,3 @@
+export function removeTemporaryFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
