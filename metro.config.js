@@ -3,6 +3,7 @@ const tsx = require('tsx/cjs/api');
 
 // Every way to run or build the app loads this file, including Xcode's and Gradle's bundling steps.
 tsx.require('./scripts/buildPdfViewer.ts', module.filename).buildPdfViewer();
+tsx.require('./scripts/tesseractFiles.ts', module.filename).copyTesseractFiles();
 
 const config = getDefaultConfig(__dirname);
 

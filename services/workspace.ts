@@ -5,6 +5,7 @@ import { createAccountStorage, getAccountKey, type Account } from './accountStor
 import { createRequestSender, getAuthorizationHeaders } from './api/httpClient';
 import type { CallApi } from './api/publicApi';
 import { unwrapResult } from './api/requestError';
+import { startCardPhotoCleanup } from './cardPhotos/draftCards';
 import { readToken, removeToken } from './credentials';
 import { getDatabase } from './database/database';
 import { createSqliteAcceptedWriteLog } from './database/sqliteAcceptedWrites';
@@ -56,6 +57,7 @@ export async function openWorkspace(
     createId,
   });
   await Promise.all([engine.open(), drafts.load()]);
+  startCardPhotoCleanup(drafts, engine.queue, mediaFiles);
 
   const { syncNow, stop: stopScheduler } = startScheduler(engine, console.error);
   const unsubscribeFromNetwork = subscribeToNetworkEvents({
