@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, LoadingState } from '@/components/ui';
@@ -27,6 +28,8 @@ interface PreviewedImportProps extends FileImportProps {
 function PreviewedImport({ options, onOptionsChange, ...stepProps }: PreviewedImportProps) {
   const [isEditingColumns, setIsEditingColumns] = useState(false);
   const run = useImportRun(stepProps.source, stepProps.preview);
+  // Going back from the columns returns to the preview instead of leaving the import.
+  usePreventRemove(isEditingColumns, () => setIsEditingColumns(false));
 
   function applyOptions(changedOptions: ImportOptions) {
     setIsEditingColumns(false);
