@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconBox, ListRowContent, Notice, SelectField, Text } from '@/components/ui';
 import { Refusal } from '@/domain/commands/refusal';
+import { buildEventFilter } from '@/domain/events/filters';
 import {
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROWS,
@@ -41,7 +42,7 @@ interface FileStepProps {
 
 function EventField({ eventId, onEventChange }: Pick<FileStepProps, 'eventId' | 'onEventChange'>) {
   const { t } = useTranslation();
-  const events = useRecords('events', { orderBy: { field: 'startDate', direction: 'desc' } });
+  const events = useRecords('events', buildEventFilter());
   if (events.length === 0) {
     return (
       <LoadedGate isCompanyData>
