@@ -47,13 +47,16 @@ test('an administrator matches a column, checks the preview and resumes an inter
 
 test('an administrator downloads the sample file and imports a price list twice', async ({ openDevice, server }) => {
   const device = await openDevice('admin');
-  await device.page.goto(`${server.url}/app/import/products`);
+  await device.openTab('Admin');
+  await device.tap(/^Import products/);
   const download = device.page.waitForEvent('download');
   await device.tap('Download the sample file as CSV');
   expect(await readFile(await (await download).path(), 'utf8')).toContain(PRODUCT_ROWS[0].join(','));
 
   const workbook = await buildWorkbook({ Prices: PRODUCT_ROWS });
   await chooseFile(device, 'prices.xlsx', workbook);
+  await device.tap(/^Columns/);
+  await device.tap('Back');
   await device.tap('Import 2 entries');
   await device.tap('Next file');
   expect((await readProduct(server.store, 'Oral Scanner')).components.Lumiscan[0].listPrices).toEqual({ EUR: 12_500 });
