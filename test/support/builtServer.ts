@@ -26,7 +26,7 @@ export function runCreateAdmin(databaseUrl, commandArguments, password) {
   });
 }
 
-function waitForUrl(child) {
+export function waitForUrl(child) {
   return new Promise((resolve, reject) => {
     child.once('exit', (exitCode) => reject(new Error(`The server exited with code ${exitCode} before listening`)));
     createInterface({ input: child.stdout }).on('line', (line) => {
