@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HeaderButton, ScreenFrame, type ScreenFrameProps } from '@/components/layout';
-import { useStackNavigation } from '@/hooks';
+import { canManageTeam } from '@/domain/access/permissions';
+import { useActor, useStackNavigation } from '@/hooks';
 import { StandChip } from './StandChip';
 import { SyncButton } from './SyncButton';
 
@@ -14,8 +15,16 @@ export function Screen(props: ScreenFrameProps) {
 export function TabScreen(props: Omit<ScreenFrameProps, 'actions' | 'onBack'>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isManager = canManageTeam(useActor());
   const actions = (
     <>
+      {isManager && (
+        <HeaderButton
+          icon="bar-chart-2-line"
+          label={t('overview.title')}
+          onPress={() => navigation.navigate('Overview')}
+        />
+      )}
       <SyncButton />
       <HeaderButton
         icon="settings-3-line"

@@ -1,3 +1,5 @@
 export type OverviewParams = {
   Overview: undefined;
+  OverviewList: { figure: string; group?: string; day?: string };
+  OverviewDevices: undefined;
 };

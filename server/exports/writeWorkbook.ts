@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import type { EventClock } from '@/domain/overview/eventClock';
+import type { Table } from './table';
+
+/** The library is synchronous and takes seconds on a large event, so it runs in a worker thread. */
+export async function writeWorkbook(tables: Table[], clock: EventClock, dateFormat: string): Promise<Buffer> {
+  const worker = new Worker(join(__dirname, 'exportWorker.js'), {
+    workerData: { tables: tables.map(({ name, columns }) => ({ name, columns })), dateFormat },
+    execArgv: [],
+  });
+
+  async function sendRows(): Promise<void> {
+    for (const [tableIndex, table] of tables.entries()) {
+      // A date cell has no time zone, so it holds the event's local time.
+      for await (const rows of table.iterateRowChunks(clock.getWallTime))
+        worker.postMessage({ kind: 'rows', tableIndex, rows });
+    }
+    worker.postMessage({ kind: 'end' });
+  }
+
+  try {
+    const [[bytes]] = await Promise.all([once(worker, 'message') as Promise<[Uint8Array]>, sendRows()]);
+    return Buffer.from(bytes);
+  } finally {
+    await worker.terminate();
+  }
+}
