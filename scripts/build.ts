@@ -14,7 +14,12 @@ const BUILD_STEPS: Record<string, () => void> = {
   server() {
     rmSync('dist/server', { recursive: true, force: true });
     buildSync({
-      entryPoints: ['server/main.ts', 'server/createAdmin.ts', 'server/imports/files/workbookWorker.js'],
+      entryPoints: [
+        'server/main.ts',
+        'server/createAdmin.ts',
+        'server/imports/files/workbookWorker.js',
+        'server/exports/exportWorker.js',
+      ],
       entryNames: '[name]',
       outdir: 'dist/server',
       bundle: true,

@@ -11,6 +11,7 @@ import { CardPhoto } from './CardPhoto';
 import { ContactActions } from './ContactActions';
 import { ContactDetails } from './ContactDetails';
 import { PersonCard } from './PersonCard';
+import { ShareContactButton } from './ShareContactButton';
 
 function ConversationLink({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ function PersonDetails({ person }: { person: Person }) {
     onPress: () => navigation.navigate('EditPerson', { personId: person.id }),
   } as const;
   return (
-    <Screen title={t('person.title')}>
+    <Screen title={t('person.title')} actions={<ShareContactButton person={person} />}>
       <PersonCard
         person={person}
         details={[person.jobTitle, person.company]}

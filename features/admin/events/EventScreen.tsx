@@ -5,6 +5,7 @@ import { buildStandFilter } from '@/domain/events/filters';
 import { isEventMember } from '@/domain/events/members';
 import { getStandLabel, type FairEvent } from '@/domain/events/schema';
 import { matchFields } from '@/domain/records/query';
+import { ExportRow } from '@/features/overview';
 import { DraftNotices, MissingRecordScreen, Screen, SyncBadge, useSyncState } from '@/features/shell';
 import { useRecord, useRecords, useStackNavigation } from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
@@ -105,6 +106,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'AdminEvent'>) {
       <StandSection eventId={eventId} />
       <PreparationSection event={event} />
       <Section title={t('admin.events.afterEvent')}>
+        <ExportRow event={event} />
         <ArchiveEventButton event={event} />
       </Section>
     </Screen>
