@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 /** Expo serves public/ in development and copies it into the exported web app. */
 export const TESSERACT_DIRECTORY = join(__dirname, '../public/vendor/tesseract');
 
+const MODULE_DIRECTORY = join(__dirname, '../node_modules');
 const LANGUAGES = ['eng', 'tur', 'deu', 'fra', 'ita', 'spa', 'por', 'pol'];
 
 /** The files that tesseract.js would otherwise fetch from a CDN. A browser loads only the core that it supports. */
@@ -14,5 +15,5 @@ const MODULE_PATHS = [
 ];
 
 export function copyTesseractFiles(): void {
-  for (const path of MODULE_PATHS) cpSync(require.resolve(path), join(TESSERACT_DIRECTORY, basename(path)));
+  for (const path of MODULE_PATHS) cpSync(join(MODULE_DIRECTORY, path), join(TESSERACT_DIRECTORY, basename(path)));
 }
