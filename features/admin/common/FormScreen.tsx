@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldErrors, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { SaveBar, Screen } from '@/features/shell';
@@ -16,13 +16,14 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   onSave: (values: Output) => Promise<QueuedWrite | null>;
   /** Defaults to going back. */
   onSaved?: () => void;
+  onInvalid?: (errors: FieldErrors<Values>) => void;
   /** Stays in view beside the fields on a wide screen, and follows them otherwise. */
   aside?: ReactNode;
   children: ReactNode;
 }
 
 export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>) {
-  const { title, form, saver, onSave, onSaved, aside, children } = props;
+  const { title, form, saver, onSave, onSaved, onInvalid, aside, children } = props;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isSplit = useLayout().isWide && aside !== undefined;
@@ -33,7 +34,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
     showToast({ message: t('admin.saved', { subject: write.subject }) });
     if (onSaved) onSaved();
     else navigation.goBack();
-  });
+  }, onInvalid);
 
   return (
     <Screen title={title} layout={isSplit ? 'fill' : 'scroll'} footer={<SaveBar saver={saver} onSave={submitForm} />}>

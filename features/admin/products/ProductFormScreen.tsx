@@ -1,7 +1,8 @@
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { FormControl, FormTextField } from '@/components/form';
-import { Field, SingleChoiceChips, Toggle } from '@/components/ui';
+import { Field, showToast, SingleChoiceChips, Toggle } from '@/components/ui';
 import { createProduct, updateProduct } from '@/domain/products/commands';
 import { PRODUCT_GROUPS, productFieldsSchema, type Product } from '@/domain/products/schema';
 import type { RecordReader } from '@/domain/records/collections';
@@ -20,6 +21,11 @@ const productFormSchema = productFieldsSchema.refine(({ active, brandIds }) => !
   path: ['brandIds'],
   error: 'brand_required',
 });
+
+/** Chips take no focus, so Save cannot scroll to this error, which is below the fold on a small phone. */
+function announceBrandError({ brandIds }: FieldErrors<z.input<typeof productFormSchema>>): void {
+  if (brandIds?.message) showToast({ tone: 'error', message: brandIds.message });
+}
 
 function selectCategorySuggestions(records: RecordReader): string[] {
   const categories = new Set(records.find('products', {}).map((product) => product.category));
@@ -67,6 +73,7 @@ function ProductForm({ productId: id, mode, product }: RootParams['AdminProductF
       form={form}
       saver={saver}
       onSave={saveProduct}
+      onInvalid={announceBrandError}
     >
       <FormTextField form={form} name="name" next="category" label={t('admin.name')} autoCapitalize="words" />
       <SuggestionField form={form} name="category" label={t('admin.products.category')} suggestions={categories} />

@@ -26,10 +26,12 @@ function TemplateEditor({ templateId: id, productId, brandId, mode, product, bra
   const { t } = useTranslation();
   const { usedCurrencies } = useCurrencies();
   const productTemplates = useRecords('templates', { where: matchFields({ productId }) });
-  const template = productTemplates.find((candidate) => candidate.brandId === brandId);
-  const otherBrandTemplates = productTemplates.filter((candidate) => candidate !== template);
-  // Another administrator created the template of this product and brand first.
-  const hasConflict = template !== undefined && template.id !== id;
+  const brandTemplates = productTemplates.filter((candidate) => candidate.brandId === brandId);
+  const otherBrandTemplates = productTemplates.filter((candidate) => candidate.brandId !== brandId);
+  // If another administrator created the template first, the device holds both theirs and its own refused one.
+  const conflictingTemplate = brandTemplates.find((candidate) => candidate.id !== id);
+  const template = conflictingTemplate ?? brandTemplates[0];
+  const hasConflict = conflictingTemplate !== undefined;
   const isNew = mode === 'new' && !hasConflict;
   const subject = `${product.name}, ${brand.name}`;
   const { form, saver } = useDraftForm({

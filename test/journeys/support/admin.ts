@@ -14,9 +14,10 @@ export const TEMPLATE_COMPONENTS = [
   { rule: 'Share', fields: { Name: 'Angled abutment', 'Share in %': '25' } },
 ];
 
-/** Opens the row whose title is `title`. */
+/** Searches the main area only, because the header chip also starts with the name of an event. */
 export async function openRow(device, title) {
-  await device.tap(new RegExp(`^${title}( |$)`));
+  const name = new RegExp(`^${title}( |$)`);
+  await device.tap(device.getByRole('main').getByRole('button', { name }));
 }
 
 export async function saveForm(device) {
