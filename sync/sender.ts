@@ -129,11 +129,10 @@ export class Sender {
     const joiningInput = joinExistingLead(write.input, problem);
     if (joiningInput) return this.updateWrite(write, { input: joiningInput });
     // An upload has no commit, so a restore that lost it shows only as a refusal of the field that refers to it.
-    if (problem.code === 'invalid_input' && write.mediaIds.length > 0 && !write.problem) {
-      if (!this.reuploadedWriteIds.has(write.id)) {
-        this.reuploadedWriteIds.add(write.id);
-        return this.updateWrite(write, { isUploaded: false });
-      }
+    const mayHaveLostFile = problem.code === 'invalid_input' && write.mediaIds.length > 0 && !write.problem;
+    if (mayHaveLostFile && !this.reuploadedWriteIds.has(write.id)) {
+      this.reuploadedWriteIds.add(write.id);
+      return this.updateWrite(write, { isUploaded: false });
     }
     this.reuploadedWriteIds.delete(write.id);
     this.recheckPolicy.recordProblem(write, knownCommitId);

@@ -52,6 +52,15 @@ function checkStageHistory(world, lead, saves) {
   if (!isDeepStrictEqual(storedIds, expectedIds)) world.reportViolation('wrong_stage_history', saves[0]);
 }
 
+function checkBadges(world, tables, person, saves) {
+  for (const save of saves.filter(({ input }) => input.badgeId)) {
+    const attendance = tables.attendances.find(
+      ({ eventId, personId }) => eventId === save.eventId && personId === person.id,
+    );
+    if (!attendance?.badgeIds.includes(save.input.badgeId)) world.reportViolation('lost_badge', save);
+  }
+}
+
 function checkConversation(world, tables, conversation, save) {
   const { leadId, personId, person } = save.input;
   const errorMs = Math.abs(Date.parse(conversation.createdAt) - save.savedAt);
@@ -84,6 +93,7 @@ function checkCommittedSaves(world, tables, saves) {
     const [firstSave] = recordSaves;
     checkFields(world, record, recordSaves);
     checkNotes(world, record, recordSaves);
+    if (firstSave.collection === 'people') checkBadges(world, tables, record, recordSaves);
     if (firstSave.collection === 'leads') checkStageHistory(world, record, recordSaves);
     if (firstSave.collection === 'conversations') checkConversation(world, tables, record, firstSave);
   }

@@ -39,6 +39,11 @@ export const visitorGenerators = {
         random.drawBoolean() ? { jobTitle: text } : { cardImageUrl: attachFile('photo') },
       ),
   },
+  addBadge: {
+    weight: 2,
+    generateSave: ({ pickRecord, eventId, text }) =>
+      assignFields(pickRecord('people').id, {}, { eventId, badgeId: text }),
+  },
   createConversation: {
     weight: 10,
     generateSave(context) {
