@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { DEV_USERS } from '@/dev/accounts';
 import { createConversation, updateConversation } from '@/domain/conversations/commands';
+import { createStand } from '@/domain/events/commands';
 import { createFollowUp } from '@/domain/followUps/commands';
 import { createLead } from '@/domain/leads/commands';
 import { createPerson as createPersonCommand, updatePerson } from '@/domain/people/commands';
-import { buildConversation, buildPerson, createPerson, eventId } from '@/test/support/builders';
+import { buildConversation, buildPerson, createFair, createPerson, eventId } from '@/test/support/builders';
 import { buildFollowUp } from '@/test/support/followUps';
 import { buildEditDraft, openTestDevice } from '@/test/support/testDevice';
 import { startTestServer } from '@/test/support/testServer';
@@ -277,6 +279,23 @@ describe('pulling', () => {
       [],
       false,
     ]);
+  });
+
+  it('drops a record that the user wrote and lost access to before the feed was read again', async () => {
+    const admin = await server.signIn('admin');
+    const otherFair = await createFair(admin, []);
+    await admin.update(`/users/${DEV_USERS.staff.id}`, { role: 'admin' });
+    await device.sync();
+    await device.engine.confirmed.restartFeeds();
+    const { recordId } = await device.submit(createStand, {
+      id: randomUUID(),
+      eventId: otherFair.eventId,
+      name: 'A-1',
+    });
+    await device.engine.sendWrites();
+    await admin.update(`/users/${DEV_USERS.staff.id}`, { role: 'staff' });
+    await device.sync();
+    expect(device.engine.records.get('stands', recordId)).toBeUndefined();
   });
 
   it('reports a feed that keeps failing while the API is healthy', async () => {

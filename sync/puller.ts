@@ -122,8 +122,10 @@ export class Puller {
     if (cursor === previous.cursor && !this.isDue(scope)) return;
     const isResetting = isReset || previous.isResetting;
     const isLastPage = remainingCount === 0;
+    // Before its first page a scope holds only answers to writes. In the company scope those can have become invisible.
+    const mayHoldInvisibleRecords = previous.cursor !== null || scope === COMPANY_SCOPE;
     await this.context.confirmed.updateScope(scope, {
-      markStale: isReset && previous.cursor !== null,
+      markStale: isReset && mayHoldInvisibleRecords,
       changes,
       removeStale: isResetting && isLastPage,
       state: {
