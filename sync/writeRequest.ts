@@ -10,7 +10,7 @@ import {
 import type { HttpRequest } from './ports';
 import type { QueuedWrite } from './queuedWrite';
 
-export function buildWriteRequest(write: QueuedWrite, wallTime: number, baseCommitId: string | undefined): HttpRequest {
+export function buildWriteRequest(write: QueuedWrite, wallTime: number, baseCommitId?: string): HttpRequest {
   const command = commands[write.command];
   const parameterNames = listPathParameters(command.path);
   return {
