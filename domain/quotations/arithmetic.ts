@@ -34,8 +34,8 @@ const sumAmounts = (amounts: Big[]) => amounts.reduce((sum, amount) => sum.plus(
 const roundAmount = (amount: Big) => amount.round(PRICE_DECIMALS, Big.roundHalfUp);
 const computeExactLineTotal = (line: PricedLine) => (line.priced ? Big(line.qty).times(line.unitPrice) : Big(0));
 
-function computeExactSubtotal({ lines, discountPct }: PricedSection): Big {
-  return sumAmounts(lines.map(computeExactLineTotal)).times(Big(100).minus(discountPct)).times('0.01');
+function applyDiscount(amount: Big, discountPct: number): Big {
+  return amount.times(Big(100).minus(discountPct)).times('0.01');
 }
 
 export function computeLineTotal(line: PricedLine): number {
@@ -43,10 +43,12 @@ export function computeLineTotal(line: PricedLine): number {
 }
 
 /** The amounts of a section as they are shown: linesTotal − discount + rounding = subtotal. */
-export function computeSectionTotals(section: PricedSection) {
-  const linesTotal = sumAmounts(section.lines.map((line) => roundAmount(computeExactLineTotal(line))));
-  const subtotal = roundAmount(computeExactSubtotal(section));
-  const undiscountedSubtotal = roundAmount(computeExactSubtotal({ ...section, discountPct: 0 }));
+export function computeSectionTotals({ lines, discountPct }: PricedSection) {
+  const lineTotals = lines.map(computeExactLineTotal);
+  const exactSum = sumAmounts(lineTotals);
+  const linesTotal = sumAmounts(lineTotals.map(roundAmount));
+  const subtotal = roundAmount(applyDiscount(exactSum, discountPct));
+  const undiscountedSubtotal = roundAmount(exactSum);
   return {
     linesTotal: linesTotal.toNumber(),
     discount: undiscountedSubtotal.minus(subtotal).toNumber(),
@@ -58,7 +60,7 @@ export function computeSectionTotals(section: PricedSection) {
 
 /** The total is rounded once. `rounding` is what the shown subtotals lack to add up to it. */
 export function computeTotals(sections: readonly PricedSection[]) {
-  const subtotals = sections.map(computeExactSubtotal);
+  const subtotals = sections.map(({ lines, discountPct }) => applyDiscount(sumAmounts(lines.map(computeExactLineTotal)), discountPct));
   const total = roundAmount(sumAmounts(subtotals));
   return { total: total.toNumber(), rounding: total.minus(sumAmounts(subtotals.map(roundAmount))).toNumber() };
 }

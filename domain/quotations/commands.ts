@@ -70,7 +70,8 @@ export const saveQuotation = defineCommand({
     const buyer = yield* resolveAttendee(input, context);
     const personId = buyer.id;
     const document = yield* buildDocument(input, buyer, stored, context);
-    if (stored?.status === 'sent' && isSameDocument(stored, document)) return stored;
+    const isUnchanged = stored !== undefined && isSameDocument(stored, document);
+    if (isUnchanged && stored.status === 'sent') return stored;
 
     const identity = stored
       ? yield* resolveEditIdentity(input, document, stored, context)
@@ -84,7 +85,7 @@ export const saveQuotation = defineCommand({
       eventId,
       personId,
       leadId: lead?.id ?? null,
-      installationCode: input.installationCode ?? null,
+      installationCode: isUnchanged ? stored.installationCode : (input.installationCode ?? null),
       status: input.status ?? 'saved',
       total: computeTotals(document.sections).total,
       editIds: appendEdit([...identity.editIds, ...input.baseEditIds], input.editId ?? context.createId()),

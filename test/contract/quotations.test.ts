@@ -99,6 +99,12 @@ describeContract('quotations', (context) => {
     expect(body).toMatchObject({ id: quotation.id, status: 'sent', sections: quotation.sections });
   });
 
+  it('keeps the installation of a revision when only its status changes', async () => {
+    const quotation = await createQuotation(context.staff, { installationCode: 'BBBB' });
+    const { body } = await putQuotation(context.staff, buildEdit(quotation, { status: 'sent' }));
+    expect(body.installationCode).toBe('BBBB');
+  });
+
   it('refuses to change a sent quotation', async () => {
     const quotation = await createQuotation(context.staff, { status: 'sent' });
     const { body } = await putQuotation(context.manager, buildEdit(quotation, { generalNote: 'Edited' }));

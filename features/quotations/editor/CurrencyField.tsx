@@ -53,6 +53,7 @@ export function CurrencyField({ form, currency, onReprice }: CurrencyFieldProps)
   return (
     <Field label={t('quotations.currency')}>
       <SingleChoiceChips
+        isScrollable
         label={t('quotations.currency')}
         options={currencies.map((value) => ({ value, label: value }))}
         value={currency}

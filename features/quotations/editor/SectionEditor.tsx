@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, IconButton, ListRowContent } from '@/components/ui';
@@ -20,7 +20,9 @@ interface SectionEditorProps {
 export function SectionEditor({ form, path, section, currency, onRemove }: SectionEditorProps) {
   const { t } = useTranslation();
   const { productName, brandName, lines } = section;
-  const quantities = deriveQuantities(lines, useWatch({ control: form.control, name: `${path}.mainQty` }));
+  // Deferred, because the main quantity changes every line and the total must not wait for them.
+  const mainQuantity = useDeferredValue(useWatch({ control: form.control, name: `${path}.mainQty` }));
+  const quantities = deriveQuantities(lines, mainQuantity);
   const removeButton = (
     <IconButton icon="delete-bin-line" label={t('quotations.remove', { name: productName })} onPress={onRemove} />
   );
