@@ -60,7 +60,9 @@ export function computeSectionTotals({ lines, discountPct }: PricedSection) {
 
 /** The total is rounded once. `rounding` is what the shown subtotals lack to add up to it. */
 export function computeTotals(sections: readonly PricedSection[]) {
-  const subtotals = sections.map(({ lines, discountPct }) => applyDiscount(sumAmounts(lines.map(computeExactLineTotal)), discountPct));
+  const subtotals = sections.map(({ lines, discountPct }) =>
+    applyDiscount(sumAmounts(lines.map(computeExactLineTotal)), discountPct),
+  );
   const total = roundAmount(sumAmounts(subtotals));
   return { total: total.toNumber(), rounding: total.minus(sumAmounts(subtotals.map(roundAmount))).toNumber() };
 }

@@ -42,6 +42,18 @@ test('a quotation is made, revised and printed with the API unreachable througho
     ]);
 });
 
+test('a logo that cannot be downloaded does not block the PDF', async ({ openDevice, server }) => {
+  await uploadLogo(await server.signIn('admin'));
+  await createQuotation(await server.signIn('staff'));
+  const device = await openDevice();
+  await device.page.route('**/media/*', (route) => route.abort());
+  await device.signIn('staff');
+  await device.chooseStand();
+  await device.openTab('Quotes');
+  await device.tap(/Elif Aydın/);
+  expect((await printQuotation(device)).pageTexts).toEqual([expect.stringContaining('Total €360.00')]);
+});
+
 test('at most 12 taps lead from a conversation to a PDF with the total on screen', async ({ openDevice }) => {
   const device = await openDevice('staff');
   await device.tap(/İpek/);

@@ -15,7 +15,7 @@ function selectListPriceCurrencies(records: LocalReader): string[] {
 }
 
 /** No price carries over. A priced line without a list price in `currency` is left empty, which Save refuses. */
-function repriceSection(records: LocalReader, section: SectionValues, currency: string): SectionValues {
+export function repriceSection(records: LocalReader, section: SectionValues, currency: string): SectionValues {
   const lines = section.lines.map((line) => ({
     ...line,
     unitPrice: line.priced ? (runReading(records, findListPrice(section, line.componentName, currency)) ?? '') : 0,

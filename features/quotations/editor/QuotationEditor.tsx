@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form';
-import { Badge, Button, Notice, Row, showToast, Stack, Text } from '@/components/ui';
+import { Badge, Button, Row, showToast, Stack, Text } from '@/components/ui';
 import { getRevisionLabel, type Section } from '@/domain/quotations/schema';
-import { StepIndicator } from '@/features/capture';
 import { getDisplayName } from '@/features/people';
-import { SaveBar, Screen } from '@/features/shell';
-import { useRecord, useStackNavigation } from '@/hooks';
-import { CurrencyField } from './CurrencyField';
-import { LiveRounding, LiveTotal } from './LiveTotals';
+import { useRecord, useStackNavigation, useWorkspace } from '@/hooks';
+import { useLayout } from '@/theme';
+import { CurrencyField, repriceSection } from './CurrencyField';
+import { EditorFrame } from './EditorFrame';
+import { LiveRounding } from './LiveTotals';
 import { ProductSelectionScreen, ProductSelectionSheet } from './ProductSelection';
-import type { QuotationForm } from './quotationForm';
 import { QuotationLanguageProvider, QuotationLanguageSwitch } from './QuotationLanguage';
 import { SectionEditor } from './SectionEditor';
 import { SnapshotToggle } from './SnapshotToggle';
@@ -20,23 +19,17 @@ import { useQuotationForm, type QuotationEditorProps } from './useQuotationForm'
 const UNDO_DURATION_MS = 6000;
 const WITHOUT_FOCUS = { shouldFocus: false };
 
-/** The error of the sections as a whole, which has no field to stand beside. */
-function SectionsError({ form }: { form: QuotationForm }) {
-  const { errors } = useFormState({ control: form.control, name: 'sections', exact: true });
-  const message = errors.sections?.message ?? errors.sections?.root?.message;
-  return message ? <Notice tone="error" message={message} /> : null;
-}
-
 function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotationForm>) {
   const { quotationId, parent, buyer, productId, form, saver, submitForm } = props;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { records } = useWorkspace().engine;
+  const { hasLargeText } = useLayout();
   const stored = useRecord('quotations', quotationId);
   const currency = useWatch({ control: form.control, name: 'currency' });
   const sections = useFieldArray({ control: form.control, name: 'sections' });
   const [isFirstSelection, setIsFirstSelection] = useState(sections.fields.length === 0);
   const [selectedProductIds, setSelectedProductIds] = useState(productId ? [productId] : null);
-  const number = (stored ?? parent)?.number;
   const buyerLabel = `${getDisplayName(buyer)} · ${buyer.company}`;
 
   function addSections(newSections: Section[]) {
@@ -47,10 +40,15 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
 
   function removeSection(index: number) {
     const section = form.getValues(`sections.${index}`);
+    const restoreSection = () => {
+      const newCurrency = form.getValues('currency');
+      const restored = newCurrency === currency ? section : repriceSection(records, section, newCurrency);
+      sections.insert(index, restored, WITHOUT_FOCUS);
+    };
     sections.remove(index);
     showToast({
       message: t('quotations.removed', { name: section.productName }),
-      action: { label: t('quotations.undo'), onPress: () => sections.insert(index, section, WITHOUT_FOCUS) },
+      action: { label: t('quotations.undo'), onPress: restoreSection },
       durationMs: UNDO_DURATION_MS,
     });
   }
@@ -60,28 +58,16 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
     return <ProductSelectionScreen {...selectionProps} buyerLabel={buyerLabel} onCancel={() => navigation.goBack()} />;
   }
 
-  const footer = (
-    <>
-      <SectionsError form={form} />
-      <SaveBar saver={saver} onSave={submitForm}>
-        <LiveTotal form={form} currency={currency} />
-        <Button
-          variant="secondary"
-          label={t('quotations.pdf')}
-          disabled={saver.status !== 'idle'}
-          onPress={() => submitForm('share')}
-        />
-      </SaveBar>
-    </>
-  );
   return (
-    <Screen
-      title={number ?? t('quotations.new')}
-      actions={number === undefined && <StepIndicator purpose="quotation" step={4} />}
-      footer={footer}
+    <EditorFrame
+      form={form}
+      saver={saver}
+      submitForm={submitForm}
+      number={(stored ?? parent)?.number}
+      currency={currency}
     >
       <Row wrap justify="space-between">
-        <Stack gap="xs" align="flex-start" style={{ flexGrow: 1, flexBasis: 120 }}>
+        <Stack gap="xs" align="flex-start" style={{ flexGrow: 1, flexBasis: hasLargeText ? '100%' : 120 }}>
           <Text variant="label">{buyerLabel}</Text>
           {stored && <Badge label={t('quotations.revisionLabel', { revision: getRevisionLabel(stored) })} />}
           {!stored && parent && <Badge label={t('quotations.newRevision')} />}
@@ -109,7 +95,7 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
       <CurrencyField form={form} currency={currency} onReprice={sections.replace} />
       <FormTextField multiline form={form} name="generalNote" label={t('quotations.generalNote')} />
       {selectedProductIds && <ProductSelectionSheet {...selectionProps} onCancel={() => setSelectedProductIds(null)} />}
-    </Screen>
+    </EditorFrame>
   );
 }
 
