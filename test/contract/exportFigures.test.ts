@@ -23,11 +23,11 @@ function defineTests(context) {
   let sheets;
   beforeAll(async () => {
     const { id: leadId, personId } = await createLead(context.staff);
-    const { id: parentId } = await createQuotation(context.staff, { personId, currency: 'TRY' });
+    const { id: parentId } = await createQuotation(context.staff, { personId, currency: 'CHF' });
     await createQuotation(context.staff, {
       personId,
       parentId,
-      currency: 'TRY',
+      currency: 'CHF',
       sections: [buildSection({ discountPct: 20 })],
     });
     await context.manager.create(`/leads/${leadId}/stage`, { stage: 'won' });
@@ -80,7 +80,7 @@ function defineTests(context) {
     }
     const expectedEntries = overview.totals[figure].map(({ currency, amount }) => [currency, Math.round(100 * amount)]);
     expect(centsByCurrency).toEqual(Object.fromEntries(expectedEntries));
-    expect(centsByCurrency.TRY).toBe(32_000);
+    expect(centsByCurrency.CHF).toBe(32_000);
   });
 }
 
