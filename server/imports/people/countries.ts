@@ -1,27 +1,15 @@
-import { alpha2ToAlpha3, getNames } from 'i18n-iso-countries';
-import { LANGUAGES } from '@/domain/users/schema';
-import { createVocabulary } from '../vocabulary';
+import { alpha3ToAlpha2 } from 'i18n-iso-countries';
+import { findCountryByCode, findCountryByName } from '@/domain/contacts/countries';
 
-/** Everyday names that ISO 3166 lacks. */
-const INFORMAL_NAMES: Record<string, string[]> = {
-  AE: ['BAE', 'VAE'],
-  DE: ['D', 'BRD'],
-  GB: ['England', 'İngiltere', 'Großbritannien'],
-  NL: ['Holland'],
-  TR: ['Turkey'],
-  US: ['ABD', 'Amerika', 'Vereinigte Staaten'],
-};
-
-function listNamesByCountry(): Record<string, string[]> {
-  const namesByCountry: Record<string, string[]> = {};
-  for (const language of LANGUAGES) {
-    for (const [code, names] of Object.entries(getNames(language, { select: 'all' }))) {
-      namesByCountry[code] ??= [code, alpha2ToAlpha3(code) ?? code, ...(INFORMAL_NAMES[code] ?? [])];
-      namesByCountry[code].push(...names);
-    }
-  }
-  return namesByCountry;
-}
+/** "Türkei" typed without umlauts is "Tuerkei". */
+const UMLAUT_DIGRAPH_PATTERN = /([aou])e/gi;
 
 /** Finds the two-letter code for a two- or three-letter code, or for a name in any supported language. */
-export const findCountryCode = createVocabulary(listNamesByCountry());
+export function findCountryCode(text: string): string | undefined {
+  return (
+    findCountryByCode(text) ??
+    findCountryByName(text) ??
+    findCountryByName(text.replace(UMLAUT_DIGRAPH_PATTERN, '$1')) ??
+    alpha3ToAlpha2(text.toUpperCase())
+  );
+}

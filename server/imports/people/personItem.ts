@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { splitFullName } from '@/domain/contacts/names';
 import { badgeIdField, personFieldsSchema } from '@/domain/people/schema';
 import { idField } from '@/domain/validation/fields';
 import { parseRowInput, RowError } from '../notes';
 import type { TableRow } from '../tableRow';
 import { findCountryCode } from './countries';
-import { splitFullName } from './splitFullName';
 
 /** Separates the badge ids of one person in a cell. The spaces keep it from occurring in a link. */
 export const BADGE_ID_SEPARATOR = ' | ';
@@ -40,10 +40,10 @@ function readDigits(row: TableRow, field: 'phone' | 'badgeIds'): string | undefi
 }
 
 export function getRowName(row: TableRow): { firstName: string; lastName: string } {
-  const nameParts = splitFullName(row.getText('fullName') ?? '');
+  const { firstName = '', lastName = '' } = splitFullName(row.getText('fullName') ?? '');
   return {
-    firstName: row.getText('firstName') ?? nameParts.firstName,
-    lastName: row.getText('lastName') ?? nameParts.lastName,
+    firstName: row.getText('firstName') ?? firstName,
+    lastName: row.getText('lastName') ?? lastName,
   };
 }
 
