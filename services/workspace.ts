@@ -9,7 +9,12 @@ import { startCardPhotoCleanup } from './cardPhotos/draftCards';
 import { readToken, removeToken } from './credentials';
 import { getDatabase } from './database/database';
 import { createSqliteAcceptedWriteLog } from './database/sqliteAcceptedWrites';
-import { belongsToOtherAccount, clearReplica, createSqliteReplica } from './database/sqliteReplica';
+import {
+  belongsToOtherAccount,
+  clearReplica,
+  createSqliteReplica,
+  listImageUrlsOutsideScope,
+} from './database/sqliteReplica';
 import { clearDownloads, MediaFiles } from './files/mediaFiles';
 import { createId } from './ids';
 import { subscribeToNetworkEvents } from './networkEvents';
@@ -47,9 +52,17 @@ export async function openWorkspace(
   const storage = createAccountStorage(account);
   const drafts = new DraftStore(storage);
   const mediaFiles = new MediaFiles(account, authorizationHeaders, sendRequest);
+  const replica = createSqliteReplica(database, accountKey);
+
+  /** The card photos go first, so the next sync repeats a removal that was interrupted. */
+  async function removeScope(scope: string): Promise<void> {
+    await mediaFiles.removeImagesExcept(new Set(await listImageUrlsOutsideScope(database, scope)));
+    await replica.removeScope(scope);
+  }
+
   const engine = new SyncEngine(account.userId, {
     storage,
-    replica: createSqliteReplica(database, accountKey),
+    replica: { ...replica, removeScope },
     acceptedWrites: createSqliteAcceptedWriteLog(database, accountKey),
     sendRequest,
     mediaOutbox: mediaFiles,

@@ -41,6 +41,16 @@ export async function belongsToOtherAccount(database: SQLiteDatabase, accountKey
   return (await database.getFirstAsync('select 1 from scopes where account <> ?', [accountKey])) !== null;
 }
 
+/** Returns the card photos and logos that the records outside `scope` refer to. */
+export async function listImageUrlsOutsideScope(database: SQLiteDatabase, scope: string): Promise<string[]> {
+  const rows = await database.getAllAsync<{ url: string | null }>(
+    `select body ->> 'cardImageUrl' as url from records where collection = 'people' and scope <> ?
+     union select value from records, json_each(body, '$.logoHistory') where collection = 'companies'`,
+    [scope],
+  );
+  return rows.flatMap(({ url }) => url ?? []);
+}
+
 export function createSqliteReplica(database: SQLiteDatabase, accountKey: string): Replica {
   return {
     async readScopeStates() {

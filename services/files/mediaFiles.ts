@@ -85,6 +85,14 @@ export class MediaFiles implements MediaOutbox {
     return this.removeCopies(url, [DOCUMENT_DIRECTORY]);
   }
 
+  /** Removes the other downloaded images. The copies that this account added stay with its writes. */
+  async removeImagesExcept(keptUrls: ReadonlySet<string>): Promise<void> {
+    for (const { name } of await fileStorage.listFiles(IMAGE_DIRECTORY)) {
+      const url = getMediaUrl(name);
+      if (!keptUrls.has(url)) await this.removeCopies(url, [IMAGE_DIRECTORY]);
+    }
+  }
+
   async listDocumentUrls(): Promise<string[]> {
     return (await fileStorage.listFiles(DOCUMENT_DIRECTORY)).map(({ name }) => getMediaUrl(name));
   }
