@@ -12,4 +12,11 @@ export const auditEntrySchema = z.object({
   createdAt: z.string(),
 });
 
+const auditLogItemSchema = auditEntrySchema.extend({
+  personName: z.string().nullable().describe('The current name of the person; null once they are erased.'),
+});
+
+export const auditLogPageSchema = z.object({ items: z.array(auditLogItemSchema), nextPage: z.number().nullable() });
+
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export type AuditLogItem = z.infer<typeof auditLogItemSchema>;

@@ -1,3 +1,89 @@
+import { z } from 'zod';
+import { assertAllowed, isAdministrator } from '@/domain/access/permissions';
+import { auditLogPageSchema } from '@/domain/audit/schema';
+import { buildProfile } from '@/domain/personalData/profile';
+import { buildPersonSearchFilter } from '@/domain/personalData/filters';
+import { personProfileListSchema } from '@/domain/personalData/schema';
+import { LANGUAGES } from '@/domain/users/schema';
+import { lineField } from '@/domain/validation/fields';
+import { requireAdministrator } from '../accounts/access';
 import type { Api } from '../http/api';
+import { idParamsSchema, pagingSchema, registerListRoute } from '../http/readRoutes';
+import { readAuditLog } from '../personalData/auditLog';
+import { exportPerson } from '../personalData/export/exportPerson';
+import { requireRecordsOfPerson } from '../personalData/recordsOfPerson';
+import { runStoreReading } from '../store/reads';
+import { registerDuplicateRoutes } from './duplicates';
+import { registerErasureRoutes } from './erasures';
 
-export const registerPersonalDataRoutes: (api: Api) => void = () => undefined;
+export function registerPersonalDataRoutes(api: Api): void {
+  const { store } = api.dependencies;
+  const onRequest = requireAdministrator;
+
+  registerDuplicateRoutes(api);
+  registerErasureRoutes(api);
+
+  registerListRoute(api, {
+    path: '/personal-data',
+    summary: 'Search the people of all events by name, company, email or phone',
+    collection: 'people',
+    criteria: z.object({ q: lineField.optional() }),
+    buildFilter({ q }, actor) {
+      assertAllowed(isAdministrator(actor));
+      return buildPersonSearchFilter(q);
+    },
+  });
+
+  api.get(
+    '/personal-data/:id',
+    {
+      onRequest,
+      schema: {
+        summary: 'List the records that an export or erasure of a person covers',
+        params: idParamsSchema,
+        response: { 200: personProfileListSchema },
+      },
+    },
+    async ({ caller: { actor }, params }) => {
+      const people = await requireRecordsOfPerson(store, actor, params.id);
+      return { items: await Promise.all(people.map((person) => runStoreReading(store, buildProfile(person, actor)))) };
+    },
+  );
+
+  api.get(
+    '/people/:id/export',
+    {
+      onRequest,
+      // A HEAD request would be recorded as an export.
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Export everything about a person as a ZIP archive',
+        params: idParamsSchema,
+        querystring: z.object({ language: z.enum(LANGUAGES).optional() }),
+      },
+    },
+    async ({ caller: { actor, user }, params, query }, reply) => {
+      const archive = await exportPerson(api.dependencies, actor, params.id, query.language ?? user.language);
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="personal-data.zip"')
+        .send(archive);
+    },
+  );
+
+  api.get(
+    '/audit-log',
+    {
+      onRequest,
+      schema: {
+        summary: 'List exports, merges and erasures, newest first',
+        querystring: pagingSchema,
+        response: { 200: auditLogPageSchema },
+      },
+    },
+    async ({ query: { page, pageSize } }) => {
+      const items = await readAuditLog(store, (page - 1) * pageSize, pageSize + 1);
+      return { items: items.slice(0, pageSize), nextPage: items.length > pageSize ? page + 1 : null };
+    },
+  );
+}

@@ -1,0 +1,47 @@
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { z } from 'zod';
+import { useWorkspace } from '@/hooks';
+import type { CallApi } from '@/services/api/publicApi';
+
+const LIST_QUERY_KEY = 'serverList';
+
+interface Page {
+  items: { id: string }[];
+  nextPage: number | null;
+}
+
+/** Reads from the server. Nothing stays cached after the screen closes, because the answers hold personal data. */
+export function useServerResource<Body>(path: string, schema: z.ZodType<Body>) {
+  const { callApi } = useWorkspace();
+  return useQuery({
+    queryKey: ['serverResource', path],
+    queryFn: () => callApi({ method: 'GET', path }, schema),
+    gcTime: 0,
+  });
+}
+
+/** Like `useServerResource`, for a list that is read in pages. */
+export function useServerPages<Body extends Page>(path: string, schema: z.ZodType<Body>, searchText?: string) {
+  const { callApi } = useWorkspace();
+  return useInfiniteQuery({
+    queryKey: [LIST_QUERY_KEY, path, searchText],
+    queryFn: ({ pageParam }) =>
+      callApi({ method: 'GET', path, query: { q: searchText, page: String(pageParam) } }, schema),
+    initialPageParam: 1,
+    getNextPageParam: (page) => page.nextPage,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+/** Like `callApi`, for requests that change people: a success refreshes the open lists and the device's records. */
+export function usePeopleApi(): CallApi {
+  const { callApi, syncNow } = useWorkspace();
+  const queryClient = useQueryClient();
+  return async (request, schema) => {
+    const body = await callApi(request, schema);
+    void syncNow();
+    void queryClient.invalidateQueries({ queryKey: [LIST_QUERY_KEY] });
+    return body;
+  };
+}

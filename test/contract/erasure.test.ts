@@ -1,0 +1,173 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, expect, it } from 'vitest';
+import { buildConversation, createFair, createPerson, eventId } from '../support/builders';
+import { describeContract } from '../support/contract';
+import { buildFollowUp } from '../support/followUps';
+import { createMarkedVisitor, erasePerson, searchServer, uploadPhoto } from '../support/personalData';
+import { buildQuotation, createQuotation, putQuotation } from '../support/quotations';
+
+const HOUR_OLD_WRITE = { 'write-age': String(60 * 60_000) };
+
+describeContract('erasure', (context) => {
+  let visitor;
+  beforeEach(async () => {
+    visitor = await createMarkedVisitor(context.manager);
+  });
+  const eraseVisitor = () => erasePerson(context.admin, visitor.personId);
+  const searchForVisitor = () => searchServer(context, visitor.pattern);
+
+  async function captureAtOtherFair() {
+    const fair = await createFair(context.admin, ['newcomer']);
+    return createPerson(context.newcomer, { ...visitor.fields, eventId: fair.eventId });
+  }
+
+  it('finds a person in six tables and the media directory before the erasure', async () => {
+    expect(await searchForVisitor()).toHaveLength(7);
+  });
+
+  it('leaves the person in no table and no file', async () => {
+    await eraseVisitor();
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it.each(['staff', 'manager'])('refuses %s', async (userName) => {
+    expect((await context[userName].post(`/people/${visitor.personId}/erase`)).status).toBe(403);
+  });
+
+  it('answers 404 for an unknown person', async () => {
+    expect((await context.admin.post(`/people/${randomUUID()}/erase`)).status).toBe(404);
+  });
+
+  it('keeps a sent quotation unchanged', async () => {
+    const quotation = await createQuotation(context.staff, { personId: visitor.personId, status: 'sent' });
+    await eraseVisitor();
+    expect(await context.staff.read(`/quotations/${quotation.id}`)).toEqual(quotation);
+  });
+
+  it('keeps the lead and its stage for the figures of the event', async () => {
+    await eraseVisitor();
+    expect(await context.manager.read(`/leads/${visitor.leadId}`)).toMatchObject({ stage: 'qualified' });
+  });
+
+  it('records a repeated erasure once', async () => {
+    await eraseVisitor();
+    await eraseVisitor();
+    const entries = await context.admin.list('/audit-log');
+    expect(entries.filter(({ personId }) => personId === visitor.personId)).toHaveLength(1);
+  });
+
+  it('removes a card photo that an edit had dropped', async () => {
+    await context.staff.update(`/people/${visitor.personId}`, { cardImageUrl: null });
+    await eraseVisitor();
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it('removes the card photo of a second capture that was joined into the person', async () => {
+    const cardImageUrl = await uploadPhoto(context.staff, visitor.photo);
+    await createPerson(context.staff, { ...visitor.fields, cardImageUrl });
+    await eraseVisitor();
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it('removes the values and card photo of a merged duplicate', async () => {
+    const cardImageUrl = await uploadPhoto(context.staff, visitor.photo);
+    const duplicate = await createPerson(context.staff, { company: `${visitor.marker} Holding`, cardImageUrl });
+    await context.manager.create(`/people/${visitor.personId}/merge`, { duplicateId: duplicate.id });
+    await erasePerson(context.admin, duplicate.id);
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it('keeps a card photo that was moved to somebody else', async () => {
+    await createPerson(context.staff, { cardImageUrl: visitor.cardImageUrl });
+    await context.staff.update(`/people/${visitor.personId}`, { cardImageUrl: null });
+    await eraseVisitor();
+    expect((await context.staff.get(visitor.cardImageUrl)).status).toBe(200);
+  });
+
+  it('covers the record that another team made of the same person', async () => {
+    await captureAtOtherFair();
+    await eraseVisitor();
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it('spares a namesake who was marked as not the same', async () => {
+    const namesake = await captureAtOtherFair();
+    await context.admin.update(`/duplicates/${visitor.personId}/${namesake.id}`, { isDistinct: true });
+    await eraseVisitor();
+    expect((await context.admin.get(`/people/${namesake.id}`)).status).toBe(200);
+  });
+
+  it('spares a colleague with the same email and phone', async () => {
+    const colleague = await createPerson(context.staff, { ...visitor.fields, firstName: 'Mert' });
+    await eraseVisitor();
+    expect((await context.staff.get(`/people/${colleague.id}`)).status).toBe(200);
+  });
+
+  it.each([
+    ['a correction', (client) => client.put(`/people/${visitor.personId}`, visitor.fields)],
+    ['a note', (client) => client.put(`/conversations/${visitor.conversationId}`, { generalNote: 'Late' })],
+    ['a stage reason', (client) => client.post(`/leads/${visitor.leadId}/stage`, { stage: 'won', reason: 'Late' })],
+    ['a follow-up', (client) => client.post('/followups', buildFollowUp({ leadId: visitor.leadId }))],
+    ['a quotation', (client) => putQuotation(client, buildQuotation({ personId: visitor.personId }))],
+  ])('refuses %s for the erased person', async (_description, sendWrite) => {
+    await eraseVisitor();
+    expect((await sendWrite(context.manager)).body.code).toBe('person_erased');
+  });
+
+  it.each([
+    ['/people', (person) => ({ ...person, eventId })],
+    ['/leads', (person) => ({ person, eventId })],
+    ['/conversations', (person) => buildConversation({ person })],
+  ])('refuses a capture at %s that precedes the erasure', async (path, buildBody) => {
+    await eraseVisitor();
+    const body = buildBody({ ...visitor.fields, id: randomUUID() });
+    expect((await context.staff.post(path, body, HOUR_OLD_WRITE)).body.code).toBe('person_erased');
+  });
+
+  it('recognizes an earlier capture with another spelling and a national phone number', async () => {
+    await eraseVisitor();
+    const phone = visitor.fields.phone.replace('+90', '0');
+    const body = { ...visitor.fields, eventId, firstName: 'ELİF', email: null, phone, country: 'TR' };
+    expect((await context.staff.post('/people', body, HOUR_OLD_WRITE)).status).toBe(410);
+  });
+
+  it('accepts an earlier capture of a colleague with the same email', async () => {
+    await eraseVisitor();
+    const body = { ...visitor.fields, eventId, firstName: 'Mert' };
+    expect((await context.staff.post('/people', body, HOUR_OLD_WRITE)).status).toBe(201);
+  });
+
+  it('accepts a new visit, without the earlier consent', async () => {
+    await eraseVisitor();
+    expect(await createPerson(context.staff, visitor.fields)).toMatchObject({ erasedAt: null, marketingConsent: null });
+  });
+
+  it.each([
+    ['admin', 200],
+    ['manager', 403],
+  ])('answers %s with %i for reading a receipt', async (userName, status) => {
+    await eraseVisitor();
+    expect((await context[userName].get(`/erasures/${visitor.personId}`)).status).toBe(status);
+  });
+
+  it.each([
+    ['admin', 200],
+    ['manager', 403],
+  ])('answers %s with %i for sending a receipt back', async (userName, status) => {
+    await eraseVisitor();
+    const path = `/erasures/${visitor.personId}`;
+    expect((await context[userName].put(path, await context.admin.read(path))).status).toBe(status);
+  });
+
+  it.each([
+    ['staff', 200],
+    ['manager', 404],
+  ])('answers %s with %i for removing an unused upload of staff', async (userName, status) => {
+    const url = await uploadPhoto(context.staff, visitor.photo);
+    expect((await context[userName].sendRequest('DELETE', url)).status).toBe(status);
+  });
+
+  it('refuses to remove an upload that a person refers to', async () => {
+    expect((await context.manager.sendRequest('DELETE', visitor.cardImageUrl)).body.code).toBe('file_in_use');
+  });
+});
