@@ -1,4 +1,4 @@
-import { DraftStore } from '@/sync/drafts';
+import type { DraftStore } from '@/sync/drafts';
 import { SyncEngine } from '@/sync/engine';
 import { startScheduler } from '@/sync/scheduler';
 import { createAccountStorage, getAccountKey, type Account } from './accountStorage';
@@ -50,7 +50,6 @@ export async function openWorkspace(
   const authorizationHeaders = getAuthorizationHeaders(token ?? '');
   const sendRequest = createRequestSender(account.serverUrl, authorizationHeaders);
   const storage = createAccountStorage(account);
-  const drafts = new DraftStore(storage);
   const mediaFiles = new MediaFiles(account, authorizationHeaders, sendRequest);
   const replica = createSqliteReplica(database, accountKey);
 
@@ -69,7 +68,7 @@ export async function openWorkspace(
     clock: { getWallTime: () => Date.now(), getMonotonicTime: () => performance.now() },
     createId,
   });
-  await Promise.all([engine.open(), drafts.load()]);
+  await engine.open();
   startCardPhotoCleanup(drafts, engine.queue, mediaFiles);
 
   const { syncNow, stop: stopScheduler } = startScheduler(engine, console.error);
@@ -98,7 +97,7 @@ export async function openWorkspace(
   return {
     account,
     engine,
-    drafts,
+    drafts: engine.drafts,
     mediaFiles,
     syncNow,
     callApi: async (request, schema) => unwrapResult(await engine.connection.request(request, schema)),

@@ -4,6 +4,8 @@ import type { Command } from '@/domain/commands/command';
 import { ConfirmedRecords } from './confirmedRecords';
 import { Connection } from './connection';
 import type { SyncContext } from './context';
+import { DraftStore } from './drafts';
+import { ErasurePurger } from './erasure/purger';
 import { LocalRecords } from './localRecords';
 import type { SyncPorts } from './ports';
 import { Puller } from './puller';
@@ -18,20 +20,24 @@ import { WriteQueue } from './writeQueue';
 /** The offline data layer of one user on one server. It has no timers; `startScheduler` drives it. */
 export class SyncEngine {
   readonly queue: WriteQueue;
+  readonly drafts: DraftStore;
   readonly records: LocalRecords;
   readonly confirmed: ConfirmedRecords;
   readonly connection: Connection;
   private readonly context: SyncContext;
   private readonly sender: Sender;
   private readonly puller: Puller;
+  private readonly purger: ErasurePurger;
 
   readonly sendWrites = createSingleFlight(() => this.sender.sendWrites());
   readonly uploadFiles = createSingleFlight(() => this.sender.uploadFiles());
   readonly pullChanges = createSingleFlight(() => this.puller.pullChanges());
+  readonly purgeErasedData = createSingleFlight(() => this.purger.purgeErasedData());
 
   constructor(userId: string, ports: SyncPorts) {
     const storageLock = new Mutex();
     this.queue = new WriteQueue(ports.storage);
+    this.drafts = new DraftStore(ports.storage);
     this.records = new LocalRecords(userId);
     this.confirmed = new ConfirmedRecords(ports.replica, this.records, storageLock);
     this.connection = new Connection(ports.sendRequest);
@@ -40,6 +46,7 @@ export class SyncEngine {
     const recovery = new RestoreRecovery(this.context);
     this.sender = new Sender(this.context, recovery);
     this.puller = new Puller(this.context, recovery);
+    this.purger = new ErasurePurger(this.context, this.drafts, this.sender, this.uploadFiles);
     queue.writes.subscribe(() => records.setWrites(queue.writes.get()));
   }
 
@@ -52,7 +59,7 @@ export class SyncEngine {
   }
 
   async open(): Promise<void> {
-    await this.confirmed.open();
+    await Promise.all([this.confirmed.open(), this.drafts.load()]);
     await this.queue.load(await this.context.acceptedWrites.readLastSequence());
   }
 

@@ -10,14 +10,18 @@ export interface Scheduler {
 
 /** Sends as soon as a write is queued or the API answers again, and polls for changes. */
 export function startScheduler(engine: SyncEngine, reportError: (error: unknown) => void): Scheduler {
+  function startPurge(): void {
+    engine.purgeErasedData().catch(reportError);
+  }
+
   function flushQueue(): void {
-    engine.sendWrites().catch(reportError);
+    engine.sendWrites().then(startPurge).catch(reportError);
     engine.uploadFiles().catch(reportError);
   }
 
   function syncNow(): Promise<void> {
     flushQueue();
-    return engine.pullChanges().catch(reportError);
+    return engine.pullChanges().then(startPurge).catch(reportError);
   }
 
   const unsubscribers = [engine.queue.writes.subscribe(flushQueue), engine.connection.state.subscribe(flushQueue)];

@@ -6,6 +6,7 @@ import { eventSchema, standSchema } from '../events/schema';
 import { followUpSchema } from '../followUps/schema';
 import { leadSchema } from '../leads/schema';
 import { attendanceSchema, personSchema } from '../people/schema';
+import { erasureSchema } from '../personalData/schema';
 import { brandSchema, productSchema, templateSchema } from '../products/schema';
 import { quotationSchema } from '../quotations/schema';
 import { userSchema } from '../users/schema';
@@ -21,6 +22,7 @@ const companySchemas = {
   products: productSchema,
   templates: templateSchema,
   catalogFiles: catalogFileSchema,
+  erasures: erasureSchema,
 };
 
 const eventSchemas = {

@@ -74,7 +74,8 @@ export class MemoryTables<Types extends Collections<Types>> implements TableRead
     if ('equals' in condition) return (row) => row[field] === condition.equals;
     if ('lessThan' in condition) return (row) => row[field] !== null && (row[field] as string) < condition.lessThan;
     if ('hasElement' in condition) return (row) => (row[field] as string[]).includes(condition.hasElement);
-    if ('hasSubstring' in condition) return (row) => (row[field] as string).includes(condition.hasSubstring);
+    if ('hasSubstring' in condition)
+      return (row) => row[field] !== null && (row[field] as string).includes(condition.hasSubstring);
     if ('oneOf' in condition) {
       const values = new Set<unknown>(condition.oneOf);
       return (row) => values.has(row[field]);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT_PROPS, FormControl, FormTextField } from '@/components/form';
 import type { ContactField, NewPerson } from '@/domain/people/schema';
 import type { SchemaForm } from '@/hooks';
+import { ConsentFields } from './ConsentFields';
 import { CountryField } from './CountryField';
 import type { PersonFormValues } from './personFormValues';
 
@@ -31,6 +32,7 @@ export function PersonFields({ form, focusedField }: PersonFieldsProps) {
       <FormTextField {...bindField('phone')} next="jobTitle" inputMode="tel" />
       <FormTextField {...bindField('jobTitle')} label={t('common.optional', { label: t('person.fields.jobTitle') })} />
       <FormControl form={form} name="country" render={(props) => <CountryField {...props} />} />
+      <ConsentFields form={form} />
     </>
   );
 }

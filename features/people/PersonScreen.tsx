@@ -11,6 +11,7 @@ import { CardPhoto } from './CardPhoto';
 import { ContactActions } from './ContactActions';
 import { ContactDetails } from './ContactDetails';
 import { PersonCard } from './PersonCard';
+import { PrivacySection } from './PrivacySection';
 import { ShareContactButton } from './ShareContactButton';
 
 function ConversationLink({ conversation }: { conversation: Conversation }) {
@@ -66,6 +67,7 @@ function PersonDetails({ person }: { person: Person }) {
           <ConversationLink key={conversation.id} conversation={conversation} />
         ))}
       </Section>
+      {person.erasedAt === null && <PrivacySection person={person} />}
     </Screen>
   );
 }

@@ -9,7 +9,9 @@ export * from './KnownPersonCard';
 export * from './PersonCard';
 export * from './PersonFields';
 export * from './personFormValues';
+export { ConsentCard } from './PrivacySection';
 export * from './StageBadge';
+export * from './VisitorLanguageChips';
 
 export const peopleRoutes: Routes = {
   Person: { component: PersonScreen, path: 'people/:personId', needsStand: true },

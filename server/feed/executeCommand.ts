@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { canAccessEvent, type Actor } from '@/domain/access/permissions';
 import type { Command } from '@/domain/commands/command';
 import { Refusal } from '@/domain/commands/refusal';
+import { findNewPerson } from '@/domain/personalData/captures';
 import type { CommitResponse } from '@/domain/protocol/changeFeed';
 import { ChangeSet } from '@/domain/records/changeSet';
 import type { CollectionName } from '@/domain/records/collections';
@@ -9,6 +10,8 @@ import { matchFields, type Identified } from '@/domain/records/query';
 import { getRecord } from '@/domain/records/reading';
 import { parseInput } from '@/domain/validation/parseInput';
 import { assertMediaReferences } from '../media/mediaAccess';
+import { linkCardPhoto } from '../personalData/cardPhotos';
+import { assertNotErased, listIdentityDigests } from '../personalData/erasedIdentities';
 import { findOne, runStoreReading } from '../store/reads';
 import type { Head, Store, StoreReader } from '../store/store';
 import { prepareCommit } from './commit';
@@ -74,6 +77,7 @@ async function replayCommit(
 export async function executeCommand(store: Store, command: Command, request: CommandRequest): Promise<CommandResult> {
   const { actor, occurredAt, idempotencyKey } = request;
   const input = parseInput(command.input, request.input);
+  const identityDigests = listIdentityDigests(findNewPerson(command.name, input));
 
   return store.runTransaction(async (reader, head) => {
     await assertCommitsExist(reader, head, [request.baseCommitId]);
@@ -82,6 +86,7 @@ export async function executeCommand(store: Store, command: Command, request: Co
     if (earlierCommit)
       return { head, changes: [], result: await replayCommit(reader, head, command, actor, earlierCommit) };
 
+    await assertNotErased(reader, identityDigests, occurredAt);
     const changes = new ChangeSet();
     const record = await runStoreReading(
       reader,
@@ -94,7 +99,9 @@ export async function executeCommand(store: Store, command: Command, request: Co
     const idempotencyRecord = idempotencyKey
       ? { userId: actor.id, idempotencyKey, commandName: command.name, recordId: record.id }
       : undefined;
-    const prepared = await prepareCommit(reader, head, changes.listChanges(), idempotencyRecord);
+    const commandChanges = changes.listChanges();
+    const allChanges = [...commandChanges, ...linkCardPhoto(input, commandChanges)];
+    const prepared = await prepareCommit(reader, head, allChanges, idempotencyRecord);
     const commit = { commitId: prepared.head.commitId, recordId: record.id };
     return { ...prepared, result: buildResult(command, actor, commit, prepared.publications) };
   });

@@ -8,7 +8,7 @@ import { parseInput } from '@/domain/validation/parseInput';
 import { runStoreReading } from '../store/reads';
 import type { Api } from './api';
 
-const pagingSchema = z.object({
+export const pagingSchema = z.object({
   page: z.coerce.number().int().min(1).max(1_000_000).default(1),
   pageSize: z.coerce.number().int().min(1).max(200).default(50),
 });

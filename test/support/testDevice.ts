@@ -72,6 +72,7 @@ export async function openTestDevice(server, userName, selectedEventId = eventId
         await device.engine.pullChanges();
         await device.engine.uploadFiles();
         await device.engine.sendWrites();
+        await device.engine.purgeErasedData();
       }
     },
   };

@@ -18,6 +18,8 @@ const ICONS_BY_ENTRY = {
   importProducts: 'file-upload-line',
   letterhead: 'building-line',
   privacyNotice: 'shield-check-line',
+  personalData: 'shield-user-line',
+  auditLog: 'history-line',
 } satisfies Record<string, IconName>;
 
 const FORM_ROUTE_NAMES: RouteName[] = [
@@ -76,6 +78,8 @@ export function AdminMenu() {
         <Section title={t('admin.sections.company')}>
           <MenuRow entry="letterhead" onPress={() => navigation.navigate('AdminLetterhead')} />
           <MenuRow entry="privacyNotice" onPress={() => navigation.navigate('AdminPrivacyNotice')} />
+          <MenuRow entry="personalData" onPress={() => navigation.navigate('PersonalDataSearch')} />
+          <MenuRow entry="auditLog" onPress={() => navigation.navigate('AuditLog')} />
         </Section>
       </Columns>
     </>
