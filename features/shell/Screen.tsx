@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { HeaderButton, ScreenFrame, type ScreenFrameProps } from '@/components/layout';
 import { canManageTeam } from '@/domain/access/permissions';
 import { useActor, useStackNavigation } from '@/hooks';
+import { spacing } from '@/theme';
 import { StandChip } from './StandChip';
 import { SyncButton } from './SyncButton';
 
@@ -19,11 +21,14 @@ export function TabScreen(props: Omit<ScreenFrameProps, 'actions' | 'onBack'>) {
   const actions = (
     <>
       {isManager && (
-        <HeaderButton
-          icon="bar-chart-2-line"
-          label={t('overview.title')}
-          onPress={() => navigation.navigate('Overview')}
-        />
+        // Overlaps the padding of the title, whose longest word needs that space at a width of 320 with large text.
+        <View style={{ marginLeft: -spacing.xs }}>
+          <HeaderButton
+            icon="bar-chart-2-line"
+            label={t('overview.title')}
+            onPress={() => navigation.navigate('Overview')}
+          />
+        </View>
       )}
       <SyncButton />
       <HeaderButton

@@ -7,17 +7,20 @@ const MAX_CELL_LENGTH = 32_767;
 /** In characters. */
 const COLUMN_WIDTHS = { text: 22, note: 48, number: 10, money: 14, date: 12, timestamp: 17 };
 const FILTER_BUTTON_WIDTH = 4;
+/** Text that Excel would convert when someone edits its cell. */
+const NUMBER_OR_FORMULA_PATTERN = /^[=+\-@\d]/;
 
 const { tables, dateFormat } = workerData;
 
-function truncateText(text) {
-  return text.length > MAX_CELL_LENGTH ? `${text.slice(0, MAX_CELL_LENGTH - 1)}…` : text;
+function buildTextCell(text) {
+  const value = text.length > MAX_CELL_LENGTH ? `${text.slice(0, MAX_CELL_LENGTH - 1)}…` : text;
+  // A format doubles the time to write a cell, so only the cells that need the text format get it.
+  return NUMBER_OR_FORMULA_PATTERN.test(value) ? { type: String, value, format: '@' } : { type: String, value };
 }
 
 const CELL_BUILDERS = {
-  // The text format keeps "+90…" and "=…" as they are when someone edits the cell.
-  text: (value) => ({ type: String, value: truncateText(value), format: '@' }),
-  note: (value) => ({ type: String, value: truncateText(value) }),
+  text: buildTextCell,
+  note: buildTextCell,
   number: (value) => ({ type: Number, value }),
   money: (value) => ({ type: Number, value, format: '#,##0.00' }),
   date: (value) => ({ type: Date, value: new Date(value), format: dateFormat }),

@@ -8,14 +8,14 @@ import { BarRows } from './BarRows';
 import { ColumnChart } from './ColumnChart';
 import { useBars } from './useBars';
 
-/** The usual opening hours are always shown, so that days can be compared. */
-const FIRST_USUAL_HOUR = 9;
-const LAST_USUAL_HOUR = 17;
+const MIN_COLUMN_COUNT = 8;
+const HOURS_PER_DAY = 24;
 
+/** From the first to the last hour with a conversation, extended to MIN_COLUMN_COUNT hours. */
 function listHours(counts: Counts): string[] {
   const activeHours = Object.keys(counts).map(Number);
-  const firstHour = Math.min(FIRST_USUAL_HOUR, ...activeHours);
-  const lastHour = Math.max(LAST_USUAL_HOUR, ...activeHours);
+  const firstHour = Math.min(HOURS_PER_DAY - MIN_COLUMN_COUNT, ...activeHours);
+  const lastHour = Math.max(firstHour + MIN_COLUMN_COUNT - 1, ...activeHours);
   return Array.from({ length: lastHour - firstHour + 1 }, (_, index) => String(firstHour + index));
 }
 
