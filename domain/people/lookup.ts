@@ -1,7 +1,7 @@
 import type { Actor } from '../access/permissions';
 import { Refusal } from '../commands/refusal';
 import { matchFields } from '../records/query';
-import { findRecord, findRecords, getRecord, requireRecord, type Reading } from '../records/reading';
+import { findAliasTarget, findRecord, findRecords, getRecord, type Reading } from '../records/reading';
 import { haveSameSpelling } from '../text/search';
 import { matchAccessiblePeople } from './filters';
 import { getFullName, type Person } from './schema';
@@ -36,11 +36,12 @@ export function* findPersonByBadge(eventId: string, badgeId: string): Reading<Pe
 }
 
 /** A person outside the actor's events is refused like a missing one, so their existence does not leak. */
-export function* requirePerson(id: string, actor: Actor): Reading<Person> {
+export function* requirePerson(id: string, actor: Actor, visitedIds: string[] = []): Reading<Person> {
   const person = yield* findRecord('people', [...matchFields({ id }), ...matchAccessiblePeople(actor)]);
   if (!person) {
-    const alias = yield* requireRecord('aliases', id);
-    return yield* requirePerson(alias.targetId, actor);
+    const targetId = yield* findAliasTarget(id, visitedIds);
+    if (targetId === undefined) throw new Refusal(404, 'not_found');
+    return yield* requirePerson(targetId, actor, [...visitedIds, id]);
   }
   if (person.erasedAt !== null) throw new Refusal(410, 'person_erased');
   return person;

@@ -34,15 +34,24 @@ export function* findRecord<Name extends CollectionName>(
   return record;
 }
 
+/**
+ * Returns the id that `id` was joined into. After a restore a device can hold the aliases of two histories, which may
+ * form a cycle, so an id in `visitedIds` has no target.
+ */
+export function* findAliasTarget(id: string, visitedIds: string[]): Reading<string | undefined> {
+  return visitedIds.includes(id) ? undefined : (yield* findRecord('aliases', matchFields({ id })))?.targetId;
+}
+
 /** Returns the record with `id`, following the alias of a person or lead that was joined into another. */
 export function* getRecord<Name extends CollectionName>(
   collection: Name,
   id: string,
+  visitedIds: string[] = [],
 ): Reading<RecordTypes[Name] | undefined> {
   const record = yield* findRecord(collection, matchFields({ id }));
   if (record || (collection !== 'people' && collection !== 'leads')) return record;
-  const alias = yield* findRecord('aliases', matchFields({ id }));
-  return alias && (yield* getRecord(collection, alias.targetId));
+  const targetId = yield* findAliasTarget(id, visitedIds);
+  return targetId === undefined ? undefined : yield* getRecord(collection, targetId, [...visitedIds, id]);
 }
 
 export function* requireRecord<Name extends CollectionName>(collection: Name, id: string): Reading<RecordTypes[Name]> {
