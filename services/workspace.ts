@@ -69,7 +69,7 @@ export async function openWorkspace(
     createId,
   });
   await engine.open();
-  startCardPhotoCleanup(drafts, engine.queue, mediaFiles);
+  startCardPhotoCleanup(engine.drafts, engine.queue, mediaFiles);
 
   const { syncNow, stop: stopScheduler } = startScheduler(engine, console.error);
   const unsubscribeFromNetwork = subscribeToNetworkEvents({
