@@ -3,7 +3,7 @@ import type { ImportOutcome } from '@/domain/imports/schema';
 import { productFieldsSchema, type Product } from '@/domain/products/schema';
 import { UNCOMMITTED_VERSION } from '@/domain/records/syncedRecord';
 import { buildSearchText, haveSameSpelling } from '@/domain/text/search';
-import { createChangeNote, createTextNote, parseRowInput, type Note } from '../notes';
+import { createChangeNote, RowError, createTextNote, parseRowInput, type Note } from '../notes';
 import { applyComponents } from './applyComponents';
 import type { Catalog, CatalogRecords } from './catalog';
 import type { ProductItem } from './productItem';
@@ -22,6 +22,8 @@ function inferGroup({ brands }: ProductItem): Product['group'] {
 
 function buildProduct(item: ProductItem, stored: Product | undefined, catalog: Catalog): Product {
   const itemBrandIds = item.brands.map((brand) => catalog.brands.findRecord(brand)?.id ?? brand.id);
+  if (new Set(itemBrandIds).size < itemBrandIds.length)
+    throw new RowError({ key: 'validation.invalid_value', field: 'brand' });
   const brandIds = [...new Set([...(stored?.brandIds ?? []), ...itemBrandIds])];
   const keepsCategory = stored && (!item.category || haveSameSpelling(item.category, stored.category));
   const fields = parseRowInput(productFieldsSchema, {
