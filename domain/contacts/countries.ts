@@ -1,3 +1,4 @@
+import isoCodes from 'i18n-iso-countries/codes.json';
 import de from 'i18n-iso-countries/langs/de.json';
 import en from 'i18n-iso-countries/langs/en.json';
 import es from 'i18n-iso-countries/langs/es.json';
@@ -31,7 +32,8 @@ export function findCountryByName(name: string): string | undefined {
 
 export function findCountryByCode(code: string): string | undefined {
   const upperCaseCode = code.trim().toUpperCase();
-  return isSupportedCountry(upperCaseCode) ? upperCaseCode : undefined;
+  const alpha2Code = isoCodes.find(([, alpha3Code]) => alpha3Code === upperCaseCode)?.[0] ?? upperCaseCode;
+  return isSupportedCountry(alpha2Code) ? alpha2Code : undefined;
 }
 
 /** Returns the ISO code of the country whose name ends `address`. */

@@ -1,4 +1,5 @@
 import type { Contact } from './contact';
+import { hasRoleTerm } from './vocabulary/jobTitles';
 import {
   ABBREVIATED_NAME_PREFIXES,
   DOUBLE_SURNAME_COUNTRIES,
@@ -29,6 +30,7 @@ export function stripTitles(name: string): string {
     .replace(/(\p{L}{2}\.)(?=\p{Lu}\p{L})/gu, '$1 ')
     .split(/\s+/)
     .filter(Boolean);
+  if (isNamePrefix(words[1] ?? '') && hasRoleTerm(words[0] ?? '')) words.shift();
   while (isNamePrefix(words[0] ?? '')) words.shift();
   while (words.length > 2 && NAME_SUFFIXES.has(toKey(words.at(-1) ?? ''))) words.pop();
   return words.join(' ').replace(/,$/, '');

@@ -3,7 +3,7 @@ import { inferCountry, isPlaceName } from './cards/country';
 import { findCompany, findJobTitleSegments } from './cards/employment';
 import { chooseEmail, findWebsite, listDomainKeys } from './cards/internetAddresses';
 import { findNameSegments, splitPrintedName } from './cards/personName';
-import { choosePhone, listPhones } from './cards/phones';
+import { choosePhone, listCardPhones } from './cards/phones';
 import { buildSegments, joinTexts, type RecognizedLine } from './cards/segments';
 import { compactContact, type Contact } from './contact';
 
@@ -37,7 +37,7 @@ export function readCard(recognizedLines: RecognizedLine[]): CardContent {
   const texts = [...new Set(segments.map(({ text }) => text))];
 
   const email = chooseEmail(texts);
-  const phones = lines.flatMap(({ text }) => listPhones(text));
+  const phones = listCardPhones(lines);
   const hosts = [email?.split('@')[1], ...texts.map(findWebsite)].filter((host) => host !== undefined);
   const domainKeys = listDomainKeys(hosts);
   const country = inferCountry(segments, phones, hosts);

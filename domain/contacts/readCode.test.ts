@@ -29,6 +29,23 @@ describe('readCode', () => {
     expectFields({ kind, ...contact }, expected);
   });
 
+  it.each([
+    ['MECARD:N:Lund;Eva;TEL:123456;;', { firstName: 'Eva', lastName: 'Lund' }],
+    ['BEGIN:VCARD\nFN:Zahnärztin Dr. Eva Lund', { firstName: 'Eva', lastName: 'Lund' }],
+    ['BEGIN:VCARD\nN:von Berg;;;;\nFN:Eva von Berg', { firstName: 'Eva', lastName: 'von Berg' }],
+    ['BEGIN:VCARD\nADR:;;;;;;DEU', { country: 'DE' }],
+  ])('tolerates %j', (payload, expected) => {
+    expect(readCode(payload).contact).toMatchObject(expected);
+  });
+
+  it.each([
+    ['EXPO27:000123', 'id'],
+    ['AB 123 456', 'id'],
+    ['SMSTO:12345', 'other'],
+  ])('classifies %s as %s', (payload, expected) => {
+    expect(readCode(payload).kind).toBe(expected);
+  });
+
   it('trims a badge id', () => {
     expect(readCode(' 00123\r\n')).toEqual({ kind: 'id', badgeId: '00123' });
   });

@@ -14,8 +14,8 @@ export type CodeContent =
 /** Bounds the work for any input. A QR code holds at most 7,089 characters. */
 const MAX_PAYLOAD_LENGTH = 16_000;
 const URL_PATTERN = /^(https?:\/\/|www\.|[a-z\d.-]+\.[a-z]{2,}\/)\S+$/i;
-/** One token without a URI scheme, or digits in groups. */
-const ID_PATTERN = /^([\w.+/=#|*{}$~^-]+|[\d -]+)$/;
+/** One token without a URI scheme, or digits in groups after an optional prefix in capitals. */
+const ID_PATTERN = /^([\w.+/=#|*{}$~^-]+|(?!SMS|MMS)([A-Z][A-Z\d]*[: ])?[\d -]{4,})$/;
 
 function readLinkTarget(link: string): string {
   return decodePercentEscapes(link.replace(/^\w+:|[?;].*/gs, ''));

@@ -16,9 +16,9 @@ const NEXT_ROUTES = {
 export function useCaptureFlow({ purpose, captureId }: Capture) {
   const navigation = useStackNavigation();
   const { engine, drafts } = useWorkspace();
+  const draftKey = getCaptureDraftKey(captureId);
 
   async function finishDraft(personId: string | undefined): Promise<void> {
-    const draftKey = getCaptureDraftKey(captureId);
     await queueAttachments(engine, drafts.find(draftKey), personId);
     await drafts.remove(draftKey);
   }
@@ -28,6 +28,8 @@ export function useCaptureFlow({ purpose, captureId }: Capture) {
     openNextStep(personId?: string, method: 'navigate' | 'replace' = 'navigate'): void {
       // A quotation has a draft of its own, so its buyer's badge and card do not wait until it is saved.
       if (purpose === 'quotation') finishDraft(personId).catch(showErrorToast);
+      // A known person may already have a lead, in which case the next step saves nothing.
+      if (purpose === 'lead') queueAttachments(engine, drafts.find(draftKey), personId).catch(showErrorToast);
       if (method === 'replace') navigation.replace(NEXT_ROUTES[purpose], { captureId, personId });
       else navigation.navigate(NEXT_ROUTES[purpose], { captureId, personId }, { pop: true });
     },

@@ -28,22 +28,25 @@ function listNameWords(text: string): string[] {
   return stripTitles(text.replace(/,.*/, '')).split(' ');
 }
 
-function hasNameShape(words: string[]): boolean {
+/** A word in lower case counts only if the email address confirms it. */
+function hasNameShape(words: string[], email: string | undefined): boolean {
   const isNameWord = (word: string) =>
-    /^(\p{Ll}{1,2}['’-])?[\p{Lu}\p{Lo}][\p{L}\p{M}'’.-]*$/u.test(word) || isNameParticle(word);
+    /^(\p{Ll}{1,2}['’-])?[\p{Lu}\p{Lo}][\p{L}\p{M}'’.-]*$/u.test(word) ||
+    isNameParticle(word) ||
+    findMailboxIndex(word, email) >= 0;
   return (
     words.length >= 2 && words.length <= MAX_NAME_WORD_COUNT && words.every(isNameWord) && words.join('').length > 3
   );
 }
 
-function listCandidates(segments: Segment[]): NameCandidate[] {
+function listCandidates(segments: Segment[], email: string | undefined): NameCandidate[] {
   const singleWords = segments.filter(({ text }) => listNameWords(text).length === 1);
   const wrappedNames = singleWords.flatMap((upper): NameCandidate[] => {
     const lower = singleWords.find((segment) => isContinuation(segment, upper));
     return lower ? [[upper, lower]] : [];
   });
   return [...segments.map((segment): NameCandidate => [segment]), ...wrappedNames].filter((candidate) =>
-    hasNameShape(listNameWords(joinTexts(candidate))),
+    hasNameShape(listNameWords(joinTexts(candidate)), email),
   );
 }
 
@@ -73,7 +76,7 @@ function scoreCandidate(candidate: NameCandidate, segments: Segment[], { email, 
 /** Returns the one or two segments that hold the person's name, or none. */
 export function findNameSegments(segments: Segment[], evidence: CardEvidence): Segment[] {
   const getScore = (candidate: NameCandidate) => scoreCandidate(candidate, segments, evidence);
-  return findBest(listCandidates(segments), getScore, MIN_NAME_SCORE) ?? [];
+  return findBest(listCandidates(segments, evidence.email), getScore, MIN_NAME_SCORE) ?? [];
 }
 
 /** Where only a part of the name is in capitals, that part is the family name, whichever comes first. */

@@ -1,4 +1,4 @@
-import { hasLegalForm, hasOrganizationTerm } from '../vocabulary/companies';
+import { hasIndustryTerm, hasLegalForm, hasOrganizationTerm } from '../vocabulary/companies';
 import { hasDepartmentTerm, hasRoleTerm } from '../vocabulary/jobTitles';
 import { hasStreetTerm, POSTAL_CODE_PATTERNS } from '../vocabulary/places';
 import { findWebsite } from './internetAddresses';
@@ -37,7 +37,7 @@ function classifyText(text: string): Segment['kind'] {
   if (digitCount === 0 || (digitCount < 5 && hasLegalForm(text))) return 'words';
   if (digitCount >= 7 && !/\p{L}{3}.*\s\p{L}{3}/u.test(text)) return 'channel';
   const hasPostalCode = digitCount >= 4 || Object.values(POSTAL_CODE_PATTERNS).some((pattern) => pattern.test(text));
-  const hasHouseNumber = /^\d+,? | \d+ ?[a-z]?$/.test(text);
+  const hasHouseNumber = /^\d+,? | \d+ ?[a-z]?$/.test(text) && !hasOrganizationTerm(text) && !hasIndustryTerm(text);
   return hasPostalCode || hasHouseNumber || hasStreetTerm(text) ? 'address' : 'words';
 }
 
@@ -75,7 +75,7 @@ export function buildSegments(lines: RecognizedLine[]): Segment[] {
   });
 }
 
-const getCenterY = ({ frame }: Segment) => frame.top + frame.height / 2;
+export const getCenterY = ({ frame }: RecognizedLine) => frame.top + frame.height / 2;
 
 /** Whether `lower` is the next line in the column of `upper`. */
 export function isDirectlyBelow(lower: Segment, upper: Segment): boolean {

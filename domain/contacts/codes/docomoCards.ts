@@ -5,6 +5,9 @@ import { findEmail } from '../emails';
 import { splitFullName, stripTitles } from '../names';
 import { splitUnescaped, unescapeValue } from './encodings';
 
+/** Some generators separate the parts of N with a semicolon, as vCard does. */
+const VCARD_STYLE_NAME = /([:;]N:[^;:,]+);([^;:]+;)/i;
+
 /** Parses the `SCHEME:KEY:value;KEY:value;;` syntax that MECARD, BIZCARD and MATMSG share. */
 function parseFields(payload: string) {
   const fields = splitUnescaped(payload.slice(payload.indexOf(':') + 1), ';').map((field) => field.trim());
@@ -15,7 +18,7 @@ function parseFields(payload: string) {
 }
 
 export function readMeCard(payload: string): Contact {
-  const { listRawValues, listValues } = parseFields(payload);
+  const { listRawValues, listValues } = parseFields(payload.replace(VCARD_STYLE_NAME, '$1,$2'));
   const [lastName = '', firstName] = splitUnescaped(listRawValues('N')[0] ?? '', ',')
     .map(unescapeValue)
     .map(stripTitles);

@@ -38,6 +38,8 @@ function readName(properties: VCardProperty[], { company, country }: Contact): P
   const partialName = firstName || lastName;
   if ((partialName || formattedName) === company) return {};
   const fullName = stripTitles(formattedName) || partialName;
+  if (lastName && fullName.endsWith(` ${lastName}`))
+    return { firstName: fullName.slice(0, -lastName.length), lastName };
   const wordCount = partialName.split(' ').length;
   if (wordCount === 1 && fullName !== partialName) return splitFullName(formattedName, country);
   // Some generators put the whole name into one component of N.

@@ -36,6 +36,8 @@ export const COUNTRY_ALIASES: Record<string, string[]> = {
   SY: ['Syria'],
   TR: ['Turkey'],
   UA: ['Україна'],
+  // These states would otherwise be read as the countries in their names.
+  US: ['New Mexico', 'New Jersey'],
 };
 
 const CITIES = {
