@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { CardPhoto } from './CardPhoto';
 import { ContactActions } from './ContactActions';
 import { ContactDetails } from './ContactDetails';
+import { LeadLink } from './LeadLink';
 import { PersonCard } from './PersonCard';
 import { PrivacySection } from './PrivacySection';
 import { ShareContactButton } from './ShareContactButton';
@@ -61,6 +62,7 @@ function PersonDetails({ person }: { person: Person }) {
           )}
         </>
       )}
+      <LeadLink eventId={event.id} personId={person.id} />
       <Section title={t('conversations.title')}>
         {conversations.length === 0 && <Text color="caption">{t('person.noConversations')}</Text>}
         {conversations.map((conversation) => (

@@ -6,6 +6,7 @@ export * from './CardPhoto';
 export * from './ContactActions';
 export * from './ContactDetails';
 export * from './KnownPersonCard';
+export * from './LeadLink';
 export * from './PersonCard';
 export * from './PersonFields';
 export * from './personFormValues';
