@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Field, SingleChoiceChips } from '@/components/ui';
+import { COMMON_CURRENCIES } from '@/domain/events/schema';
 import type { ImportOptions } from '@/domain/imports/options';
 import { useRecords } from '@/hooks';
-
-const COMMON_CURRENCIES = ['EUR', 'TRY', 'USD'];
 
 interface PriceOptionFieldsProps {
   options: ImportOptions;
