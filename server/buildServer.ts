@@ -1,13 +1,14 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import createFastify, { type FastifyRequest, type FastifyServerOptions } from 'fastify';
+import createFastify, { type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { Refusal } from '@/domain/commands/refusal';
-import { authenticateRequest } from './auth/sessions';
 import type { ServerDependencies } from './dependencies';
 import type { Api } from './http/api';
+import { registerAuthentication } from './http/authentication';
 import { MAX_JSON_BODY_MEGABYTES, sendError } from './http/errorHandler';
+import { buildLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerUploads } from './http/uploads';
 import { registerValidation } from './http/validation';
@@ -15,30 +16,25 @@ import { CONTENT_SECURITY_POLICY, registerWebApp } from './http/webApp';
 import { registerRoutes } from './routes';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+/** Bounds receiving a request. It equals the app's timeout for an upload. */
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
 
-export interface ServerOptions {
-  logLevel?: string;
-  logStream?: { write(line: string): void };
+export interface ServerOptions extends LogOptions {
   trustProxy?: FastifyServerOptions['trustProxy'];
   /** The exported web app, served under /app. */
   webAppDirectory?: string;
 }
 
-/** Logs the route pattern instead of the URL, whose query string can hold search terms and codes. */
-function serializeRequest(request: FastifyRequest) {
-  return { method: request.method, url: request.routeOptions.url };
-}
-
 export async function buildServer(dependencies: ServerDependencies, options: ServerOptions = {}): Promise<Api> {
   const api = createFastify({
-    logger: { level: options.logLevel ?? 'error', stream: options.logStream, serializers: { req: serializeRequest } },
+    logger: buildLoggerOptions(options),
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustProxy,
     bodyLimit: MAX_JSON_BODY_MEGABYTES * 1024 * 1024,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
   api.decorate('dependencies', dependencies);
-  api.decorateRequest('caller');
   api.setErrorHandler(sendError);
   api.setNotFoundHandler((request, reply) => sendError(new Refusal(404, 'unknown_route'), request, reply));
   registerValidation(api);
@@ -48,12 +44,7 @@ export async function buildServer(dependencies: ServerDependencies, options: Ser
   await api.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
-  api.addHook('onRequest', async (request, reply) => {
-    if (request.is404 || request.routeOptions.config.isPublic) return;
-    void reply.header('cache-control', 'no-store');
-    request.caller = await authenticateRequest(dependencies, request.headers.authorization);
-  });
-
+  registerAuthentication(api);
   await registerUploads(api);
   await registerOpenApi(api);
   registerRoutes(api);

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { createSingleSignOn } from './auth/sso/openIdConnect';
 import { buildServer } from './buildServer';
 import { systemClock } from './dependencies';
+import { closeServer } from './http/shutdown';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { openMediaDirectory } from './media/mediaStorage';
 import { exitWithError } from './operatorError';
@@ -11,6 +12,8 @@ import { openPostgresStore } from './store/postgres/postgresStore';
 
 /** The build writes this module to dist/server and the web app to dist/web. */
 const WEB_APP_DIRECTORY = join(__dirname, '../web');
+/** Below the 10 seconds after which Docker kills a container that it is stopping. */
+const SHUTDOWN_TIMEOUT_MS = 8000;
 
 async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
@@ -31,7 +34,8 @@ async function startServer(): Promise<void> {
     },
   );
   api.addHook('onClose', () => store.close());
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void api.close());
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void closeServer(api, SHUTDOWN_TIMEOUT_MS).catch(exitWithError));
   await api.listen({ host: settings.HOST, port: settings.PORT });
 }
 

@@ -28,5 +28,5 @@ export async function requestPasswordReset(
     { key: `reset-request ${email}`, maxAttempts: 5 },
     { key: `reset-request ${ipAddress}`, maxAttempts: 100 },
   ]);
-  sendResetCode(dependencies, email, log).catch(({ stack }: Error) => log.error({ stack }, 'Password reset failed'));
+  sendResetCode(dependencies, email, log).catch((error: unknown) => log.error({ err: error }, 'Password reset failed'));
 }

@@ -26,25 +26,32 @@ function findCounters(reader: StoreReader, limits: RateLimit[]) {
   return reader.find('attemptCounters', { where: [{ field: 'id', oneOf: limits.map(({ key }) => hashSecret(key)) }] });
 }
 
+/** Returns the counters of `limits` with one more attempt, or refuses with 429. */
+async function computeNextCounters(reader: StoreReader, limits: RateLimit[], now: Date) {
+  const activeCounters = (await findCounters(reader, limits)).filter((counter) => !isExpired(counter, now));
+  return limits.map(({ key, maxAttempts }) => {
+    const id = hashSecret(key);
+    const newCounter = { id, attemptCount: 0, expiresAt: computeExpiry(now, WINDOW_MS) };
+    const counter = activeCounters.find((candidate) => candidate.id === id) ?? newCounter;
+    if (counter.attemptCount >= maxAttempts) {
+      const remainingMinutes = Math.ceil((Date.parse(counter.expiresAt) - now.getTime()) / 60_000);
+      throw new Refusal(429, 'too_many_attempts', { values: { count: remainingMinutes } });
+    }
+    return { ...counter, attemptCount: counter.attemptCount + 1 };
+  });
+}
+
 /** Counts one attempt against each limit, or refuses with 429. Counters are stored, so all processes share them. */
-export function consumeAttempt(
+export async function consumeAttempt(
   { store, clock }: Pick<ServerDependencies, 'store' | 'clock'>,
   limits: RateLimit[],
 ): Promise<void> {
   const now = clock.now();
-  return commitChanges(store, async (changes, reader) => {
+  // Checks first without the write lock, so that refused attempts do not delay the writes of signed-in users.
+  await computeNextCounters(store, limits, now);
+  await commitChanges(store, async (changes, reader) => {
     await removeExpiredRecords(changes, reader, 'attemptCounters', now);
-    const activeCounters = (await findCounters(reader, limits)).filter((counter) => !isExpired(counter, now));
-    for (const { key, maxAttempts } of limits) {
-      const id = hashSecret(key);
-      const newCounter = { id, attemptCount: 0, expiresAt: computeExpiry(now, WINDOW_MS) };
-      const counter = activeCounters.find((candidate) => candidate.id === id) ?? newCounter;
-      if (counter.attemptCount >= maxAttempts) {
-        const remainingMinutes = Math.ceil((Date.parse(counter.expiresAt) - now.getTime()) / 60_000);
-        throw new Refusal(429, 'too_many_attempts', { values: { count: remainingMinutes } });
-      }
-      changes.put('attemptCounters', { ...counter, attemptCount: counter.attemptCount + 1 });
-    }
+    for (const counter of await computeNextCounters(reader, limits, now)) changes.put('attemptCounters', counter);
   });
 }
 

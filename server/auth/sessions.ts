@@ -25,6 +25,7 @@ export interface Caller {
   session: Session;
   user: User;
   actor: Actor;
+  authenticatedAt: Date;
 }
 
 export function isSessionExpired(session: Session, now: Date): boolean {
@@ -97,5 +98,5 @@ export async function authenticateRequest(
 
   if (now.getTime() - Date.parse(session.lastUsedAt) > LAST_USE_RESOLUTION_MS)
     await recordSessionUse(store, session.id, now);
-  return { session, user, actor: await loadActor(store, user) };
+  return { session, user, actor: await loadActor(store, user), authenticatedAt: now };
 }

@@ -17,9 +17,6 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
 
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error);
-  if (refusal.status >= 500) {
-    // A database error carries row values in other properties, so only the code and stack are logged.
-    request.log.error({ code: error.code, stack: error.stack }, 'Request failed');
-  }
+  if (refusal.status >= 500) request.log.error({ err: error }, 'Request failed');
   void reply.status(refusal.status).send(describeRefusal(refusal, getTranslator(getRequestLanguage(request))));
 }

@@ -28,9 +28,12 @@ function logProviderError(log: FastifyBaseLogger, { message, error }: Error & { 
 }
 
 /** Removes and returns the record that is stored under the digest of `secret`, so each secret works once. */
-function consumeSecret<Name extends 'ssoAttempts' | 'ssoCodes'>(store: Store, collection: Name, secret: string) {
+async function consumeSecret<Name extends 'ssoAttempts' | 'ssoCodes'>(store: Store, collection: Name, secret: string) {
+  const id = hashSecret(secret);
+  // Anyone can send an unknown secret, so that must not take the write lock.
+  if (!(await findById(store, collection, id))) return undefined;
   return commitChanges(store, async (changes, reader) => {
-    const record = await findById(reader, collection, hashSecret(secret));
+    const record = await findById(reader, collection, id);
     if (record) changes.remove(collection, record);
     return record;
   });
