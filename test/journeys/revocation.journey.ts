@@ -1,0 +1,53 @@
+import { DEV_USERS } from '@/dev/accounts';
+import { buildPerson, createConversation, eventId } from '../support/builders';
+import { uploadCardPhoto } from '../support/cardPhotos';
+import { searchBrowserStorage } from './support/browserStorage';
+import { listStoredUrls } from './support/catalog';
+import { expect, test } from './support/fixtures';
+
+const NOTE = 'Confidential budget';
+
+/** Retries, because a file cannot be read while the app writes to it. */
+function expectStorage(device, expectedStorage) {
+  return expect(async () => {
+    const storage = {
+      storesWithNote: await searchBrowserStorage(device, new RegExp(NOTE)),
+      mediaUrls: await listStoredUrls(device),
+    };
+    expect(storage).toEqual(expectedStorage);
+  }).toPass({ timeout: 20_000 });
+}
+
+/** Returns a device that has downloaded a colleague's conversation with its card photo. */
+async function openPreparedDevice(openDevice, admin) {
+  const cardImageUrl = await uploadCardPhoto(admin);
+  await createConversation(admin, { person: buildPerson({ cardImageUrl }), generalNote: NOTE });
+  const device = await openDevice('staff');
+  await device.openTab('Catalog');
+  await device.tap(/^Prepare for the fair/);
+  await device.tap('Download everything');
+  await expectStorage(device, { storesWithNote: ['files'], mediaUrls: [cardImageUrl] });
+  return device;
+}
+
+test('a device that is signed out remotely drops its records and card photos', async ({ openDevice, server }) => {
+  const admin = await server.signIn('admin');
+  const device = await openPreparedDevice(openDevice, admin);
+  const devicesPath = `/users/${DEV_USERS.staff.id}/devices`;
+  const [{ id: deviceId }] = await admin.list(devicesPath);
+
+  await admin.sendRequest('DELETE', `${devicesPath}/${deviceId}`);
+
+  await expect(device.getText('Your session has ended.')).toBeVisible();
+  await expectStorage(device, { storesWithNote: [], mediaUrls: [] });
+});
+
+test('a device that is removed from an event drops its records and card photos', async ({ openDevice, server }) => {
+  const admin = await server.signIn('admin');
+  const device = await openPreparedDevice(openDevice, admin);
+
+  await admin.sendRequest('DELETE', `/events/${eventId}/members/${DEV_USERS.staff.id}`);
+
+  await expect(device.getText('No event assigned')).toBeVisible();
+  await expectStorage(device, { storesWithNote: [], mediaUrls: [] });
+});
