@@ -36,13 +36,19 @@ export function waitForUrl(child) {
   });
 }
 
-/** Starts the output of `npm run build` as a process, on an empty database and with a real SMTP server. */
-export async function startBuiltServer() {
-  const database = await createTestDatabase();
+/** Starts the output of `npm run build` as a process, on a new database and with a real SMTP server. */
+export async function startBuiltServer({ templateName = undefined, settings = {} } = {}) {
+  const database = await createTestDatabase(templateName);
   const smtpServer = await startSmtpServer();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'standbook-media-'));
   const child = spawn(process.execPath, ['dist/server/main.js'], {
-    env: { ...smtpServer.settings, DATABASE_URL: database.url, MEDIA_DIRECTORY: mediaDirectory, PORT: '0' },
+    env: {
+      ...smtpServer.settings,
+      ...settings,
+      DATABASE_URL: database.url,
+      MEDIA_DIRECTORY: mediaDirectory,
+      PORT: '0',
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
@@ -60,6 +66,7 @@ export async function startBuiltServer() {
   return {
     url,
     stop,
+    pid: child.pid,
     anonymous: createApiClient(url),
     mailbox: smtpServer.mailbox,
     databaseUrl: database.url,

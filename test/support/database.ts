@@ -14,10 +14,10 @@ export async function runSql(databaseUrl, statement, parameters = []) {
   }
 }
 
-export async function createTestDatabase() {
+export async function createTestDatabase(templateName = 'template0') {
   const name = `standbook_test_${randomBytes(6).toString('hex')}`;
-  await runSql(TEST_DATABASE_URL, `create database ${name} template template0 encoding 'UTF8'`);
+  await runSql(TEST_DATABASE_URL, `create database ${name} template ${templateName} encoding 'UTF8'`);
   const url = new URL(TEST_DATABASE_URL);
   url.pathname = name;
-  return { url: url.href, drop: () => runSql(TEST_DATABASE_URL, `drop database ${name} with (force)`) };
+  return { name, url: url.href, drop: () => runSql(TEST_DATABASE_URL, `drop database ${name} with (force)`) };
 }
