@@ -29,9 +29,9 @@ export async function openSession({ store, clock, url }, user) {
 }
 
 /** Creates an event with its team and one record of each kind. `users.owner` made the records that staff can make. */
-export async function createRouteFixture(server, lastName = 'Aydın') {
+export async function createRouteFixture(server, lastName = 'Aydın', existingFair = undefined) {
   const admin = await openSession(server, DEV_USERS.admin);
-  const { eventId, standId } = await createFair(admin, []);
+  const { eventId, standId } = existingFair ?? (await createFair(admin, []));
   const users = {
     owner: await createUser(server, 'staff'),
     colleague: await createUser(server, 'staff'),
