@@ -14,7 +14,7 @@ export function ActivitySummary({ activity }: { activity: EventActivity }) {
     <Stack gap="xs" align="flex-start">
       <Text variant="label">{activity.eventName}</Text>
       <Text variant="caption" color="caption">
-        {counts.join(' · ') || t('personalData.activity.none')}
+        {counts.join('\n') || t('personalData.activity.none')}
       </Text>
       {activity.leadStage && <StageBadge stage={activity.leadStage} />}
     </Stack>
