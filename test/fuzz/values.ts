@@ -16,10 +16,15 @@ export const textArbitrary = array(oneof(constantFrom(...TEXT_FRAGMENTS), string
   maxLength: 6,
 }).map((fragments) => fragments.join(''));
 
+/** An object with its own `toString` key cannot be converted to a header or URL parameter. */
+function omitToStringKeys(value) {
+  return JSON.parse(JSON.stringify(value), (key, child) => (key === 'toString' ? undefined : child));
+}
+
 const wrongTypeArbitrary = oneof(
   constantFrom(undefined, null, true, '', [], {}, [null], ...NUMBERS),
   textArbitrary,
-  jsonValue({ maxDepth: 2 }).map((value) => structuredClone(value)),
+  jsonValue({ maxDepth: 2 }).map(omitToStringKeys),
 );
 
 function buildStringArbitrary({ format, maxLength = 300 }, knownIds) {
