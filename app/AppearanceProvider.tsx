@@ -5,6 +5,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { iconFontAssets } from '@/components/ui';
 import { deviceLanguage, i18n } from '@/i18n';
+import { applyColorScheme } from '@/services/colorScheme';
 import { useDeviceState } from '@/store';
 import { darkTheme, fontAssets, lightTheme } from '@/theme';
 
@@ -16,6 +17,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const language = useDeviceState((state) => state.preferences.language) ?? deviceLanguage;
   const theme = (themePreference === 'system' ? systemScheme : themePreference) === 'dark' ? darkTheme : lightTheme;
 
+  useLayoutEffect(() => applyColorScheme(themePreference), [themePreference]);
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
     if (Platform.OS === 'web') document.documentElement.setAttribute('lang', language);

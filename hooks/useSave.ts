@@ -44,7 +44,15 @@ export function useSave(form?: FormBinding): Saver {
   const [status, setStatus] = useState<Saver['status']>('idle');
   const [error, setError] = useState<RefusalBody | null>(null);
   const activeSave = useRef<AbortController | null>(null);
-  useEffect(() => () => activeSave.current?.abort('unmounted'), []);
+  // Not an abort reason, because React Native's AbortController drops reasons.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      activeSave.current?.abort();
+    };
+  }, []);
 
   async function submitAndWait(
     command: Command,
@@ -60,7 +68,7 @@ export function useSave(form?: FormBinding): Saver {
     if (draft) await drafts.remove(draft.key).catch(console.error);
 
     const outcome = await waitForOutcome(engine, write.id, signal);
-    if (outcome.kind !== 'refused') return signal.reason === 'unmounted' ? null : write;
+    if (outcome.kind !== 'refused') return isMounted.current ? write : null;
     // An edited write stays under "Needs attention", because later writes may depend on it.
     const isEdit = Boolean(draft?.replacedWriteId);
     if (draft) await drafts.save({ ...draft, replacedWriteId: isEdit ? write.id : null });

@@ -1,3 +1,4 @@
+export * from './DiscardGuard';
 export * from './FormControl';
 export * from './FormPasswordField';
 export * from './FormTextField';

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { contentColumn, CONTROL_HEIGHT, createStylesHook, spacing, useTheme } from '@/theme';
 import { KeyboardScrollView } from './keyboard';
+import { useSplashDismissal } from './useSplashDismissal';
 
 /** A page without a header, for sign-in and for states in which the app cannot show its screens. */
 export function PlainFrame({ children }: { children: ReactNode }) {
+  useSplashDismissal();
   const styles = useStyles();
   return (
     <SafeAreaView role="main" style={styles.page}>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStylesHook, spacing } from '@/theme';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useSplashDismissal } from './useSplashDismissal';
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -17,6 +18,7 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
 
 /** The frame of every screen. */
 export function ScreenFrame({ children, layout = 'scroll', toolbar, footer, ...headerProps }: ScreenFrameProps) {
+  useSplashDismissal();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);

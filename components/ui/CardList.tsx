@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 
@@ -21,6 +21,8 @@ export function CardList<Item extends { id: string }>({ paging, ...props }: Card
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
+      // The keyboard covers the last search results. A browser would blur the input on any scroll event.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       // A record added at the top must come into view instead of staying above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={mayHaveMore ? paging.loadMore : undefined}

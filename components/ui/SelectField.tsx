@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { CONTROL_HEIGHT, createStylesHook, radii, spacing, typography, useTheme } from '@/theme';
 import { Field, useFieldBoxStyle, type FieldProps } from './Field';
@@ -59,6 +60,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   box: { flexDirection: 'column', alignItems: 'stretch', paddingRight: spacing.md },
   value: { ...typography.body, paddingVertical: spacing.md, color: colors.text, textAlign: 'left' },
   list: {
+    // The library adds the height of Android's status bar, which an edge-to-edge measurement already includes.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.control,
     borderColor: colors.fieldBorder,

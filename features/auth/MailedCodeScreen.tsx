@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/form';
+import { DiscardGuard, FormTextField } from '@/components/form';
 import { CODE_REDEMPTION_PATHS, codeFieldsSchema, type CodePurpose } from '@/domain/users/passwords';
 import { NewPasswordField } from '@/features/settings';
 import { RequestBar } from '@/features/shell';
@@ -21,6 +22,7 @@ export function MailedCodeScreen({ purpose, email, children }: MailedCodeScreenP
   const { t } = useTranslation();
   const signIn = useSignIn();
   const form = useSchemaForm(codeFieldsSchema, { email, code: '', password: '' });
+  const { isDirty } = useFormState({ control: form.control });
   const request = useFormRequest(form, (fields) => signIn(CODE_REDEMPTION_PATHS[purpose], fields));
   return (
     <SignedOutScreen
@@ -40,6 +42,7 @@ export function MailedCodeScreen({ purpose, email, children }: MailedCodeScreenP
         autoCorrect={false}
       />
       <NewPasswordField form={form} name="password" onSubmitEditing={request.submit} />
+      <DiscardGuard hasInput={isDirty && !request.isPending} />
     </SignedOutScreen>
   );
 }

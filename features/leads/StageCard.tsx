@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '@/components/form';
 import { BottomSheet, Button, Card, Divider, Row, Text, TextField } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import { moveLeadStage } from '@/domain/leads/commands';
@@ -89,6 +90,7 @@ export function StageCard({ lead, personName }: StageCardProps) {
           onClose={() => setTargetStage(null)}
         />
       )}
+      <DiscardGuard hasInput={Object.values(reasonsByStage).some((reason) => reason !== '')} />
     </Card>
   );
 }

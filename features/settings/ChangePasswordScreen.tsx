@@ -1,5 +1,6 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormPasswordField } from '@/components/form';
+import { DiscardGuard, FormPasswordField } from '@/components/form';
 import { Notice, showToast } from '@/components/ui';
 import { passwordChangeSchema } from '@/domain/users/passwords';
 import { emptyResponseSchema } from '@/domain/users/signIn';
@@ -13,6 +14,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const { t } = useTranslation();
   const { callApi } = useWorkspace();
   const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
+  const { isDirty } = useFormState({ control: form.control });
   const request = useFormRequest(
     form,
     (body) => callApi({ method: 'PUT', path: '/me/password', body }, emptyResponseSchema),
@@ -32,6 +34,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       />
       <NewPasswordField form={form} name="newPassword" onSubmitEditing={request.submit} />
       <Notice message={t('password.otherDevices')} />
+      <DiscardGuard hasInput={isDirty && !request.isPending} />
     </Screen>
   );
 }
