@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,30 +17,25 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
   const { formatDate } = useDateFormatter();
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
   const { label, error } = fieldProps;
-  // Android shows its own dialog with a confirm button; iOS only draws the control.
-  const hasOwnDialog = Platform.OS === 'android';
-
-  function openPicker() {
-    const localDateTime = mode === 'date' ? value : `${dayjs().format(VALUE_PATTERNS.date)}T${value}`;
-    setPickerDate(value ? dayjs(localDateTime).toDate() : new Date());
-  }
 
   function confirmDate(date: Date) {
     setPickerDate(null);
     onChange(dayjs(date).format(VALUE_PATTERNS[mode]));
   }
 
-  const picker = pickerDate && (
-    <DateTimePicker
-      mode={mode}
-      value={pickerDate}
-      display={hasOwnDialog ? 'default' : 'spinner'}
-      locale={i18n.language}
-      themeVariant={theme.dark ? 'dark' : 'light'}
-      onValueChange={(_event, date) => (hasOwnDialog ? confirmDate(date) : setPickerDate(date))}
-      onDismiss={() => setPickerDate(null)}
-    />
-  );
+  function openPicker() {
+    const localDateTime = mode === 'date' ? value : `${dayjs().format(VALUE_PATTERNS.date)}T${value}`;
+    const initialDate = value ? dayjs(localDateTime).toDate() : new Date();
+    if (Platform.OS === 'ios') return setPickerDate(initialDate);
+    // As a component, Android's dialog would return to `value` whenever a render changes its handlers.
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      is24Hour: true,
+      onValueChange: (_event, date) => confirmDate(date),
+    });
+  }
+
   return (
     <Field {...fieldProps}>
       <FieldButton
@@ -51,14 +46,21 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
         error={error}
         onPress={openPicker}
       />
-      {hasOwnDialog && picker}
-      {!hasOwnDialog && pickerDate && (
+      {pickerDate && (
         <BottomSheet
           title={label}
           onClose={() => setPickerDate(null)}
           footer={<Button fill label={t('common.done')} onPress={() => confirmDate(pickerDate)} />}
         >
-          {picker}
+          <DateTimePicker
+            mode={mode}
+            value={pickerDate}
+            display="spinner"
+            locale={i18n.language}
+            themeVariant={theme.dark ? 'dark' : 'light'}
+            style={{ alignSelf: 'center' }}
+            onValueChange={(_event, date) => setPickerDate(date)}
+          />
         </BottomSheet>
       )}
     </Field>
