@@ -32,14 +32,14 @@ export interface Saver {
   stopWaiting: () => void;
 }
 
-interface FormBinding {
+interface DraftBinding {
   draftKey: string;
   storeDraft: () => Promise<void>;
   showErrors: (refusal: RefusalBody) => void;
 }
 
 /** Queues a write and, when it can be sent at once, waits for the answer so that a refusal keeps the form open. */
-export function useSave(form?: FormBinding): Saver {
+export function useSave(form?: DraftBinding): Saver {
   const { engine, drafts } = useWorkspace();
   const [status, setStatus] = useState<Saver['status']>('idle');
   const [error, setError] = useState<RefusalBody | null>(null);

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStylesHook, spacing } from '@/theme';
+import { IsInputLockedContext, SetInputLockedContext } from '../ui';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useSplashDismissal } from './useSplashDismissal';
@@ -22,6 +23,7 @@ export function ScreenFrame({ children, layout = 'scroll', toolbar, footer, ...h
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isInputLocked, setInputLocked] = useState(false);
   const scrollPadding = { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) };
   return (
     <View style={styles.page}>
@@ -33,15 +35,15 @@ export function ScreenFrame({ children, layout = 'scroll', toolbar, footer, ...h
         ) : (
           <KeyboardScrollView
             bottomOffset={footerHeight + spacing.xl}
-            contentContainerStyle={[styles.scrollContent, scrollPadding]}
+            contentContainerStyle={[styles.scrollContent, scrollPadding, isInputLocked && styles.locked]}
           >
-            {children}
+            <IsInputLockedContext value={isInputLocked}>{children}</IsInputLockedContext>
           </KeyboardScrollView>
         )}
         {footer && (
           <KeyboardFooter style={[styles.footer, { paddingBottom: insets.bottom }]}>
             <View style={styles.footerContent} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-              {footer}
+              <SetInputLockedContext value={setInputLocked}>{footer}</SetInputLockedContext>
             </View>
           </KeyboardFooter>
         )}
@@ -62,6 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   fill: { ...contentColumn, flex: 1 },
   scrollContent: { ...contentColumn, gap: spacing.md, padding: spacing.lg },
+  locked: { opacity: 0.6, pointerEvents: 'none' },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   footerContent: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -1,7 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, spacing, typography, useTheme } from '@/theme';
 import { Field, useFieldBoxStyle, type FieldProps } from './Field';
+import { IsInputLockedContext } from './inputLock';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -26,6 +27,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const theme = useTheme();
+  const isLocked = use(IsInputLockedContext);
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused, error, isReadOnly: inputProps.readOnly });
   return (
@@ -52,6 +54,8 @@ export function TextField({
             onBlur?.(event);
           }}
           {...inputProps}
+          // Unlike `readOnly`, this leaves the input focusable for an error that ends the lock.
+          onChangeText={isLocked ? undefined : inputProps.onChangeText}
         />
         {trailing}
       </View>

@@ -17,6 +17,7 @@ export * from './FloatingButton';
 export * from './Icon';
 export * from './IconBox';
 export * from './IconButton';
+export * from './inputLock';
 export * from './ListRow';
 export * from './Notice';
 export type * from './options';

@@ -2,30 +2,16 @@ import type { Actor } from '../access/permissions';
 import { Refusal } from '../commands/refusal';
 import { matchFields } from '../records/query';
 import { findAliasTarget, findRecord, findRecords, getRecord, type Reading } from '../records/reading';
-import { haveSameSpelling } from '../text/search';
 import { matchAccessiblePeople } from './filters';
-import { getFullName, type Person } from './schema';
-
-export type PersonIdentity = Pick<Person, 'firstName' | 'lastName' | 'email' | 'phone'>;
-
-/** The same folded name and the same email or phone. A shared address or switchboard number alone is not enough. */
-export function isSamePerson(left: PersonIdentity, right: PersonIdentity): boolean {
-  const haveSameEmail = left.email !== null && left.email === right.email;
-  const haveSamePhone = left.phone !== null && left.phone === right.phone;
-  return (haveSameEmail || haveSamePhone) && haveSameSpelling(getFullName(left), getFullName(right));
-}
+import { getNameKey, isSamePerson, type PersonIdentity } from './identity';
+import type { Person } from './schema';
 
 export function* findSamePerson(identity: PersonIdentity, actor: Actor): Reading<Person | undefined> {
-  for (const field of ['email', 'phone'] as const) {
-    if (identity[field] === null) continue;
-    const candidates = yield* findRecords('people', {
-      where: [{ field, equals: identity[field] }, ...matchAccessiblePeople(actor)],
-      orderBy: { field: 'createdAt', direction: 'asc' },
-    });
-    const samePerson = candidates.find((candidate) => isSamePerson(candidate, identity));
-    if (samePerson) return samePerson;
-  }
-  return undefined;
+  const candidates = yield* findRecords('people', {
+    where: [...matchFields({ nameKey: getNameKey(identity) }), ...matchAccessiblePeople(actor)],
+    orderBy: { field: 'createdAt', direction: 'asc' },
+  });
+  return candidates.find((candidate) => isSamePerson(candidate, identity));
 }
 
 export function* findPersonByBadge(eventId: string, badgeId: string): Reading<Person | undefined> {

@@ -2,6 +2,7 @@ import type { CommandContext } from '../commands/command';
 import { applyPatch } from '../records/patch';
 import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
 import { buildSearchText, haveSameSpelling } from '../text/search';
+import { getNameKey } from './identity';
 import { normalizePhone } from './phone';
 import { CONTACT_FIELDS, type NewPerson, type Person, type PersonFields } from './schema';
 
@@ -19,6 +20,7 @@ export function normalizePerson(person: Person): Person {
     country: person.country || null,
     cardImageUrl: person.cardImageUrl || null,
     alternateValues,
+    nameKey: getNameKey(person),
     searchText: buildSearchText(person.firstName, person.lastName, person.company, person.email, ...alternateTexts),
   };
 }
@@ -54,6 +56,7 @@ export function buildPerson(id: string, input: NewPerson, authorship: Authorship
     marketingConsent: updateAttestation(null, input.hasMarketingConsent, authorship),
     alternateValues: [],
     searchText: '',
+    nameKey: '',
     createdBy: authorship.actor.id,
     createdAt: authorship.occurredAt,
     erasedAt: null,

@@ -29,6 +29,7 @@ export const personSchema = syncedRecordSchema.extend({
     .array(z.object({ field: z.enum(CONTACT_FIELDS), value: z.string() }))
     .describe('Differing values of records that were joined into this person.'),
   searchText: z.string(),
+  nameKey: z.string().describe('Equal for all spellings of one name.'),
   createdBy: z.string(),
   createdAt: z.string(),
   erasedAt: z.string().nullable(),

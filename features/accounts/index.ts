@@ -1,9 +1,9 @@
+import { restrictToAdministrators } from '@/features/shell';
 import type { Routes } from '@/types/navigation';
 import { AccountListScreen } from './AccountListScreen';
 import { AccountScreen } from './AccountScreen';
 import { EditAccountScreen } from './EditAccountScreen';
 import { InviteScreen } from './InviteScreen';
-import { restrictToAdministrators } from './restrictToAdministrators';
 import { ServerCodeScreen } from './ServerCodeScreen';
 
 export const accountRoutes: Routes = {

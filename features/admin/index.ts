@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
+import { restrictToAdministrators } from '@/features/shell';
 import type { Routes } from '@/types/navigation';
 import { BrandFormScreen } from './brands/BrandFormScreen';
 import { BrandListScreen } from './brands/BrandListScreen';
 import { CatalogFileFormScreen } from './catalogFiles/CatalogFileFormScreen';
 import { CatalogFileListScreen } from './catalogFiles/CatalogFileListScreen';
-import { restrictToAdministrators } from './common/restrictToAdministrators';
 import { LetterheadScreen } from './company/LetterheadScreen';
 import { PrivacyNoticeScreen } from './company/PrivacyNoticeScreen';
 import { EventFormScreen } from './events/EventFormScreen';
@@ -18,7 +18,6 @@ import { ProductListScreen } from './products/ProductListScreen';
 import { TemplateFormScreen } from './templates/TemplateFormScreen';
 import { TemplateListScreen } from './templates/TemplateListScreen';
 
-export { restrictToAdministrators };
 export { useCreateActions } from './common/useCreateActions';
 export { AdminScreen } from './home/AdminScreen';
 export { SetupCard } from './home/SetupCard';

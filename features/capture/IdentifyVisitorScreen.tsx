@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActionTiles, Button, Notice, SearchField, Text } from '@/components/ui';
 import { buildPeopleFilter } from '@/domain/people/filters';
 import { KnownPersonCard } from '@/features/people';
-import { LoadedGate, Screen } from '@/features/shell';
+import { DraftNotices, LoadedGate, Screen } from '@/features/shell';
 import { useCurrentStand, useRecords } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import type { Capture } from '@/types/navigation/capture';
 import { findDraftPerson } from './captureDraft';
 import { StepIndicator } from './StepIndicator';
 import { useCaptureDraft, useCaptureDraftActions } from './useCaptureDraft';
-import { useCaptureFlow } from './useCaptureFlow';
+import { NEXT_ROUTES, useCaptureFlow, useCaptureRenewal } from './useCaptureFlow';
 
 const MAX_RESULT_COUNT = 10;
 
@@ -47,6 +47,7 @@ function PendingBadgeNotice({ capture }: { capture: Capture }) {
 export function IdentifyVisitorScreen({ route: { params: capture }, navigation }: ScreenProps<'IdentifyVisitor'>) {
   const { t } = useTranslation();
   const flow = useCaptureFlow(capture);
+  useCaptureRenewal(capture);
   const [query, setQuery] = useState('');
   const openPersonForm = () => navigation.navigate('NewPerson', capture);
   return (
@@ -79,6 +80,7 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
           <Button variant="secondary" icon="user-add-line" label={t('capture.addPerson')} onPress={openPersonForm} />
         </>
       )}
+      <DraftNotices routeNames={['NewPerson', NEXT_ROUTES[capture.purpose]]} />
     </Screen>
   );
 }

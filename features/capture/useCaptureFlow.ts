@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { showErrorToast, useStackNavigation, useWorkspace } from '@/hooks';
 import { createId } from '@/services/ids';
 import type { RouteName } from '@/types/navigation';
@@ -6,7 +7,7 @@ import { queueAttachments } from './attachments';
 import { getCaptureDraftKey } from './captureDraft';
 
 /** The screen that follows once the visitor is identified. */
-const NEXT_ROUTES = {
+export const NEXT_ROUTES = {
   conversation: 'NewConversation',
   lead: 'NewLead',
   quotation: 'NewQuotation',
@@ -46,6 +47,25 @@ export function useCaptureFlow({ purpose, captureId }: Capture) {
       navigation.pop(routes.length - firstIndex);
     },
   };
+}
+
+/** Back on the first step, the next visitor gets a capture of their own, and the previous one stays a draft. */
+export function useCaptureRenewal({ captureId }: Capture): void {
+  const navigation = useStackNavigation();
+  const { drafts } = useWorkspace();
+  useEffect(() => {
+    let wasCovered = false;
+    const removeBlurListener = navigation.addListener('blur', () => (wasCovered = true));
+    const removeFocusListener = navigation.addListener('focus', () => {
+      // A draft without a name holds at most a badge, which the visitor who is identified next receives.
+      const isNameless = drafts.find(getCaptureDraftKey(captureId))?.subject === '';
+      if (wasCovered && !isNameless) navigation.setParams({ captureId: createId() });
+    });
+    return () => {
+      removeBlurListener();
+      removeFocusListener();
+    };
+  }, [captureId, drafts, navigation]);
 }
 
 export function useStartCapture(purpose: CapturePurpose): () => void {

@@ -1,4 +1,4 @@
-import { restrictToAdministrators } from '@/features/admin';
+import { restrictToAdministrators } from '@/features/shell';
 import type { Routes } from '@/types/navigation';
 import { AuditLogScreen } from './AuditLogScreen';
 import { PersonalDataScreen } from './PersonalDataScreen';

@@ -39,13 +39,13 @@ export const eventsAndVisitors = `
     privacy_notice jsonb,
     marketing_consent jsonb,
     alternate_values jsonb not null,
+    name_key text collate "C" not null,
     search_text text collate "C" not null,
     created_by identifier not null references users,
     created_at timestamptz not null,
     erased_at timestamptz
   );
-  create index on people (email);
-  create index on people (phone);
+  create index on people (name_key);
   create index on people using gin (search_text gin_trgm_ops);
 
   create table attendances (

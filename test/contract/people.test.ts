@@ -76,6 +76,17 @@ describeContract('people', (context) => {
     expect((await createPerson(context.manager, { phone: '0532 1234567', country: 'TR' })).id).toBe(first.id);
   });
 
+  it('joins a phone number without a country that is spaced differently', async () => {
+    const first = await createPerson(context.staff, { phone: '0532 111 22 44' });
+    expect((await createPerson(context.manager, { phone: '05321112244' })).id).toBe(first.id);
+  });
+
+  it('joins by an email that an earlier join kept as an alternate', async () => {
+    const first = await createPerson(context.staff, { phone: '+90 532 765 43 21' });
+    await createPerson(context.staff, { phone: first.phone, email: 'second@visitor.example' });
+    expect((await createPerson(context.manager, { email: 'second@visitor.example' })).id).toBe(first.id);
+  });
+
   it('keeps a joined id working', async () => {
     const first = await createPerson(context.staff);
     const joinedId = randomUUID();

@@ -1,6 +1,7 @@
 import { layOutLines } from '../fixtures/freshCards';
 import { createPerson, eventId } from '../support/builders';
 import { renderCardPicture } from '../support/cardPictures';
+import { choosePicture, openReader } from './support/capture';
 import { VISITOR_FIELDS, VISITOR_VCARD } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
@@ -13,16 +14,6 @@ const CARD_LINES = layOutLines([
   'Cep +90 533 555 01 22 @28',
   'gul@yelken.example @28',
 ]);
-
-async function openReader(device, tileLabel) {
-  await device.tap('New conversation');
-  await device.tap(tileLabel);
-}
-
-async function choosePicture(device, buttonLabel, buffer) {
-  const [fileChooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.tap(buttonLabel)]);
-  await fileChooser.setFiles({ name: 'card.jpg', mimeType: 'image/jpeg', buffer });
-}
 
 function countStoredFiles(device) {
   return device.page.evaluate(async () => {

@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { eventId } from '../support/builders';
+import { renderCardPicture } from '../support/cardPictures';
+import { choosePicture, openReader } from './support/capture';
 import { logConversation, startConversation, VISITOR_FIELDS } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
@@ -14,6 +17,35 @@ async function signOut(device) {
   await device.tap(device.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }));
   await device.getButton('Sign in').waitFor();
 }
+
+test('40 offline captures with photos survive a restart and all arrive', async ({ openDevice, server }) => {
+  test.slow();
+  const device = await openDevice('staff', { permissions: [] });
+  const picture = await sharp(await renderCardPicture([]))
+    .resize(640, 40)
+    .toBuffer();
+  const names = Array.from({ length: 40 }, (_, index) => `Visitor ${index + 10}`);
+  await device.goOffline();
+  for (const name of names) {
+    await openReader(device, 'Read card');
+    await choosePicture(device, 'Choose a card photo', picture);
+    await device.fillFields({ ...VISITOR_FIELDS, 'First name': name });
+    await device.tap('Save and continue');
+    await device.fillFields({ 'General note': name });
+    await device.tap('Save');
+  }
+  await device.getButton('New conversation').waitFor();
+  await device.page.reload();
+  await expect(device.getButton('Sync: Offline, 80 changes waiting')).toBeVisible();
+
+  await device.goOnline();
+  await expect(device.getButton('Sync: Up to date')).toBeVisible({ timeout: 120_000 });
+
+  const photoUrls = (await server.store.find('people', {})).map((person) => person.cardImageUrl);
+  const storedUrls = (await server.store.find('mediaFiles', {})).map(({ id }) => `/media/${id}`);
+  expect(await listServerNotes(server)).toEqual(names);
+  expect([storedUrls.length, photoUrls.sort()]).toEqual([names.length, storedUrls.sort()]);
+});
 
 test('the third of ten queued writes is refused while the others arrive', async ({ openDevice, server }) => {
   const device = await openDevice('staff');

@@ -73,6 +73,23 @@ test('a form that was left can be continued from the list', async ({ openDevice 
   await expect(device.getField('General note')).toHaveValue('Left for the next visitor');
 });
 
+test('a second visitor neither overwrites the first nor inherits their notes', async ({ openDevice }) => {
+  const device = await openDevice('staff');
+  await startConversation(device);
+  await device.fillFields({ 'General note': 'About Elif' });
+  for (const title of ['What about?', 'New person']) {
+    await device.getByRole('heading', title).waitFor();
+    await device.tap('Back');
+  }
+  await device.tap('Type it in');
+  await device.fillFields({ ...VISITOR_FIELDS, 'First name': 'Can' });
+  await device.tap('Save and continue');
+  await expect(device.getField('General note')).toHaveValue('');
+
+  await device.tap('Save');
+  await expect(device.getText('Not saved yet: Elif Aydın')).toBeVisible();
+});
+
 test('a refusal shows the message and leaves the form as it is', async ({ openDevice }) => {
   const device = await openDevice('staff');
   await device.page.route(isConversationRoute, (route) => route.fulfill(REFUSAL));
@@ -84,12 +101,14 @@ test('a refusal shows the message and leaves the form as it is', async ({ openDe
   await expect(device.getField('General note')).toHaveValue('Still here');
 });
 
-test('a slow save disables Save and lets the user continue', async ({ openDevice }) => {
+test('a slow save locks the form and lets the user continue', async ({ openDevice }) => {
   const device = await openDevice('staff');
   await device.page.route(isConversationRoute, () => undefined);
   await startConversation(device);
   await device.tap('Save');
   await expect(device.getButton('Save')).toBeDisabled();
+  await device.fillFields({ 'General note': 'Typed too late' });
+  await expect(device.getField('General note')).toHaveValue('');
 
   await device.tap('Continue without waiting');
   await expect(device.getRows('conversation-row')).toContainText('Pending sync');

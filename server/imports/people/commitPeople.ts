@@ -10,7 +10,7 @@ import { listIdentities, PersonIndex } from './personIndex';
 import type { PersonItem } from './personItem';
 
 /**
- * Bounds the read under the write lock when thousands share one address or number. The preview has already matched
+ * Bounds the read under the write lock when thousands share one name. The preview has already matched
  * against all of them, so this lookup only has to find the people who were captured since.
  */
 const MAX_CANDIDATE_COUNT = 1000;

@@ -1,6 +1,5 @@
-import { isSamePerson, type PersonIdentity } from '@/domain/people/lookup';
-import { getFullName, type Person } from '@/domain/people/schema';
-import { listSpellings } from '@/domain/text/search';
+import { getNameKey, isSamePerson, listContactKeys, type PersonIdentity } from '@/domain/people/identity';
+import type { Person } from '@/domain/people/schema';
 import type { StoreReader } from '../../store/store';
 import { iterateChunks } from '../collections';
 import { restorePhone } from './importedPhone';
@@ -14,8 +13,7 @@ export function listIdentities({ firstName, lastName, email, phone, country }: P
 
 /** A key includes the name, so that a switchboard number shared by thousands does not make a lookup linear. */
 function listKeys(identity: PersonIdentity): string[] {
-  const contacts = [identity.email, identity.phone].filter(Boolean);
-  return listSpellings(getFullName(identity)).flatMap((name) => contacts.map((contact) => `${name}\n${contact}`));
+  return listContactKeys(identity).map((contactKey) => `${getNameKey(identity)}\n${contactKey}`);
 }
 
 /** The people that one request has read or planned. A planned version hides the stored one. */
@@ -27,7 +25,7 @@ export class PersonIndex {
   constructor(private readonly reader: StoreReader) {}
 
   /** Reads the people who have one of `values` in `field`. Each value is queried once. */
-  async loadPeople(field: 'id' | 'email' | 'phone', values: (string | null | undefined)[], limit?: number) {
+  async loadPeople(field: 'id' | 'nameKey', values: (string | null | undefined)[], limit?: number) {
     const newValues = values.flatMap((value) => (value && !this.loadedValues.has(value) ? [value] : []));
     if (newValues.length === 0) return;
     for (const value of newValues) this.loadedValues.add(value);
@@ -37,11 +35,8 @@ export class PersonIndex {
     }
   }
 
-  async loadCandidates(identities: PersonIdentity[], limit?: number): Promise<void> {
-    for (const field of ['email', 'phone'] as const) {
-      const values = identities.map((identity) => identity[field]);
-      await this.loadPeople(field, values, limit);
-    }
+  loadCandidates(identities: PersonIdentity[], limit?: number): Promise<void> {
+    return this.loadPeople('nameKey', identities.map(getNameKey), limit);
   }
 
   putPerson(person: Person): void {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PersonIdentity } from '@/domain/people/lookup';
+import type { PersonIdentity } from '@/domain/people/identity';
 import { getFullName, type Attendance, type Person } from '@/domain/people/schema';
 import { matchFields } from '@/domain/records/query';
 import { haveSameSpelling } from '@/domain/text/search';

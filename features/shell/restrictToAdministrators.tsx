@@ -1,8 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAdministrator } from '@/domain/access/permissions';
-import { ForbiddenScreen, MissingRecordScreen } from '@/features/shell';
 import { useRecord, useWorkspace } from '@/hooks';
+import { ForbiddenScreen, MissingRecordScreen } from './FallbackScreens';
 
 function AdministratorGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
