@@ -5,7 +5,6 @@ import { createAccountStorage, getAccountKey, type Account } from './accountStor
 import { createRequestSender, getAuthorizationHeaders } from './api/httpClient';
 import type { CallApi } from './api/publicApi';
 import { unwrapResult } from './api/requestError';
-import { startCardPhotoCleanup } from './cardPhotos/draftCards';
 import { readToken, removeToken } from './credentials';
 import { getDatabase } from './database/database';
 import { createSqliteAcceptedWriteLog } from './database/sqliteAcceptedWrites';
@@ -15,6 +14,7 @@ import {
   createSqliteReplica,
   listImageUrlsOutsideScope,
 } from './database/sqliteReplica';
+import { startDraftFileCleanup } from './files/draftFileCleanup';
 import { clearDownloads, MediaFiles } from './files/mediaFiles';
 import { createId } from './ids';
 import { subscribeToNetworkEvents } from './networkEvents';
@@ -69,7 +69,7 @@ export async function openWorkspace(
     createId,
   });
   await engine.open();
-  startCardPhotoCleanup(engine.drafts, engine.queue, mediaFiles);
+  startDraftFileCleanup(engine.drafts, engine.queue, mediaFiles);
 
   const { syncNow, stop: stopScheduler } = startScheduler(engine, console.error);
   const unsubscribeFromNetwork = subscribeToNetworkEvents({

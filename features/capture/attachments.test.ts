@@ -3,7 +3,8 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createPerson as createPersonCommand } from '@/domain/people/commands';
 import { findPersonByBadge } from '@/domain/people/lookup';
 import { runReading } from '@/domain/records/reading';
-import { CARD_STEP, startCardPhotoCleanup } from '@/services/cardPhotos/draftCards';
+import { CARD_STEP } from '@/services/cardPhotos/draftCards';
+import { startDraftFileCleanup } from '@/services/files/draftFileCleanup';
 import { DraftStore } from '@/sync/drafts';
 import { buildPerson, createPerson, eventId } from '@/test/support/builders';
 import { renderCardPicture } from '@/test/support/cardPictures';
@@ -25,7 +26,7 @@ afterAll(() => server.stop());
 beforeEach(async () => {
   device = await openTestDevice(server, 'staff');
   drafts = new DraftStore(device.ports.storage);
-  startCardPhotoCleanup(drafts, device.engine.queue, device.ports.mediaOutbox);
+  startDraftFileCleanup(drafts, device.engine.queue, device.ports.mediaOutbox);
 });
 
 async function storeCard(values) {
@@ -99,7 +100,7 @@ describe('queueAttachments', () => {
   });
 });
 
-describe('startCardPhotoCleanup', () => {
+describe('startDraftFileCleanup', () => {
   it('deletes a photo that was retaken', async () => {
     await storeCard({});
     const retakenMediaId = await storeCard({});

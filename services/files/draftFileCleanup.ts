@@ -1,0 +1,37 @@
+import { findMediaId } from '@/domain/media/mediaUrl';
+import type { Draft, DraftStore } from '@/sync/drafts';
+import type { MediaOutbox } from '@/sync/ports';
+import type { WriteQueue } from '@/sync/writeQueue';
+import { findDraftCard } from '../cardPhotos/draftCards';
+
+/** Returns the media ids of the draft's card photo and of the files that were picked for its fields. */
+function listDraftMediaIds(draft: Draft): string[] {
+  const pickedMediaIds = Object.values(draft.forms).flatMap(({ values, baseValues }) =>
+    Object.entries(values).map(([name, value]) =>
+      typeof value === 'string' && value !== baseValues[name] ? findMediaId(value) : undefined,
+    ),
+  );
+  return [findDraftCard(draft)?.mediaId, ...pickedMediaIds].filter((mediaId) => mediaId !== undefined);
+}
+
+/** Deletes a file as soon as it leaves its draft without a write that uploads it: discarded, retaken or removed. */
+export function startDraftFileCleanup(drafts: DraftStore, queue: WriteQueue, mediaOutbox: MediaOutbox): void {
+  let unqueuedMediaIds: string[] = [];
+
+  function removeAbandonedFiles(): void {
+    const writes = queue.writes.get();
+    const queuedMediaIds = writes.flatMap((write) => write.mediaIds);
+    // A refused write brings its draft back.
+    const liveDrafts = [...drafts.all.get(), ...writes.flatMap((write) => write.draft ?? [])];
+    const draftMediaIds = liveDrafts.flatMap(listDraftMediaIds);
+    const abandonedMediaIds = unqueuedMediaIds.filter(
+      (id) => !draftMediaIds.includes(id) && !queuedMediaIds.includes(id),
+    );
+    unqueuedMediaIds = draftMediaIds.filter((id) => !queuedMediaIds.includes(id));
+    for (const mediaId of abandonedMediaIds) mediaOutbox.remove(mediaId).catch(console.error);
+  }
+
+  removeAbandonedFiles();
+  drafts.all.subscribe(removeAbandonedFiles);
+  queue.writes.subscribe(removeAbandonedFiles);
+}
