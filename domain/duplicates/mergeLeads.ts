@@ -1,22 +1,17 @@
 import type { Lead, StageMove } from '../leads/schema';
+import { listStageMoves } from '../leads/stageMoves';
 
 function sortByTime(moves: StageMove[]): StageMove[] {
   return [...moves].sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
 }
 
-/** Leaves out the leading entries that record a creation. A lead that was merged before has several. */
-function listMoves({ stageHistory }: Lead): StageMove[] {
-  const firstMoveIndex = stageHistory.findIndex(({ stage }) => stage !== 'new');
-  return firstMoveIndex === -1 ? [] : stageHistory.slice(firstMoveIndex);
-}
-
 /** The earlier lead keeps its id and owner. It gets both histories and the stage that either was last moved to. */
 export function mergeLeads(left: Lead, right: Lead, mergedAt: string): Lead {
   const leads = [left, right];
-  const moves = leads.flatMap(listMoves);
+  const moves = leads.flatMap(listStageMoves);
   const creations = leads.flatMap((lead) => lead.stageHistory).filter((entry) => !moves.includes(entry));
   // Within one lead the order of arrival decides, so only the final move of each competes by time.
-  const lastMove = sortByTime(leads.flatMap((lead) => listMoves(lead).slice(-1))).at(-1);
+  const lastMove = sortByTime(leads.flatMap((lead) => listStageMoves(lead).slice(-1))).at(-1);
   const earlierMoves = moves.filter((move) => move !== lastMove);
   return {
     ...(left.createdAt <= right.createdAt ? left : right),

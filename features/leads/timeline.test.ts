@@ -35,3 +35,10 @@ it.each([{ personId: 'other' }, { eventId: 'other' }])('omits a conversation wit
     'move-0',
   ]);
 });
+
+it('tells both creations of a merged lead from a later move to New', () => {
+  const tables = new MemoryTables();
+  const stageHistory = ['new', 'new', 'lost', 'new'].map((stage, index) => ({ stage, at: getTime(10 + index) }));
+  tables.put('leads', { id: 'lead', eventId: 'event', personId: 'person', stageHistory });
+  expect(selectTimeline(tables, 'lead').map((entry) => entry.isCreation)).toEqual([false, false, true, true]);
+});

@@ -1,6 +1,7 @@
 import type { Conversation } from '@/domain/conversations/schema';
 import type { FollowUp } from '@/domain/followUps/schema';
 import type { StageMove } from '@/domain/leads/schema';
+import { listStageMoves } from '@/domain/leads/stageMoves';
 import type { Quotation } from '@/domain/quotations/schema';
 import type { RecordReader } from '@/domain/records/collections';
 import { matchFields } from '@/domain/records/query';
@@ -30,21 +31,20 @@ export function selectTimeline(records: RecordReader, leadId: string): TimelineE
         at: followUp.completedAt ?? followUp.dueAt,
         followUp,
       }));
+  const creationCount = lead.stageHistory.length - listStageMoves(lead).length;
   const moves = lead.stageHistory.map((move, index): TimelineEntry => ({
     kind: 'stageMove',
     id: `move-${index}`,
     at: move.at,
     move,
-    isCreation: index === 0,
+    isCreation: index < creationCount,
   }));
-  const conversations = records
-    .find('conversations', { where })
-    .map((conversation): TimelineEntry => ({
-      kind: 'conversation',
-      id: conversation.id,
-      at: conversation.createdAt,
-      conversation,
-    }));
+  const conversations = records.find('conversations', { where }).map((conversation): TimelineEntry => ({
+    kind: 'conversation',
+    id: conversation.id,
+    at: conversation.createdAt,
+    conversation,
+  }));
   const quotations = records
     .find('quotations', { where })
     .map((quotation): TimelineEntry => ({ kind: 'quotation', id: quotation.id, at: quotation.createdAt, quotation }));
