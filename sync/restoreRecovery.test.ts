@@ -6,15 +6,13 @@ import { createLead } from '@/domain/leads/commands';
 import { createPerson as createPersonCommand, updatePerson } from '@/domain/people/commands';
 import { buildConversation, buildPerson, createPerson, eventId } from '@/test/support/builders';
 import { createMemoryReplica } from '@/test/support/memoryPorts';
-import { openSnapshotClient } from '@/test/support/snapshots';
+import { startRestorableServer } from '@/test/support/restorableServer';
 import { openTestDevice } from '@/test/support/testDevice';
-import { startTestServer } from '@/test/support/testServer';
 
 const BEYOND_RETENTION_MS = 15 * 24 * 60 * 60_000;
 const JPEG_BYTES = Buffer.from('\xFF\xD8\xFF card photo', 'latin1');
 
 let server;
-let snapshotClient;
 let snapshot;
 let admin;
 let personId;
@@ -22,23 +20,19 @@ let device;
 let otherDevice;
 
 beforeAll(async () => {
-  server = await startTestServer();
-  snapshotClient = await openSnapshotClient(server.databaseUrl);
+  server = await startRestorableServer();
   admin = await server.signIn('admin');
 });
-afterAll(async () => {
-  await snapshotClient.close();
-  await server.stop();
-});
+afterAll(() => server.stop());
 beforeEach(async () => {
   server.clock.offsetMs = 0;
   personId = (await createPerson(admin)).id;
   device = await openTestDevice(server, 'staff');
   otherDevice = await openTestDevice(server, 'manager');
-  snapshot = await snapshotClient.takeSnapshot();
+  snapshot = await server.takeSnapshot();
 });
 
-const restoreDatabase = () => snapshotClient.restoreSnapshot(snapshot);
+const restoreDatabase = () => server.restoreSnapshot(snapshot);
 const readJobTitle = async (id = personId) => (await admin.read(`/people/${id}`)).jobTitle;
 
 async function saveOnline(targetDevice, command, input) {
@@ -64,7 +58,7 @@ function advanceDeviceClock() {
 describe('after a restore', () => {
   it('sends only the lost writes again', async () => {
     await saveJobTitle('In the backup');
-    snapshot = await snapshotClient.takeSnapshot();
+    snapshot = await server.takeSnapshot();
     const lostWrite = await saveJobTitle('Lost');
     await restoreDatabase();
     await device.engine.pullChanges();
@@ -107,7 +101,7 @@ describe('after a restore', () => {
 
   it('drops a lost record that only the cursor of the event covers', async () => {
     await createPerson(admin);
-    snapshot = await snapshotClient.takeSnapshot();
+    snapshot = await server.takeSnapshot();
     let lostPerson;
     device.network = async (request, forward) => {
       if (request.query?.scope === eventId) lostPerson ??= await createPerson(admin);

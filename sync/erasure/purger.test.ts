@@ -9,27 +9,21 @@ import { buildConversation, createPerson, eventId } from '@/test/support/builder
 import { buildFollowUp } from '@/test/support/followUps';
 import { buildMarkedVisitor, erasePerson, searchDevice, searchServer } from '@/test/support/personalData';
 import { createQuotation } from '@/test/support/quotations';
-import { openSnapshotClient } from '@/test/support/snapshots';
+import { startRestorableServer } from '@/test/support/restorableServer';
 import { openTestDevice } from '@/test/support/testDevice';
-import { startTestServer } from '@/test/support/testServer';
 
 const FORBIDDEN = { status: 403, body: { code: 'forbidden', message: 'Refused' } };
 
 let server;
-let snapshotClient;
 let admin;
 let device;
 let visitor;
 
 beforeAll(async () => {
-  server = await startTestServer();
-  snapshotClient = await openSnapshotClient(server.databaseUrl);
+  server = await startRestorableServer();
   admin = await server.signIn('admin');
 });
-afterAll(async () => {
-  await snapshotClient.close();
-  await server.stop();
-});
+afterAll(() => server.stop());
 beforeEach(async () => {
   device = await openTestDevice(server, 'manager');
   visitor = buildMarkedVisitor();
@@ -184,20 +178,20 @@ describe('a restore from a backup that precedes the erasure', () => {
   async function eraseAndRestore(personId, snapshot) {
     await eraseLater(personId);
     await adminDevice.sync();
-    await snapshotClient.restoreSnapshot(snapshot);
+    await server.restoreSnapshot(snapshot);
   }
 
   it('erases a person whom the backup contains again', async () => {
     const { personId } = await captureVisitor();
     await device.sync(2);
-    await eraseAndRestore(personId, await snapshotClient.takeSnapshot());
+    await eraseAndRestore(personId, await server.takeSnapshot());
     await adminDevice.sync(3);
     await device.sync(3);
     expect(await searchEverywhere()).toEqual(NOWHERE);
   });
 
   it.each(['before', 'after'])("removes a capture that is resent %s the administrator's sync", async (order) => {
-    const snapshot = await snapshotClient.takeSnapshot();
+    const snapshot = await server.takeSnapshot();
     const { personId } = await captureVisitor();
     await device.sync(2);
     await eraseAndRestore(personId, snapshot);
@@ -208,7 +202,7 @@ describe('a restore from a backup that precedes the erasure', () => {
   });
 
   it('removes an earlier capture under another id that arrives first', async () => {
-    const snapshot = await snapshotClient.takeSnapshot();
+    const snapshot = await server.takeSnapshot();
     await captureVisitor();
     await eraseAndRestore((await createPerson(admin, visitor.fields)).id, snapshot);
     await device.sync(3);

@@ -6,8 +6,7 @@ import { createRouteFixture, listEventRecordIds, openSession } from '../support/
 import { listInputs, updateInput } from '../support/routes/inputs';
 import { listOperations, sendRouteRequest } from '../support/routes/operations';
 import { buildValidRequest } from '../support/routes/validRequests';
-import { openSnapshotClient } from '../support/snapshots';
-import { startTestServer } from '../support/testServer';
+import { startRestorableServer } from '../support/restorableServer';
 import { expectHandled } from './expectations';
 import { FUZZ_SCALE, FUZZ_SEED, FUZZ_TIMEOUT_MS } from './settings';
 import { buildMutationArbitrary, UNSTORABLE_TEXT } from './values';
@@ -21,23 +20,18 @@ const OWNER_ROUTES = ['POST /auth/logout', 'DELETE /media/{id}'];
 const operations = await listOperations();
 let server;
 let fixture;
-let snapshotClient;
 let snapshot;
 
 beforeAll(async () => {
-  server = await startTestServer({ hasOpenIdProvider: true });
+  server = await startRestorableServer({ hasOpenIdProvider: true });
   fixture = await createRouteFixture(server);
-  snapshotClient = await openSnapshotClient(server.databaseUrl);
-  snapshot = await snapshotClient.takeSnapshot();
+  snapshot = await server.takeSnapshot();
 });
 afterEach(async () => {
   server.clock.offsetMs = 0;
-  await snapshotClient.restoreSnapshot(snapshot);
+  await server.restoreSnapshot(snapshot);
 });
-afterAll(async () => {
-  await snapshotClient.close();
-  await server.stop();
-});
+afterAll(() => server.stop());
 
 /** HTTP cannot carry control characters in a header, and carries other characters as bytes. */
 function encodeHeaders(header = {}) {
