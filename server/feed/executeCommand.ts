@@ -86,13 +86,14 @@ export async function executeCommand(store: Store, command: Command, request: Co
     if (earlierCommit)
       return { head, changes: [], result: await replayCommit(reader, head, command, actor, earlierCommit) };
 
-    await assertNotErased(reader, identityDigests, occurredAt);
     const changes = new ChangeSet();
     const record = await runStoreReading(
       reader,
       command.run(input, { actor, occurredAt, createId: randomUUID, changes }),
     );
     await assertMediaReferences(reader, actor, input);
+    // The last check, so that a request which is refused anyway reveals no erasure.
+    await assertNotErased(reader, identityDigests, occurredAt);
     // An unchanged main record is published too, so the answer always contains it.
     if (!changes.has(command.collection, record.id)) changes.put(command.collection, record);
 

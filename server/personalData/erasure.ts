@@ -1,4 +1,5 @@
 import type { Actor } from '@/domain/access/permissions';
+import { resolvePersonIds } from '@/domain/people/resolvePersonIds';
 import type { Person } from '@/domain/people/schema';
 import { eraseRecords } from '@/domain/personalData/eraseRecords';
 import { listIds } from '@/domain/personalData/linkedRecords';
@@ -33,8 +34,8 @@ async function addErasedIdentities(
 
 /** Follows aliases, because a merge may have committed since `recordIds` were read. */
 async function findUnerasedPeople(reader: StoreReader, recordIds: string[]): Promise<Person[]> {
-  const aliases = await reader.find('aliases', { where: [{ field: 'id', oneOf: recordIds }] });
-  const ids = [...recordIds, ...aliases.map(({ targetId }) => targetId)];
+  const targetIds = await runStoreReading(reader, resolvePersonIds(recordIds));
+  const ids = [...recordIds, ...targetIds.values()];
   return reader.find('people', { where: [{ field: 'id', oneOf: ids }, ...matchFields({ erasedAt: null })] });
 }
 

@@ -56,7 +56,9 @@ export function registerErasureRoutes(api: Api): void {
         response: { 200: erasureCheckResponseSchema },
       },
     },
-    async ({ body }) => ({ erasedIds: await findErasedCaptureIds(store, body.captures, clock.now()) }),
+    async ({ caller, body }) => ({
+      erasedIds: await findErasedCaptureIds(store, caller.actor, body.captures, clock.now()),
+    }),
   );
 
   api.delete(

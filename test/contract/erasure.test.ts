@@ -90,6 +90,38 @@ describeContract('erasure', (context) => {
     expect(await searchForVisitor()).toEqual([]);
   });
 
+  it('covers a record that has the email only as an alternate value', async () => {
+    const fair = await createFair(context.admin, ['newcomer']);
+    const fields = { ...visitor.fields, eventId: fair.eventId, phone: '+905320000001' };
+    await createPerson(context.newcomer, { ...fields, email: 'private@visitor.example' });
+    await createPerson(context.newcomer, fields);
+    await eraseVisitor();
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it('covers a record that matches only another record of the person', async () => {
+    const fair = await createFair(context.admin, ['newcomer']);
+    const phone = '+905320000002';
+    await createPerson(context.newcomer, { ...visitor.fields, eventId: fair.eventId, phone });
+    await createPerson(context.staff, { ...visitor.fields, email: null, phone });
+    await eraseVisitor();
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it.each([
+    ['reports the erasure to a member of the event', 'staff', ['capture']],
+    ['hides the erasure from anyone else', 'newcomer', []],
+  ])('%s who checks an earlier capture', async (_description, userName, erasedIds) => {
+    await eraseVisitor();
+    const captures = [{ ...visitor.fields, id: 'capture', ageMs: 60 * 60_000 }];
+    expect((await context[userName].post('/erasures/check', { captures })).body).toEqual({ erasedIds });
+  });
+
+  it('does not reveal the erasure through a capture that is forbidden anyway', async () => {
+    await eraseVisitor();
+    expect((await context.newcomer.post('/people', { ...visitor.fields, eventId }, HOUR_OLD_WRITE)).status).toBe(403);
+  });
+
   it('spares a namesake who was marked as not the same', async () => {
     const namesake = await captureAtOtherFair();
     await context.admin.update(`/duplicates/${visitor.personId}/${namesake.id}`, { isDistinct: true });
