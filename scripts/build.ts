@@ -17,8 +17,8 @@ const BUILD_STEPS: Record<string, () => void> = {
       entryPoints: [
         'server/main.ts',
         'server/createAdmin.ts',
-        'server/imports/files/workbookWorker.js',
-        'server/exports/exportWorker.js',
+        'server/imports/files/workbookWorker.ts',
+        'server/exports/exportWorker.ts',
       ],
       entryNames: '[name]',
       outdir: 'dist/server',

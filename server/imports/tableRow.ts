@@ -9,8 +9,10 @@ const FORMULA_GUARD_PATTERN = /^'(?=[=+\-@])/;
 /** Other programs write ="0123" to keep leading zeros. */
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
+/** The result of a failed formula in any language, such as #REF!, #WERT!, #AD? or #N/A. */
+const FORMULA_ERROR_PATTERN = /^#(\p{Lu}[\p{Lu}/0]+[!?]|N\/A|NV|YOK)$/u;
 /** What people and programs write in place of an empty cell. */
-const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|#nv|#yok|k\. ?a\.|null)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—]+|n\/a|k\. ?a\.|null)$/i;
 /** A person needs these, so a dash in them is what the user entered, and an export has to keep it. */
 const FIELDS_WITHOUT_PLACEHOLDER: ImportField[] = ['firstName', 'lastName', 'company'];
 
@@ -75,7 +77,7 @@ export class TableRow {
     return answer === undefined ? undefined : answer === 'yes';
   }
 
-  /** Throws a `RowError` if cells were shifted by an unquoted delimiter or lost characters in decoding. */
+  /** Throws a `RowError` if cells were shifted by an unquoted delimiter, lost characters or hold an error. */
   assertIntact(): void {
     if (this.cells.slice(this.columns.length).some(getCellText))
       throw new RowError({ key: 'imports.reasons.extraCells' });
@@ -83,6 +85,9 @@ export class TableRow {
       const text = String(this.cells[index]);
       if (field && text.includes(REPLACEMENT_CHARACTER)) {
         throw new RowError({ key: 'imports.reasons.lostCharacters', field, text });
+      }
+      if (field && FORMULA_ERROR_PATTERN.test(text.trim())) {
+        throw new RowError({ key: 'imports.reasons.formulaError', field, text });
       }
     });
   }

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { IMPORT_FIELDS, importPreviewSchema, MAX_IMPORT_ROWS } from '@/domain/imports/schema';
 import { eventId } from '../support/builders';
@@ -22,6 +22,14 @@ function buildArchiveWithUnpackedSize(sizeBytes) {
   const unpackedSizeOffset = archive.indexOf('PK\x01\x02') + 24;
   archive.writeUInt32LE(sizeBytes, unpackedSizeOffset);
   return archive;
+}
+
+/** The workbook writer produces neither error cells nor sparse rows, so `rowXml` is appended to its sheet. */
+async function buildWorkbookWithRow(rowXml) {
+  const entries = unzipSync(await buildWorkbook({ Visitors: PEOPLE_ROWS }));
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const xml = strFromU8(entries[sheetPath]).replace('</sheetData>', `${rowXml}</sheetData>`);
+  return zipSync({ ...entries, [sheetPath]: strToU8(xml) });
 }
 
 describeContract('import files', (context) => {
@@ -103,6 +111,33 @@ describeContract('import files', (context) => {
   it('names the row of a quotation mark that would swallow the rows after it', async () => {
     const file = 'Name,Company,Email\nAda Berg,Lab,a@lab.example\nCem Er,"Lab,c@lab.example\nEva Ott,Lab,e@lab.example';
     expect((await requestPreview(context.admin, 'people', file)).body.message).toMatch(/^Row 3 has a quotation mark/);
+  });
+
+  it('names the range of a workbook with a value far outside its list', async () => {
+    const file = await buildWorkbookWithRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>');
+    expect((await requestPreview(context.admin, 'people', file)).body).toMatchObject({
+      code: 'import_range_too_large',
+      message: expect.stringContaining('A1:XFD1048576'),
+    });
+  });
+
+  it('ignores an empty cell far outside the list', async () => {
+    const file = await buildWorkbookWithRow('<row r="9000"><c r="XFC9000"></c><c r="XFD9000"/></row>');
+    expect((await previewFile(context.admin, 'people', file)).counts.added).toBe(3);
+  });
+
+  it('skips the row of an error cell and names the error', async () => {
+    const file = await buildWorkbookWithRow('<row r="5"><c r="F5" t="e"><v>#REF!</v></c></row>');
+    const { entries } = await previewFile(context.admin, 'people', file);
+    expect(entries.filter(({ outcome }) => outcome === 'skipped')).toMatchObject([
+      { rowNumber: 5, notes: [expect.stringContaining('Phone “#REF!”: The formula in this cell failed.')] },
+    ]);
+  });
+
+  it('detects a Windows encoding whose first accented letter is far from the start', async () => {
+    const text = `Name;Company;Email;Note\nAda Berg;Lab;a@lab.example;${'x'.repeat(MEGABYTE)}\nJörg Weiß;Lab;j@lab.example`;
+    const { entries } = await previewFile(context.admin, 'people', Buffer.from(text, 'latin1'));
+    expect(entries[1]).toMatchObject({ outcome: 'added', title: 'Jörg Weiß' });
   });
 
   it('requires an event for people', async () => {

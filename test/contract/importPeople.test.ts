@@ -103,6 +103,8 @@ describeContract('people import', (context) => {
     [{ Phone: '9,05321E+11' }, 'Phone “9,05321E+11”: The spreadsheet rounded this number'],
     [{ 'Marketing consent': 'maybe' }, 'Marketing consent “maybe”: Write Yes or No.'],
     [{ Company: 'M\uFFFDller' }, 'Some letters cannot be read.'],
+    [{ Company: '#N/A' }, 'The formula in this cell failed.'],
+    [{ Company: '#DEĞER!' }, 'The formula in this cell failed.'],
   ])('skips a row with %o and gives the reason', async (cells, reason) => {
     const { entries } = await previewRows(buildRow(cells));
     expect(entries).toMatchObject([{ rowNumber: 2, outcome: 'skipped', notes: [expect.stringContaining(reason)] }]);

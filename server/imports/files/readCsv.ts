@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { decode } from 'iconv-lite';
@@ -10,11 +11,25 @@ import { countMatchedFields } from '../headings';
 import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
 
 const SLICE_LENGTH = 64 * 1024;
+/** Even, so that skipping a block keeps UTF-16 code units aligned. */
+const ASCII_BLOCK_LENGTH = 1024;
 /** The empty string lets Papa Parse guess. */
 const DELIMITERS = ['', ';', ',', '\t', '|'];
 
+/** The detector reads only the start of its input, and leading ASCII fits every candidate encoding. */
+function skipAsciiBlocks(bytes: Buffer): Buffer {
+  for (let start = 0; start < bytes.length; start += ASCII_BLOCK_LENGTH) {
+    // The preceding block stays, because a short remainder is too little for the detector.
+    const sampleStart = Math.max(0, start - ASCII_BLOCK_LENGTH);
+    if (!isAscii(bytes.subarray(start, start + ASCII_BLOCK_LENGTH))) return bytes.subarray(sampleStart);
+  }
+  return bytes;
+}
+
 function decodeText(bytes: Buffer): string {
-  const { encoding } = detect(bytes, { detectEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'windows-1254'] });
+  const { encoding } = detect(skipAsciiBlocks(bytes), {
+    detectEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'windows-1254'],
+  });
   if (!encoding) throw new Refusal(415, 'import_unreadable');
   return decode(bytes, encoding);
 }

@@ -1,6 +1,6 @@
 import { createEmptyCounts, type ImportCounts } from '@/domain/imports/schema';
 import { getAttendanceId } from '@/domain/people/attendees';
-import { getRecord } from '@/domain/records/reading';
+import { resolvePersonIds } from '@/domain/people/resolvePersonIds';
 import { commitChanges } from '../../feed/commit';
 import { runStoreReading } from '../../store/reads';
 import type { Store, StoreReader } from '../../store/store';
@@ -17,9 +17,7 @@ const MAX_CANDIDATE_COUNT = 1000;
 
 /** Replaces the ids of people who were merged into others since the preview. */
 async function resolveAliases(reader: StoreReader, items: PersonItem[]): Promise<PersonItem[]> {
-  const aliases = await reader.find('aliases', { where: [{ field: 'id', oneOf: items.map(({ id }) => id) }] });
-  const targetIds = new Map<string, string | undefined>();
-  for (const { id } of aliases) targetIds.set(id, (await runStoreReading(reader, getRecord('people', id)))?.id);
+  const targetIds = await runStoreReading(reader, resolvePersonIds(items.map(({ id }) => id)));
   return items.map((item) => ({ ...item, id: targetIds.get(item.id) ?? item.id }));
 }
 
