@@ -12,26 +12,37 @@ import { buildSearchText } from '../text/search';
 import { applyQuantityRules, computeTotals } from './arithmetic';
 import { appendEdit, findRecordWithEdit, followEdit, isBasedOn } from './editHistory';
 import { quotationInputSchema, type QuotationInput } from './fields';
-import { createIdentity, type QuotationIdentity } from './identity';
+import { createIdentity, resolveInstallationCode, type QuotationIdentity } from './identity';
 import { documentSchema, type Quotation, type QuotationDocument } from './schema';
 import { isSameDocument, takeSnapshot } from './snapshot';
 
 /** What the input omits comes from the stored record or, for a new buyer, from the current records. */
-function* buildDocument(
+function* completeDocument(
   input: QuotationInput,
   buyer: Person,
   stored: Quotation | undefined,
   { actor, occurredAt }: CommandContext,
 ): Reading<QuotationDocument> {
   const author = yield* requireRecord('users', actor.id);
-  const defaults =
-    stored?.personId === buyer.id
-      ? stored
-      : { ...(yield* takeSnapshot(buyer, author, occurredAt.slice(0, 10))), language: author.language };
-  return documentSchema.parse({
-    ...applyPatch<Partial<QuotationDocument>>(defaults, input),
-    sections: input.sections.map(applyQuantityRules),
-  });
+  const parent = input.parentId ? yield* getRecord('quotations', input.parentId) : undefined;
+  const { language } = stored ?? parent ?? author;
+  const snapshot = stored?.personId === buyer.id ? stored : yield* takeSnapshot(buyer, author, occurredAt.slice(0, 10));
+  return documentSchema.parse(
+    applyPatch<Partial<QuotationDocument>>(
+      { ...snapshot, language },
+      {
+        ...input,
+        // A client without editId may send back a record with another personId and the previous person as buyer.
+        buyer: input.editId ? input.buyer : undefined,
+        sections: input.sections.map(applyQuantityRules),
+      },
+    ),
+  );
+}
+
+/** For a request with the document of `stored`. Storing it would make the edits that devices have queued diverge. */
+function isRepeatedRequest({ editId, personId, status }: QuotationInput, stored: Quotation): boolean {
+  return editId === undefined && personId === stored.personId && status === stored.status;
 }
 
 /** An edit that diverged from `stored` gets a record of its own, with the number and revision that it was printed with. */
@@ -69,13 +80,16 @@ export const saveQuotation = defineCommand({
 
     const buyer = yield* resolveAttendee(input, context);
     const personId = buyer.id;
-    const document = yield* buildDocument(input, buyer, stored, context);
+    const document = yield* completeDocument(input, buyer, stored, context);
     const isUnchanged = stored !== undefined && isSameDocument(stored, document);
-    if (isUnchanged && stored.status === 'sent') return stored;
+    if (isUnchanged && (stored.status === 'sent' || isRepeatedRequest(input, stored))) return stored;
 
     const identity = stored
       ? yield* resolveEditIdentity(input, document, stored, context)
       : yield* createIdentity({ ...input, personId }, document.issuedOn, context);
+    const installationCode = isUnchanged
+      ? stored.installationCode
+      : yield* resolveInstallationCode(input, identity, stored);
     const lead = yield* recordLeadActivity({ eventId, personId }, context);
     return context.changes.put('quotations', {
       ...identity,
@@ -85,8 +99,8 @@ export const saveQuotation = defineCommand({
       eventId,
       personId,
       leadId: lead?.id ?? null,
-      installationCode: isUnchanged ? stored.installationCode : (input.installationCode ?? null),
-      status: input.status ?? 'saved',
+      installationCode,
+      status: input.status,
       total: computeTotals(document.sections).total,
       editIds: appendEdit([...identity.editIds, ...input.baseEditIds], input.editId ?? context.createId()),
       searchText: buildSearchText(identity.number, ...document.sections.map((section) => section.productName)),

@@ -35,7 +35,7 @@ function areQuantitiesInRange(section: Section): boolean {
 }
 
 function areAmountsInRange(sections: Section[]): boolean {
-  const lines = sections.flatMap((section) => section.lines);
+  const lines = sections.flatMap((section) => applyQuantityRules(section).lines);
   return lines.reduce((sum, line) => sum + computeLineTotal(line), 0) <= MAX_AMOUNT;
 }
 
@@ -63,11 +63,12 @@ export const quotationInputSchema = snapshotSchema.partial().extend({
   clientRequestId: idField,
   eventId: idField,
   personId: idField,
+  buyer: snapshotSchema.shape.buyer.optional().describe('The buyer as printed. Ignored without editId.'),
   number: lineField.nullish().catch(null).describe('Final at the first save. The server issues a missing one.'),
   revision: createDecimalField(MAX_REVISION, 0).optional(),
   parentId: idField.nullish().describe('Makes a new record a revision of this quotation.'),
   installationCode: installationCodeField.nullish(),
-  status: z.enum(QUOTATION_STATUSES).optional(),
+  status: z.enum(QUOTATION_STATUSES).default('saved'),
   language: z.enum(LANGUAGES).optional(),
   currency: currencyField,
   generalNote: noteField.default(''),

@@ -50,3 +50,16 @@ export function* createIdentity(
     createdAt: occurredAt,
   };
 }
+
+/** A changed document gets the code of the saving installation, unless a parallel revision already has that label. */
+export function* resolveInstallationCode(
+  { installationCode = null }: QuotationInput,
+  identity: QuotationIdentity,
+  stored: Quotation | undefined,
+): Reading<string | null> {
+  if (stored?.id !== identity.id) return installationCode;
+  const label = getRevisionLabel({ ...stored, installationCode });
+  const revisions = yield* listRevisions(stored);
+  const isLabelInUse = revisions.some((other) => other.id !== stored.id && getRevisionLabel(other) === label);
+  return isLabelInUse ? stored.installationCode : installationCode;
+}

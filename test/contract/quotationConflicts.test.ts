@@ -68,6 +68,22 @@ describeContract('quotations on devices that are apart', (context) => {
     expect(await listSummaries(quotation)).toEqual(['1 saved original', '2 saved first', '2-BBBB saved second']);
   });
 
+  it('keeps the labels of parallel revisions distinct when one installation edits both', async () => {
+    const quotation = await createQuotation(context.staff, { ...FROM_FIRST_DEVICE, generalNote: 'original' });
+    const { body: revision } = await putQuotation(context.staff, buildRevision(quotation, { generalNote: 'first' }));
+    await putQuotation(context.manager, buildRevision(quotation, { generalNote: 'second', installationCode: 'BBBB' }));
+    await putQuotation(context.manager, buildEdit(revision, { generalNote: 'edited', installationCode: 'BBBB' }));
+    expect(await listSummaries(quotation)).toEqual(['1 saved original', '2 saved edited', '2-BBBB saved second']);
+  });
+
+  it('keeps one record when a request is repeated before a queued edit arrives', async () => {
+    const { quotation, first } = await openSharedQuotation();
+    await queueSave(first, buildEdit(quotation, { generalNote: 'edited' }));
+    await putQuotation(context.staff, quotation);
+    await first.sync();
+    expect(await listSummaries(quotation)).toEqual(['1 saved edited']);
+  });
+
   it('applies the rest of a chain to the record that its first edit diverged into', async () => {
     const { quotation, first, second, syncInOrder } = await openSharedQuotation();
     await queueSave(first, buildEdit(quotation, { generalNote: 'first' }));

@@ -146,6 +146,23 @@ describeContract('quotations', (context) => {
     expect(body).toMatchObject({ buyer: quotation.buyer, terms: quotation.terms });
   });
 
+  it('takes the buyer from personId when its own answer is sent back with another one', async () => {
+    const quotation = await createQuotation(context.staff);
+    const { id: personId } = await createPerson(context.staff, { company: 'Another Clinic' });
+    expect((await putQuotation(context.staff, { ...quotation, personId })).body.buyer.company).toBe('Another Clinic');
+  });
+
+  it('keeps the buyer that a device printed', async () => {
+    const { personId, buyer } = await createQuotation(context.staff);
+    await context.staff.update(`/people/${personId}`, { company: 'Renamed' });
+    expect((await createQuotation(context.staff, { personId, buyer, editId: randomUUID() })).buyer).toEqual(buyer);
+  });
+
+  it('gives a revision the language of its parent by default', async () => {
+    const parent = await createQuotation(context.staff, { language: 'de' });
+    expect((await putQuotation(context.staff, buildRevision(parent))).body.language).toBe('de');
+  });
+
   it('counts as activity of the lead', async () => {
     const { personId } = await createLead(context.staff);
     context.clock.offsetMs = 60_000;
@@ -170,6 +187,11 @@ describeContract('quotations', (context) => {
     ['too many lines', { lines: Array(101).fill(buildLine()) }, 'sections.0.lines'],
     ['incomplete shares', { lines: [buildLine({ ruleType: 'share', factor: 0.75 })] }, 'sections.0.lines'],
     ['amounts past the limit', { lines: [largestLine, largestLine] }, 'sections'],
+    [
+      'amounts that the rules take past the limit',
+      { mainQty: 100_000, lines: Array(2).fill({ ...largestLine, qty: 0, ruleType: 'perKit', factor: 1 }) },
+      'sections',
+    ],
     [
       'a rule quantity past the limit',
       { mainQty: 100_000, lines: [buildLine({ ruleType: 'perKit', factor: 2 })] },
