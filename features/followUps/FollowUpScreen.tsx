@@ -4,11 +4,10 @@ import { Button, IconBox, ListRow, Notice } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import { canEditFollowUp } from '@/domain/followUps/followUpRecord';
 import type { FollowUp } from '@/domain/followUps/schema';
-import { buildLeadFilter } from '@/domain/leads/filters';
 import type { Person } from '@/domain/people/schema';
-import { ContactActions, PersonCard } from '@/features/people';
+import { ContactActions, LeadLink, PersonCard } from '@/features/people';
 import { MissingRecordScreen, Screen } from '@/features/shell';
-import { useActor, useRecord, useRecords, useStackNavigation } from '@/hooks';
+import { useActor, useRecord, useStackNavigation } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { FollowUpSummary } from './FollowUpSummary';
 import { ReminderNotice } from './ReminderNotice';
@@ -18,20 +17,11 @@ import { useFollowUpStatus } from './useOverdue';
 function RelatedRecords({ followUp: { eventId, conversationId }, person }: { followUp: FollowUp; person: Person }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  // Found through the person, because the lead may be newer than the follow-up.
-  const [lead] = useRecords('leads', buildLeadFilter({ eventId, personId: person.id }, useActor()));
   return (
     <>
       <PersonCard person={person} onPress={() => navigation.navigate('Person', { personId: person.id })} />
       <ContactActions person={person} />
-      {lead && (
-        <ListRow
-          title={t('leads.open')}
-          details={[t(`leadStages.${lead.stage}`)]}
-          leading={<IconBox icon="user-star-line" />}
-          onPress={() => navigation.navigate('Lead', { leadId: lead.id })}
-        />
-      )}
+      <LeadLink eventId={eventId} personId={person.id} />
       {conversationId !== null && (
         <ListRow
           title={t('followUps.openConversation')}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, IconBox, ListRow, Section, Text } from '@/components/ui';
+import { Button, IconBox, ListRow, Section, Text } from '@/components/ui';
 import type { Conversation } from '@/domain/conversations/schema';
 import { getStandLabel } from '@/domain/events/schema';
 import type { StageMove } from '@/domain/leads/schema';
 import { formatMoney } from '@/domain/numbers/formatNumber';
-import { getRevisionLabel, type Quotation } from '@/domain/quotations/schema';
+import type { Quotation } from '@/domain/quotations/schema';
 import { FollowUpLink } from '@/features/followUps';
+import { QuotationBadges } from '@/features/quotations';
 import { usePaging, useRecord, useRecordSelector, useStackNavigation } from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
 import { selectTimeline, type TimelineEntry } from './timeline';
@@ -33,14 +34,14 @@ function QuotationEntry({ quotation }: { quotation: Quotation }) {
   const { t, i18n } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
   const navigation = useStackNavigation();
-  const { id, number, status, total, currency, createdAt } = quotation;
+  const { id, number, total, currency, createdAt } = quotation;
   return (
     <ListRow
       testID={ENTRY_TEST_ID}
-      title={t('leads.quotationEntry', { number, revision: getRevisionLabel(quotation) })}
+      title={t('leads.quotationEntry', { number })}
       details={[formatDayAndTime(createdAt), formatMoney(total, currency, i18n.language)]}
       leading={<IconBox icon="file-list-3-line" />}
-      trailing={<Badge tone={status === 'sent' ? 'success' : 'neutral'} label={t(`quotationStatuses.${status}`)} />}
+      badges={<QuotationBadges quotation={quotation} />}
       onPress={() => navigation.navigate('Quotation', { quotationId: id })}
     />
   );

@@ -5,7 +5,7 @@ import { QuotationScreen } from './QuotationScreen';
 
 export { useLogoPrefetch } from './pdf/logo';
 export { QuotationListScreen } from './QuotationListScreen';
-export { QuotationRow } from './QuotationRows';
+export { QuotationBadges, QuotationRow } from './QuotationRows';
 
 export const quotationRoutes: Routes = {
   NewQuotation: { component: NewQuotationScreen, path: 'quotes/new/:captureId', needsStand: true },

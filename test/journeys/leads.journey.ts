@@ -1,4 +1,5 @@
 import { buildPerson, createLead, eventId } from '../support/builders';
+import { createQuotation } from '../support/quotations';
 import { VISITOR_FIELDS } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
@@ -64,6 +65,19 @@ test('a second lead for a person opens the first', async ({ openDevice, server }
   await device.fillFields({ 'Or find someone you know': 'elif' });
   await device.tap(device.getRows('person-row'));
   await device.tap('Open lead');
+
+  await expect(device.getText('Owner: Miriam Vogt')).toBeVisible();
+});
+
+test('the screen of a person opens their lead', async ({ openDevice, server }) => {
+  const manager = await server.signIn('manager');
+  const { personId } = await createLead(manager);
+  await createQuotation(manager, { personId });
+  const device = await openDevice('staff');
+  await device.openTab('Quotes');
+  await device.tap(device.getRows('quotation-row'));
+  await device.tap(/Elif Aydın.*Valid until/);
+  await device.tap(/^Open lead/);
 
   await expect(device.getText('Owner: Miriam Vogt')).toBeVisible();
 });
