@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canEditRecord } from '@/domain/access/permissions';
 import { useVisitor } from '@/features/capture';
@@ -35,6 +36,8 @@ export function EditQuotationScreen({ route: { params }, navigation }: ScreenPro
   const actor = useActor();
   const quotation = useRecord('quotations', params.quotationId);
   const buyer = useRecord('people', quotation?.personId);
+  // A draft stores the route's parameters, so a resumed one would offer the added product a second time.
+  useEffect(() => navigation.setParams({ productId: undefined }), [navigation]);
   if (!quotation || !buyer) return <MissingRecordScreen title={t('quotations.quotation')} />;
   if (!canEditRecord(actor, quotation.createdBy)) return <ForbiddenScreen title={quotation.number} />;
   return (

@@ -89,6 +89,13 @@ test('a selection is added, cancelled or removed without touching other sections
   await expectFieldValues(device, { 'Quantity: Drill': '9', [IMPLANT_COUNT]: '8' });
 });
 
+test('going back from the brands keeps the selected products', async ({ openDevice }) => {
+  const device = await openDevice('staff');
+  await startQuotation(device, [IMPLANT], null);
+  await device.tap('Back');
+  await expect(device.getButton('Continue with 1 product')).toBeVisible();
+});
+
 test('bad numbers are refused beside their fields', async ({ openDevice }) => {
   const device = await openDevice('staff');
   await startQuotation(device, [IMPLANT]);
@@ -184,6 +191,8 @@ test('catalog products go into a new quotation and into a saved one', async ({ o
   await device.tap('Add to quotation');
   await device.tap(/Samuel Mueller/);
   await chooseProducts(device, []);
+  // The resumed draft must not offer the product again.
+  await device.page.reload();
   await saveQuotation(device);
   await expect(device.getRows('section-summary')).toHaveText([/^Surgical Kit/, /^Compressive Implant/]);
 });

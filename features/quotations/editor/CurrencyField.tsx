@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, Field, SingleChoiceChips } from '@/components/ui';
+import { COMMON_CURRENCIES } from '@/domain/events/schema';
 import { findListPrice } from '@/domain/quotations/sections';
 import { runReading } from '@/domain/records/reading';
 import { useCurrentStand, useRecordSelector, useWorkspace } from '@/hooks';
 import type { LocalReader } from '@/sync/localRecords';
 import type { QuotationForm, SectionValues } from './quotationForm';
-
-const COMMON_CURRENCIES = ['EUR', 'USD', 'TRY', 'GBP', 'CHF'];
 
 function selectListPriceCurrencies(records: LocalReader): string[] {
   const components = records.find('templates').flatMap((template) => template.components);

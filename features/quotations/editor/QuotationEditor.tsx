@@ -5,7 +5,7 @@ import { FormTextField } from '@/components/form';
 import { Badge, Button, Row, showToast, Stack, Text } from '@/components/ui';
 import { getRevisionLabel, type Section } from '@/domain/quotations/schema';
 import { getDisplayName } from '@/features/people';
-import { useRecord, useStackNavigation, useWorkspace } from '@/hooks';
+import { useRecord, useWorkspace } from '@/hooks';
 import { useLayout } from '@/theme';
 import { CurrencyField, repriceSection } from './CurrencyField';
 import { EditorFrame } from './EditorFrame';
@@ -22,7 +22,6 @@ const WITHOUT_FOCUS = { shouldFocus: false };
 function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotationForm>) {
   const { quotationId, parent, buyer, productId, form, saver, submitForm } = props;
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { records } = useWorkspace().engine;
   const { hasLargeText } = useLayout();
   const stored = useRecord('quotations', quotationId);
@@ -55,7 +54,7 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
 
   const selectionProps = { productIds: selectedProductIds ?? [], onChange: setSelectedProductIds, onAdd: addSections };
   if (isFirstSelection) {
-    return <ProductSelectionScreen {...selectionProps} buyerLabel={buyerLabel} onCancel={() => navigation.goBack()} />;
+    return <ProductSelectionScreen {...selectionProps} buyerLabel={buyerLabel} />;
   }
 
   return (

@@ -49,19 +49,29 @@ function describeRevision(records: LocalReader, parent: Quotation, clientRequest
 
 interface Edit {
   editId: string;
-  baseEditIds: string[];
+  /** The issue date of a new record. */
+  today: string;
   /** The save replaces a write that needs attention, so the stored record is only that write's pending result. */
   isReplacingWrite: boolean;
 }
 
-/** Returns the fields of `saveQuotation` that say which record is written. */
-export function resolveTarget(records: LocalReader, { quotationId, parent }: EditorTarget, edit: Edit) {
-  const { editId, baseEditIds, isReplacingWrite } = edit;
+/** Returns the document and the fields of `saveQuotation` that say which record is written. */
+export function buildSaveInput(
+  records: LocalReader,
+  { quotationId, parent }: EditorTarget,
+  fields: QuotationFields,
+  { editId, today, isReplacingWrite }: Edit,
+) {
+  const { baseEditIds } = fields;
   const stored = records.get('quotations', quotationId);
-  // A record that was changed or sent while the form was open stays as it is, and the form becomes its next revision.
-  if (stored && !isReplacingWrite && !isBasedOn(stored, baseEditIds)) {
-    return { ...describeRevision(records, stored, editId), editId };
+  // A record that is sent or was changed while the form was open stays as it is; the form becomes its next revision.
+  if (stored && !isReplacingWrite && (stored.status === 'sent' || !isBasedOn(stored, baseEditIds))) {
+    return {
+      ...buildDocument(records, fields, undefined, today),
+      ...describeRevision(records, stored, editId),
+      editId,
+    };
   }
   const identity = parent ? describeRevision(records, parent, quotationId) : { clientRequestId: quotationId };
-  return { ...identity, editId, baseEditIds };
+  return { ...buildDocument(records, fields, stored, today), ...identity, editId, baseEditIds };
 }

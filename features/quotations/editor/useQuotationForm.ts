@@ -15,7 +15,7 @@ import { createId } from '@/services/ids';
 import { issueQuotationNumber } from '@/services/quotationNumbers';
 import type { QuotationParams } from '@/types/navigation/quotations';
 import { quotationFormSchema, type QuotationFields, type QuotationValues } from './quotationForm';
-import { buildDocument, resolveTarget, type EditorTarget } from './saveInput';
+import { buildDocument, buildSaveInput, type EditorTarget } from './saveInput';
 
 export interface QuotationEditorProps extends EditorTarget {
   buyer: Person;
@@ -61,9 +61,10 @@ export function useQuotationForm(props: QuotationEditorProps) {
   async function saveFields(fields: QuotationFields): Promise<string | null> {
     const { records } = engine;
     const stored = records.get('quotations', quotationId);
-    const document = buildDocument(records, { ...fields, personId: buyer.id }, stored, dayjs().format('YYYY-MM-DD'));
+    const today = dayjs().format('YYYY-MM-DD');
     const isReplacingWrite = Boolean(drafts.find(draftKey)?.replacedWriteId);
-    if (stored && stored.status !== 'draft' && !isReplacingWrite && isSameDocument(stored, document)) {
+    const isUnchanged = stored !== undefined && isSameDocument(stored, buildDocument(records, fields, stored, today));
+    if (isUnchanged && stored.status !== 'draft' && !isReplacingWrite) {
       await drafts.remove(draftKey);
       return stored.id;
     }
@@ -71,14 +72,13 @@ export function useQuotationForm(props: QuotationEditorProps) {
     const installationCode = await readInstallationCode(account.serverUrl);
     // Kept in the form, so that a save which is repeated after a refusal has the same number.
     if (fields.number === null && installationCode !== null) {
-      form.setValue('number', await issueQuotationNumber(installationCode, document.issuedOn));
+      form.setValue('number', await issueQuotationNumber(installationCode, today));
     }
     const editId = createId();
     const input = {
-      ...document,
-      ...resolveTarget(records, props, { editId, baseEditIds: fields.baseEditIds, isReplacingWrite }),
+      ...buildSaveInput(records, props, fields, { editId, today, isReplacingWrite }),
       eventId: event.id,
-      personId: buyer.id,
+      personId: fields.personId,
       number: form.getValues('number'),
       installationCode,
     };
@@ -91,7 +91,8 @@ export function useQuotationForm(props: QuotationEditorProps) {
   async function submitForm(action?: QuotationParams['Quotation']['action']): Promise<void> {
     if (saveLock.isLocked() || !navigation.isFocused()) return;
     const saveAndOpen = form.handleSubmit(async (fields) => {
-      const savedId = await saveFields(fields).catch(showErrorToast);
+      // The draft has the previous personId if the user went back and chose another buyer.
+      const savedId = await saveFields({ ...fields, personId: buyer.id }).catch(showErrorToast);
       if (savedId) onSaved({ quotationId: savedId, action });
     });
     await saveLock.runExclusive(() => saveAndOpen());
