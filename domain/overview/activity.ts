@@ -1,6 +1,8 @@
 import type { Conversation } from '../conversations/schema';
 import type { FollowUp } from '../followUps/schema';
+import { pickLeadsNeedingNextStep } from '../leads/nextStep';
 import type { Lead } from '../leads/schema';
+import type { Erasure } from '../personalData/schema';
 import { pickLatestRevisions } from '../quotations/revisions';
 import type { Quotation } from '../quotations/schema';
 import { matchFields } from '../records/query';
@@ -12,6 +14,8 @@ export interface EventActivity {
   leads: Lead[];
   followUps: FollowUp[];
   quotations: Quotation[];
+  /** Those of all events. */
+  erasures: Erasure[];
 }
 
 export function* readEventActivity(eventId: string): Reading<EventActivity> {
@@ -21,7 +25,14 @@ export function* readEventActivity(eventId: string): Reading<EventActivity> {
     leads: yield* findRecords('leads', filter),
     followUps: yield* findRecords('followUps', filter),
     quotations: yield* findRecords('quotations', filter),
+    erasures: yield* findRecords('erasures', {}),
   };
+}
+
+/** Leaves out erased people: the erasure removed their follow-ups, and a new one would be refused. */
+export function pickLeadsToFollowUp({ leads, followUps, erasures }: EventActivity): Lead[] {
+  const erasedIds = new Set(erasures.flatMap(({ recordIds }) => recordIds));
+  return pickLeadsNeedingNextStep(leads, followUps).filter(({ personId }) => !erasedIds.has(personId));
 }
 
 /**

@@ -1,6 +1,5 @@
 import type { Conversation } from '../conversations/schema';
-import { pickLeadsNeedingNextStep } from '../leads/nextStep';
-import { pickCountedQuotations, type EventActivity } from './activity';
+import { pickCountedQuotations, pickLeadsToFollowUp, type EventActivity } from './activity';
 import { getEventClock } from './eventClock';
 import { addToGroup, groupItems, type Groups } from './groups';
 
@@ -75,7 +74,7 @@ export function groupByFigure(activity: EventActivity, period: Period) {
     ...groupConversations(activity.conversations, period),
     leads: new Map([[TOTAL_GROUP, leads]]),
     stage: groupItems(leads, (lead) => lead.stage),
-    noNextStep: new Map([[TOTAL_GROUP, pickLeadsNeedingNextStep(leads, activity.followUps)]]),
+    noNextStep: new Map([[TOTAL_GROUP, pickLeadsToFollowUp({ ...activity, leads })]]),
     quoted: groupItems(quoted.filter(isInPeriod), (quotation) => quotation.currency),
     won: groupItems(won.filter(isInPeriod), (quotation) => quotation.currency),
   } satisfies Record<Figure, Groups<unknown>>;

@@ -12,6 +12,7 @@ const DEFAULT_FIELDS = {
   leads: { stage: 'new' },
   followUps: { status: 'open' },
   quotations: { number: 'Q1', revision: 1, status: 'sent', currency: 'EUR', total: 100 },
+  erasures: {},
 };
 
 function buildActivity(fieldsByCollection) {
@@ -83,6 +84,11 @@ describe('computeOverview', () => {
     ['lost', [], 0],
   ])('counts a %s lead with the follow-ups %j as %i with no next step', (stage, followUps, expectedCount) => {
     expect(summarizeRecords({ leads: [{ stage }], followUps }).counts.noNextStep.total).toBe(expectedCount);
+  });
+
+  it('does not count the lead of an erased person as having no next step', () => {
+    const { counts } = summarizeRecords({ leads: [{}, {}], erasures: [{ recordIds: ['person-0'] }] });
+    expect(counts).toMatchObject({ leads: { total: 2 }, noNextStep: { total: 1 } });
   });
 });
 

@@ -1,6 +1,6 @@
 import type { FollowUp } from '@/domain/followUps/schema';
-import { pickLeadsNeedingNextStep } from '@/domain/leads/nextStep';
 import type { Lead } from '@/domain/leads/schema';
+import { pickLeadsToFollowUp } from '@/domain/overview/activity';
 import { groupItems } from '@/domain/overview/groups';
 import type { ExportSource } from '../exportSource';
 import { createColumn, createTable, type Column, type Table } from '../table';
@@ -34,14 +34,14 @@ function listConversationColumns(source: ExportSource): Column<Lead>[] {
 
 /** The next step is the person's open follow-up that is due first. */
 function listNextStepColumns(source: ExportSource): Column<Lead>[] {
-  const { getLabel, userNames, leads, followUps } = source;
+  const { getLabel, userNames, followUps } = source;
   const nextStepsByPersonId = new Map<string | null, FollowUp>();
   for (const followUp of followUps.filter(({ status }) => status === 'open')) {
     const nextStep = nextStepsByPersonId.get(followUp.personId);
     if (!nextStep || followUp.dueAt < nextStep.dueAt) nextStepsByPersonId.set(followUp.personId, followUp);
   }
   const findNextStep = (lead: Lead) => nextStepsByPersonId.get(lead.personId);
-  const leadsNeedingNextStep = new Set(pickLeadsNeedingNextStep(leads, followUps));
+  const leadsNeedingNextStep = new Set(pickLeadsToFollowUp(source));
   return [
     createColumn(getLabel('exports.columns.nextStep'), 'text', (lead) => findNextStep(lead)?.title),
     createColumn(getLabel('exports.columns.nextStepDueAt'), 'timestamp', (lead) => findNextStep(lead)?.dueAt),
