@@ -1,7 +1,6 @@
-import type { FastifyRequest, onRequestHookHandler } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireEvent } from '@/domain/access/eventRecords';
-import { assertAllowed, isAdministrator } from '@/domain/access/permissions';
 import { createFieldRefusal } from '@/domain/commands/refusal';
 import { importOptionsSchema, type ImportOptions } from '@/domain/imports/options';
 import {
@@ -15,6 +14,7 @@ import {
 } from '@/domain/imports/schema';
 import { BYTES_PER_MEGABYTE } from '@/domain/media/mediaTypes';
 import { idField } from '@/domain/validation/fields';
+import { requireAdministrator } from '../accounts/access';
 import type { Api } from '../http/api';
 import { getRequestLanguage } from '../http/translation';
 import { UPLOAD_DOCUMENTATION } from '../http/uploads';
@@ -32,12 +32,6 @@ import { readTable } from '../imports/table';
 import { runStoreReading } from '../store/reads';
 
 const kindParamsSchema = z.object({ kind: z.enum(IMPORT_KINDS) });
-
-/** Runs before the body is read, so that a forbidden upload is never buffered. */
-const requireAdministrator: onRequestHookHandler = (request, _reply, done) => {
-  assertAllowed(isAdministrator(request.caller.actor));
-  done();
-};
 
 export function registerImportRoutes(api: Api): void {
   const { store, clock } = api.dependencies;

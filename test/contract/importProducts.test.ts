@@ -26,6 +26,13 @@ describeContract('product import', (context) => {
     expect(await context.staff.list('/products', { q: name })).toMatchObject([{ category: 'Kits', group: 'kit' }]);
   });
 
+  it("infers an implant from a workbook's percentage cells, which hold fractions", async () => {
+    const rows = [buildRow({ Factor: 0.75 }), buildRow({ Component: 'Tray', Factor: 0.25 })];
+    const file = await buildWorkbook({ Prices: [Object.keys(rows[0]), ...rows.map(Object.values)] });
+    await importFile(context.admin, 'products', file);
+    expect((await readProduct(context.store, name)).group).toBe('implant');
+  });
+
   it('changes nothing for the same file a second time', async () => {
     await importRows(PRODUCT_ROWS);
     expect(await previewRows(PRODUCT_ROWS)).toMatchObject({ counts: { unchanged: 2 }, batches: [] });

@@ -34,8 +34,12 @@ function listChanges(brandName: string, stored: Component | undefined, component
 }
 
 /** A workbook stores 75% as 0.75, so a fraction without a rule is a share. */
+export function inferRuleType(factor = 1): Component['ruleType'] {
+  return factor > 0 && factor < 1 ? 'share' : 'perKit';
+}
+
 function createComponent(name: string, factor = 1): Component {
-  return { name, ruleType: factor > 0 && factor < 1 ? 'share' : 'perKit', factor, listPrices: {} };
+  return { name, ruleType: inferRuleType(factor), factor, listPrices: {} };
 }
 
 /** Returns the name of the component that a row without one refers to. */

@@ -4,7 +4,7 @@ import { productFieldsSchema, type Product } from '@/domain/products/schema';
 import { UNCOMMITTED_VERSION } from '@/domain/records/syncedRecord';
 import { buildSearchText, haveSameSpelling } from '@/domain/text/search';
 import { createChangeNote, RowError, createTextNote, parseRowInput, type Note } from '../notes';
-import { applyComponents } from './applyComponents';
+import { applyComponents, inferRuleType } from './applyComponents';
 import type { Catalog, CatalogRecords } from './catalog';
 import type { ProductItem } from './productItem';
 
@@ -16,7 +16,8 @@ interface AppliedProduct {
 }
 
 function inferGroup({ brands }: ProductItem): Product['group'] {
-  if (brands.some(({ components }) => components.some(({ ruleType }) => ruleType === 'share'))) return 'implant';
+  const allComponents = brands.flatMap(({ components }) => components);
+  if (allComponents.some(({ ruleType, factor }) => (ruleType ?? inferRuleType(factor)) === 'share')) return 'implant';
   return brands.some(({ components }) => components.length > 1) ? 'kit' : 'single';
 }
 
