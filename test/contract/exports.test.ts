@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DEV_USERS } from '@/dev/accounts';
 import { CONTACT_FIELDS } from '@/domain/people/schema';
+import { buildExport } from '@/server/exports/buildExport';
 import { commitChanges } from '@/server/feed/commit';
 import { buildPerson, createConversation, createFair, createLead } from '../support/builders';
 import { describeContract } from '../support/contract';
@@ -32,6 +33,22 @@ describeContract('event export', (context) => {
     ['anonymous', 401],
   ])('answers %s with %i', async (userName, expectedStatus) => {
     expect((await requestExport(context[userName])).status).toBe(expectedStatus);
+  });
+
+  it('has the contact data of a person who is merged while the export reads', async () => {
+    const kept = await addLead({ lastName: 'Kept' });
+    const duplicate = await addLead();
+    const reader = {
+      async find(collection, filter) {
+        const records = await context.store.find(collection, filter);
+        if (collection === 'leads') {
+          await context.manager.create(`/people/${kept.personId}/merge`, { duplicateId: duplicate.personId });
+        }
+        return records;
+      },
+    };
+    const file = await buildExport(reader, await context.manager.read(`/events/${fair.eventId}`), 'csv', 'en');
+    expect(readCsvRows(file).map((row) => row['Last name'])).toEqual(['Kept', 'Kept']);
   });
 
   it('refuses a manager who is not a member of the event', async () => {
