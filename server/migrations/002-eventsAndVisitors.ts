@@ -46,7 +46,10 @@ export const eventsAndVisitors = `
     erased_at timestamptz
   );
   create index on people (name_key);
+  create index on people (email);
+  create index on people (phone);
   create index on people using gin (search_text gin_trgm_ops);
+  create index on people (left(search_text, 40));
 
   create table attendances (
     id identifier primary key,
@@ -84,7 +87,7 @@ export const eventsAndVisitors = `
   );
   create index on conversations (stand_id, created_at, id);
   create index on conversations (event_id, created_at, id);
-  create index on conversations (person_id);
+  create index on conversations (person_id, event_id);
 
   create table leads (
     id identifier primary key,
@@ -101,4 +104,5 @@ export const eventsAndVisitors = `
     unique (person_id, event_id) deferrable
   );
   create index on leads (event_id, last_activity_at, id);
+  create index on leads (owner_id, event_id, last_activity_at, id);
 `;

@@ -44,7 +44,7 @@ export const productsAndMedia = `
     active boolean not null,
     search_text text collate "C" not null
   );
-  create index on products (search_text, id);
+  create index on products (left(search_text, 40));
 
   create table templates (
     id identifier primary key,

@@ -31,7 +31,8 @@ export const quotations = `
     updated_at timestamptz not null
   );
   create index on quotations (event_id, updated_at, id);
-  create index on quotations (person_id);
+  create index on quotations (person_id, event_id);
+  create index on quotations (lead_id);
   create index on quotations (number);
   create index on quotations (server_counter, id);
   create index on quotations using gin (edit_ids);

@@ -1,11 +1,12 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { COMPANY_SCOPE } from '@/domain/protocol/changeFeed';
 import { COMPANY_COLLECTIONS, EVENT_COLLECTIONS } from '@/domain/records/collections';
 import type { FeedRequest, FeedSlice } from '../store';
+import type { Statement } from './connections';
 import type { TableLookup } from './tables';
 
 /** One statement, so the head, the entries and their records come from the same snapshot. */
-export function buildFeedStatement(getTable: TableLookup, request: FeedRequest): RawBuilder<FeedSlice> {
+export function buildFeedStatement(getTable: TableLookup, request: FeedRequest): Statement<FeedSlice> {
   const { scope, afterVersion, limit, visibleEventIds } = request;
   const isVisible = visibleEventIds ? sql`(event_id is null or event_id = any(${visibleEventIds}))` : sql`true`;
   const recordCases = (scope === COMPANY_SCOPE ? COMPANY_COLLECTIONS : EVENT_COLLECTIONS).map((collection) => {
@@ -14,7 +15,7 @@ export function buildFeedStatement(getTable: TableLookup, request: FeedRequest):
       select row_to_json(selected)
       from (select ${sql.raw(table.selectList)} from ${sql.id(table.name)} where id = entries.record_id) selected)`;
   });
-  return sql`
+  const builder = sql<FeedSlice>`
     with page as (
       select coalesce(json_agg(change), '[]')::text as json, coalesce(max(version), ${afterVersion}) as last_version
       from (
@@ -32,4 +33,5 @@ export function buildFeedStatement(getTable: TableLookup, request: FeedRequest):
            (select count(*)::int from feed_entries
             where scope = ${scope} and feed_entries.version > last_version and ${isVisible}) as "remainingCount"
     from change_counter, page`;
+  return { builder, isPrepared: true };
 }

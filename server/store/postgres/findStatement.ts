@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Condition, Filter } from '@/domain/records/query';
+import type { Statement } from './connections';
 import { toSnakeCase, type Table } from './tables';
 
 type Fragment = RawBuilder<unknown>;
@@ -8,10 +9,17 @@ function escapeLikePattern(text: string): string {
   return text.replace(/[\\%_]/g, '\\$&');
 }
 
+/** The SQL of a text search varies with the words typed, and so does its best plan. */
+function isTextSearch(condition: Condition): boolean {
+  if ('anyOf' in condition) return condition.anyOf.some(isTextSearch);
+  return 'joins' in condition ? condition.joins.where.some(isTextSearch) : 'hasSubstring' in condition;
+}
+
 function compileCondition(tableName: string, condition: Condition): Fragment {
   if ('anyOf' in condition) {
     const alternatives = condition.anyOf.map((alternative) => compileCondition(tableName, alternative));
-    return sql`(${sql.join([sql`false`, ...alternatives], sql` or `)})`;
+    // A lone alternative must stay outside any `or`, or the planner cannot turn its subquery into a join.
+    return alternatives.length === 0 ? sql`false` : sql`(${sql.join(alternatives, sql` or `)})`;
   }
   const column = sql.id(tableName, toSnakeCase(condition.field));
   if ('equals' in condition)
@@ -31,19 +39,26 @@ function compileConditions(tableName: string, conditions: Condition[]): Fragment
   return sql.join([sql`true`, ...conditions.map((condition) => compileCondition(tableName, condition))], sql` and `);
 }
 
-function compileOrdering(tableName: string, { orderBy }: Filter): Fragment {
+function compileOrdering(tableName: string, { orderBy }: Filter, hasTextSearch: boolean): Fragment {
   if (!orderBy) return sql``;
   const direction = orderBy.direction === 'desc' ? sql`desc` : sql`asc`;
-  return sql`order by ${sql.id(tableName, toSnakeCase(orderBy.field))} ${direction}, ${sql.id(tableName, 'id')} ${direction}`;
+  const column = sql.id(tableName, toSnakeCase(orderBy.field));
+  // A search text can exceed the size of an index entry, so its prefix is indexed. The resulting order is the same.
+  // The matches of a search cluster in that index, so walking it would first read every row before them.
+  const prefixKeys = orderBy.field === 'searchText' && !hasTextSearch ? [sql`left(${column}, 40)`] : [];
+  const keys = [...prefixKeys, column, sql.id(tableName, 'id')];
+  return sql`order by ${sql.join(keys.map((key) => sql`${key} ${direction}`))}`;
 }
 
 /** PostgreSQL builds each record as JSON, which replaces per-type parsing in the driver. */
-export function buildFindStatement<Item>(table: Table, filter: Filter): RawBuilder<{ record: Item }> {
-  return sql`
+export function buildFindStatement<Item>(table: Table, filter: Filter): Statement<{ record: Item }> {
+  const hasTextSearch = filter.where?.some(isTextSearch) ?? false;
+  const builder = sql<{ record: Item }>`
     select row_to_json(selected) as record from (
       select ${sql.raw(table.selectList)} from ${sql.id(table.name)}
       where ${compileConditions(table.name, filter.where ?? [])}
-      ${compileOrdering(table.name, filter)}
+      ${compileOrdering(table.name, filter, hasTextSearch)}
       limit ${filter.limit ?? null} offset ${filter.offset ?? 0}
     ) selected`;
+  return { builder, isPrepared: !hasTextSearch };
 }

@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Change } from '@/domain/records/changeSet';
 import type { Identified } from '@/domain/records/query';
 import type { Head } from '../store';
+import type { Statement } from './connections';
 import type { Table, TableLookup } from './tables';
 
 function toRow(table: Table, record: Identified): Record<string, unknown> {
@@ -20,7 +21,7 @@ function buildUpsert(table: Table, records: Identified[]): RawBuilder<unknown> {
 }
 
 /** Writes all changes and the counter in one statement, which keeps the counter lock short. */
-export function buildWriteStatement(getTable: TableLookup, changes: Change[], head: Head): RawBuilder<unknown> {
+export function buildWriteStatement(getTable: TableLookup, changes: Change[], head: Head): Statement<never> {
   const statements = [sql`update change_counter set version = ${head.version}, commit_id = ${head.commitId}`];
   for (const collection of new Set(changes.map((change) => change.collection))) {
     const table = getTable(collection);
@@ -31,5 +32,5 @@ export function buildWriteStatement(getTable: TableLookup, changes: Change[], he
     if (removedIds.length > 0) statements.push(sql`delete from ${sql.id(table.name)} where id = any(${removedIds})`);
   }
   const expressions = statements.map((statement, index) => sql`${sql.id(`write_${index}`)} as (${statement})`);
-  return sql`with ${sql.join(expressions)} select`;
+  return { builder: sql`with ${sql.join(expressions)} select`, isPrepared: true };
 }
