@@ -93,7 +93,7 @@ export async function sendOverNetwork(world, message) {
   if (fault) world.countEvent(`fault.${fault}`);
   if (save?.isWithdrawn) world.reportViolation('withdrawn_save_sent', save);
 
-  const query = request.path === '/changes' ? { limit: world.pageSize, ...request.query } : request.query;
+  const query = request.path === '/changes' ? { ...request.query, limit: world.pageSize } : request.query;
   const response = await transmitRequest(world, { ...message, request: { ...request, query } }, fault);
   trackFailures(message, response);
   return response;
