@@ -4,12 +4,15 @@ import { MAX_NAME_LENGTH, sanitizeLine } from '../validation/fields';
 /** What a code or a card says about a person. A field that was not found is absent. */
 export type Contact = Partial<Record<ContactField, string>>;
 
+/** What a badge generator writes for a field that the visitor left empty. "Null" is a family name. */
+const UNSET_VALUE = /^(null|NULL|undefined|[nN]\/[aA]|-+)$/;
+
 /** Sanitizes every value and omits the empty ones. */
 export function compactContact(contact: Contact): Contact {
   const compacted: Contact = {};
   for (const field of CONTACT_FIELDS) {
     const value = sanitizeLine((contact[field] ?? '').slice(0, MAX_NAME_LENGTH));
-    if (value) compacted[field] = value;
+    if (value && !UNSET_VALUE.test(value)) compacted[field] = value;
   }
   return compacted;
 }

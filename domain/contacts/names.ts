@@ -3,6 +3,7 @@ import { hasRoleTerm } from './vocabulary/jobTitles';
 import {
   ABBREVIATED_NAME_PREFIXES,
   DOUBLE_SURNAME_COUNTRIES,
+  GAELIC_PARTICLES,
   IBERIAN_MIDDLE_NAMES,
   NAME_PARTICLES,
   NAME_PREFIXES,
@@ -14,7 +15,7 @@ export type PersonName = Pick<Contact, 'firstName' | 'lastName'>;
 
 export const MAX_NAME_WORD_COUNT = 6;
 
-export const isNameParticle = (word: string) => NAME_PARTICLES.has(toKey(word));
+export const isNameParticle = (word: string) => NAME_PARTICLES.has(toKey(word)) || GAELIC_PARTICLES.has(word);
 export const isUpperCase = (word: string) => /\p{Lu}.*\p{Lu}/u.test(word) && !/\p{Ll}/u.test(word.replaceAll('ß', ''));
 
 function isNamePrefix(word: string): boolean {
@@ -23,10 +24,11 @@ function isNamePrefix(word: string): boolean {
   return NAME_PREFIXES.has(firstPart) || [firstPart, toKey(word)].some((key) => ABBREVIATED_NAME_PREFIXES.has(key));
 }
 
-/** Removes academic titles, salutations and degrees. */
+/** Removes academic titles, salutations, degrees and quoted nicknames. */
 export function stripTitles(name: string): string {
   const words = name
     .replace(/(öğr\.|öğretim) ?üyesi|\(.{0,20}?\)|\bn\. ?(?=med\.)|\bh\. c\./giu, ' ')
+    .replace(/ ["“„]\p{L}{1,20}["”“] /gu, ' ')
     .replace(/(\p{L}{2}\.)(?=\p{Lu}\p{L})/gu, '$1 ')
     .split(/\s+/)
     .filter(Boolean);
@@ -34,6 +36,15 @@ export function stripTitles(name: string): string {
   while (isNamePrefix(words[0] ?? '')) words.shift();
   while (words.length > 2 && NAME_SUFFIXES.has(toKey(words.at(-1) ?? ''))) words.pop();
   return words.join(' ').replace(/,$/, '');
+}
+
+/** Removes the titles from a family name field. A family name that is also a title, such as Herr or Sayın, stays. */
+export function cleanFamilyName(familyName: string): string {
+  const name = familyName
+    .split(',')
+    .filter((part, index) => index === 0 || !NAME_SUFFIXES.has(toKey(part)))
+    .join(',');
+  return /^\p{L}+$/u.test(name) ? name : stripTitles(name);
 }
 
 function findFamilyNameIndex(words: string[], country: string | undefined): number {
@@ -70,7 +81,7 @@ function capitalizeWord(word: string, isTurkish: boolean): string {
     .replace(/^Mc(\p{L})/u, (_match, letter: string) => `Mc${letter.toUpperCase()}`);
 }
 
-/** Converts the words of `name` that are printed in capitals: "Ali YILMAZ" becomes "Ali Yılmaz". */
+/** Converts the words of `name` that are printed in capitals: "Oya TAŞKIN" becomes "Oya Taşkın". */
 export function restoreNameCase(name: string, country: string | undefined): string {
   const isTurkish = country === 'TR' || /[İıĞğŞş]/.test(name);
   return name.replace(/\S+/g, (word) => (isUpperCase(word) ? capitalizeWord(word, isTurkish) : word));

@@ -1,5 +1,6 @@
 import { array, assert, constantFrom, double, integer, oneof, property, record, string } from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { BLIND_CARDS } from '@/test/fixtures/blindCards';
 import cards from '@/test/fixtures/cardLines.json';
 import { FRESH_CARDS, layOutLines } from '@/test/fixtures/freshCards';
 import { expectFields } from '@/test/support/contactCases';
@@ -7,7 +8,7 @@ import { assignText } from './assignText';
 import { readCard } from './readCard';
 
 describe('readCard', () => {
-  it.each([...cards, ...FRESH_CARDS])('reads $id', ({ lines, expect: expected }) => {
+  it.each([...cards, ...FRESH_CARDS, ...BLIND_CARDS])('reads $id', ({ lines, expect: expected }) => {
     expectFields(readCard(lines).contact, expected);
   });
 

@@ -1,5 +1,6 @@
 import { array, assert, constantFrom, oneof, property, string } from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { BLIND_CODES } from '@/test/fixtures/blindCodes';
 import codes from '@/test/fixtures/codes.json';
 import { FRESH_CODES } from '@/test/fixtures/freshCodes';
 import { expectFields } from '@/test/support/contactCases';
@@ -24,7 +25,7 @@ const TOKENS = [
 ];
 
 describe('readCode', () => {
-  it.each([...codes, ...FRESH_CODES])('reads $id', ({ payload, expect: expected }) => {
+  it.each([...codes, ...FRESH_CODES, ...BLIND_CODES])('reads $id', ({ payload, expect: expected }) => {
     const { kind, contact } = readCode(payload);
     expectFields({ kind, ...contact }, expected);
   });
@@ -44,6 +45,13 @@ describe('readCode', () => {
     ['SMSTO:12345', 'other'],
   ])('classifies %s as %s', (payload, expected) => {
     expect(readCode(payload).kind).toBe(expected);
+  });
+
+  it.each([
+    ['MECARD:N:Sayın,Ali;;', 'Sayın'],
+    ['BEGIN:VCARD\nN:Herr;Eva', 'Herr'],
+  ])('keeps a family name that is also a title in %j', (payload, expected) => {
+    expect(readCode(payload).contact.lastName).toBe(expected);
   });
 
   it('trims a badge id', () => {

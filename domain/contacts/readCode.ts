@@ -7,6 +7,7 @@ import { readVCard } from './codes/vCard';
 import { compactContact, type Contact } from './contact';
 import { findPhoneCountry } from './countries';
 import { findEmail } from './emails';
+import { splitFullName } from './names';
 
 export type CodeContent =
   { kind: 'contact'; contact: Contact } | { kind: 'url' | 'id'; badgeId: string } | { kind: 'other' };
@@ -21,6 +22,12 @@ function readLinkTarget(link: string): string {
   return decodePercentEscapes(link.replace(/^\w+:|[?;].*/gs, ''));
 }
 
+function readMailLink(link: string): Contact {
+  const recipient = readLinkTarget(link);
+  const [, displayName = ''] = /^"?([^"<@]+)"? ?</.exec(recipient) ?? [];
+  return { ...splitFullName(displayName), email: findEmail(recipient) };
+}
+
 function readPhoneLink(link: string): Contact {
   const phone = readLinkTarget(link);
   return hasEnoughDigits(phone) ? { phone } : {};
@@ -31,7 +38,7 @@ const CONTACT_FORMATS: { prefix: RegExp; readContact: (payload: string) => Conta
   { prefix: /^MECARD:/i, readContact: readMeCard },
   { prefix: /^BIZCARD:/i, readContact: readBizCard },
   { prefix: /^MATMSG:/i, readContact: readMailMessage },
-  { prefix: /^mailto:/i, readContact: (link) => ({ email: findEmail(readLinkTarget(link)) }) },
+  { prefix: /^mailto:/i, readContact: readMailLink },
   { prefix: /^tel:/i, readContact: readPhoneLink },
 ];
 

@@ -1,6 +1,11 @@
 import { findCountryByCode, findCountryByName, findPhoneCountry, findTrailingCountry } from '../countries';
 import { hasRoleTerm } from '../vocabulary/jobTitles';
-import { ADDRESS_STYLE_PATTERNS, CITY_MATCHERS, POSTAL_CODE_PATTERNS } from '../vocabulary/places';
+import {
+  ADDRESS_STYLE_PATTERNS,
+  CITY_MATCHERS,
+  POSTAL_CODE_PATTERNS,
+  REGISTRATION_PATTERNS,
+} from '../vocabulary/places';
 import type { PrintedPhone } from './phones';
 import { joinTexts, type Segment } from './segments';
 
@@ -17,8 +22,8 @@ export function isPlaceName(text: string): boolean {
   return /[,/]| [–-] /.test(text) && !hasRoleTerm(text) && Boolean(findTrailingCountry(text) ?? findCityCountry(text));
 }
 
-function findPatternCountry(patternsByCountry: Record<string, RegExp>, address: string): string | undefined {
-  return Object.entries(patternsByCountry).find(([, pattern]) => pattern.test(address))?.[0];
+function findPatternCountry(patternsByCountry: Record<string, RegExp>, text: string): string | undefined {
+  return Object.entries(patternsByCountry).find(([, pattern]) => pattern.test(text))?.[0];
 }
 
 function findHostCountry(host: string): string | undefined {
@@ -36,5 +41,6 @@ export function inferCountry(segments: Segment[], phones: PrintedPhone[], hosts:
     findCityCountry(address),
     ...hosts.map(findHostCountry),
     findPatternCountry(ADDRESS_STYLE_PATTERNS, address),
+    findPatternCountry(REGISTRATION_PATTERNS, joinTexts(segments)),
   ].find(Boolean);
 }

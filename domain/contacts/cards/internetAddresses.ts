@@ -2,18 +2,35 @@ import { foldText, listSpellings } from '../../text/search';
 import { findBest } from '../contact';
 import { findEmail } from '../emails';
 import { hasIndustryTerm, hasOrganizationTerm, PUBLIC_DOMAINS } from '../vocabulary/companies';
-import { splitWords, toKey } from '../vocabulary/terms';
+import { createTermMatcher, splitWords, toKey } from '../vocabulary/terms';
 
 const WEBSITE_PATTERNS = [
   /(?:https?:\/\/(?:www\.)?|\bw{2,3}[. ]{1,3})([\p{L}\d.-]+)/iu,
   /(?:^|\s)([a-z\d-]{3,}(?:\.[a-z]{2,})+)(?:\/\S*)?$/,
 ];
 const SHARED_MAILBOX = /^(info|office|contact|kontakt|mail|hello|sales|support|service|praxis|bilgi|iletisim)@/;
+const BARE_DOMAIN = /^(?!www\.)[a-z\d-]+(\.[a-z]{2,})+$/;
 const MIN_MATCH_LENGTH = 4;
+
+const hasMessengerLabel = createTermMatcher('skype wechat telegram instagram facebook tiktok');
 
 /** Returns the host name of the web address in `text`, without "www". */
 export function findWebsite(text: string): string | undefined {
   return WEBSITE_PATTERNS.map((pattern) => pattern.exec(text)?.[1]?.toLowerCase()).find(Boolean);
+}
+
+/** Omits user names such as "Skype: eva.lund", which only look like hosts. */
+export function listWebsites(texts: string[]): string[] {
+  return texts.filter((text) => !hasMessengerLabel(text)).flatMap((text) => findWebsite(text) ?? []);
+}
+
+/** Returns the addresses that wrap after their "@". `lineTexts` is ordered from top to bottom. */
+export function listWrappedEmails(lineTexts: string[]): string[] {
+  return lineTexts.flatMap((text, index) => {
+    if (!/\S@$/.test(text)) return [];
+    const domain = lineTexts.slice(index + 1).find((laterText) => BARE_DOMAIN.test(laterText));
+    return domain ? text + domain : [];
+  });
 }
 
 /** Undoes common recognition errors: accents, and spaces or commas at the periods of the domain. */
@@ -39,7 +56,7 @@ export function chooseEmail(texts: string[]): string | undefined {
   return findBest(emails, (email) => (SHARED_MAILBOX.test(email) ? 0 : 1));
 }
 
-/** Returns the labels of `hosts` that may name the company: "mail.acme-dental.com.tr" gives "acmedental". */
+/** Returns the labels of `hosts` that may name the company: "mail.lund-dental.com.tr" gives "lunddental". */
 export function listDomainKeys(hosts: string[]): string[] {
   return hosts
     .flatMap((host) => host.split('.').slice(0, -1).map(toKey))

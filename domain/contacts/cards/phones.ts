@@ -1,5 +1,6 @@
 import { parsePhone } from '../../people/phone';
 import { findBest, sumWeights } from '../contact';
+import { splitPhoneNumbers } from '../phoneNumbers';
 import { createTermMatcher } from '../vocabulary/terms';
 import { getCenterY, type RecognizedLine } from './segments';
 
@@ -28,6 +29,7 @@ const isMobileLabel = createTermMatcher(
 const isVoiceLabel = createTermMatcher(
   't p d o tel tlf ph phone telephone telefon* fon office direct direkt durchwahl',
 );
+const isSwitchboardLabel = createTermMatcher('toll_free freephone hotline main zentrale santral pbx');
 const isRegistrationLabel = createTermMatcher(
   'iban vat ust* uid hrb steuer* tax vergi vkn mersis sicil iva nip cif siret reg box postfach c_r iso',
 );
@@ -51,8 +53,7 @@ export function listPhones(text: string): PrintedPhone[] {
   return parts
     .flatMap((part, index) => {
       if (index % 2 === 0) return [];
-      const numbers = /^(.{11,}?) [/–-] (.{11,})$/.exec(part)?.slice(1) ?? [part];
-      return numbers.map((number) => ({ number, label: parts[index + labelOffset] ?? '' }));
+      return splitPhoneNumbers(part).map((number) => ({ number, label: parts[index + labelOffset] ?? '' }));
     })
     .filter(isPhone);
 }
@@ -81,6 +82,7 @@ export function choosePhone(phones: PrintedPhone[], country: string | undefined)
       [4, parsed?.isPossible() ?? false],
       [2, isMobileLabel(label)],
       [1, MOBILE_PREFIX.test(parsed?.number ?? '')],
+      [-0.5, isSwitchboardLabel(label)],
     );
   };
   return findBest(

@@ -55,7 +55,7 @@ export function splitLine(text: string): string[] {
   return text
     .split(/[|·•●▪◆]/)
     .flatMap(splitAtJobTitle)
-    .map((part) => part.replace(/^[^\p{L}\p{N}+(@]+|[^\p{L}\p{N}.)»!+]+$/gu, ''))
+    .map((part) => part.replace(/^[^\p{L}\p{N}+(@]+|[^\p{L}\p{N}.)»!+&]+$/gu, ''))
     .filter((part) => part.length > 1);
 }
 

@@ -1,8 +1,8 @@
-import { hasEnoughDigits } from '../../people/phone';
 import type { Contact } from '../contact';
 import { findTrailingCountry } from '../countries';
 import { findEmail } from '../emails';
-import { splitFullName, stripTitles } from '../names';
+import { cleanFamilyName, splitFullName, stripTitles } from '../names';
+import { findPhoneNumber } from '../phoneNumbers';
 import { splitUnescaped, unescapeValue } from './encodings';
 
 /** Some generators separate the parts of N with a semicolon, as vCard does. */
@@ -19,15 +19,14 @@ function parseFields(payload: string) {
 
 export function readMeCard(payload: string): Contact {
   const { listRawValues, listValues } = parseFields(payload.replace(VCARD_STYLE_NAME, '$1,$2'));
-  const [lastName = '', firstName] = splitUnescaped(listRawValues('N')[0] ?? '', ',')
-    .map(unescapeValue)
-    .map(stripTitles);
+  const [familyName = '', givenName = ''] = splitUnescaped(listRawValues('N')[0] ?? '', ',').map(unescapeValue);
+  const firstName = stripTitles(givenName);
   return {
-    ...(firstName ? { firstName, lastName } : splitFullName(lastName)),
+    ...(firstName ? { firstName, lastName: cleanFamilyName(familyName) } : splitFullName(familyName)),
     company: listValues('ORG')[0],
     jobTitle: listValues('TITLE')[0],
     email: listValues('EMAIL').map(findEmail).find(Boolean),
-    phone: listValues('TEL', 'TEL-AV').find(hasEnoughDigits),
+    phone: findPhoneNumber(listValues('TEL', 'TEL-AV')),
     country: listValues('ADR').map(findTrailingCountry).find(Boolean),
   };
 }
@@ -40,7 +39,7 @@ export function readBizCard(payload: string): Contact {
     company: listValues('C')[0],
     jobTitle: listValues('T')[0],
     email: listValues('E').map(findEmail).find(Boolean),
-    phone: listValues('M', 'B').find(hasEnoughDigits),
+    phone: findPhoneNumber(listValues('M', 'B')),
     country: listValues('A').map(findTrailingCountry).find(Boolean),
   };
 }

@@ -1,8 +1,8 @@
-import { hasEnoughDigits } from '../../people/phone';
 import { sumWeights, type Contact } from '../contact';
 import { findCountryByCode, findTrailingCountry } from '../countries';
 import { findEmail } from '../emails';
-import { MAX_NAME_WORD_COUNT, splitFullName, stripTitles, type PersonName } from '../names';
+import { cleanFamilyName, MAX_NAME_WORD_COUNT, splitFullName, stripTitles, type PersonName } from '../names';
+import { findPhoneNumber } from '../phoneNumbers';
 import { splitUnescaped, unescapeValue } from './encodings';
 import { parseVCardProperties, type VCardProperty } from './vCardProperties';
 
@@ -31,7 +31,9 @@ function listValues(properties: VCardProperty[], name: string): string[] {
 }
 
 function readName(properties: VCardProperty[], { company, country }: Contact): PersonName {
-  const [lastName = '', firstName = ''] = splitComponents(listValues(properties, 'N')[0]).map(stripTitles);
+  const [familyName = '', givenName = ''] = splitComponents(listValues(properties, 'N')[0]);
+  const lastName = cleanFamilyName(familyName);
+  const firstName = stripTitles(givenName);
   const formattedName = unescapeValue(listValues(properties, 'FN')[0] ?? '');
   if (firstName && lastName) return { firstName, lastName };
 
@@ -49,9 +51,8 @@ function readName(properties: VCardProperty[], { company, country }: Contact): P
 
 function readPhone(properties: VCardProperty[]): string | undefined {
   const voiceProperties = properties.filter(({ parameters }) => !/FAX|FAKS|PAGER/.test(parameters));
-  return listValues(voiceProperties, 'TEL')
-    .map((value) => unescapeValue(value).replace(/^tel:/i, '').replace(/;.*/, ''))
-    .find(hasEnoughDigits);
+  const values = listValues(voiceProperties, 'TEL').map(unescapeValue);
+  return findPhoneNumber(values.map((value) => value.replace(/^tel:/i, '').replace(/;.*/, '')));
 }
 
 function readAddressCountry(address: string): string | undefined {

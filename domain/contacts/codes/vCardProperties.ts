@@ -11,6 +11,9 @@ export interface VCardProperty {
 const PROPERTY_PATTERN = /^(?:([\w-]+)\.)?([\w-]+) ?(;(?:"[^"]*"|[^:"])*)?:(.*)$/s;
 const KNOWN_PROPERTY_START = /^([\w-]+\.)?(N|FN|ORG|TITLE|ROLE|TEL|EMAIL|ADR|URL|NOTE|END)[;:]/i;
 const QUOTED_PRINTABLE_HEADER = /^[^:]*QUOTED-PRINTABLE/i;
+const LINE_END = /\r{0,2}\n|[\r\u0085\u2028\u2029]/;
+/** A spreadsheet formula writes the whole card on one line, with these characters in place of line ends. */
+const ESCAPED_LINE_END = /(?:\\r)?\\n/;
 
 /** A card from an indented template has the same margin on every line after BEGIN, which is not folding. */
 function removeMargin(lines: string[]): string[] {
@@ -48,7 +51,7 @@ function parseLine(line: string) {
 
 /** Returns the properties of the first card in `vCard`, which must start with its BEGIN line. */
 export function parseVCardProperties(vCard: string): VCardProperty[] {
-  const lines = vCard.split(/\r{0,2}\n|[\r\u0085\u2028\u2029]/).slice(1);
+  const lines = vCard.split(LINE_END.test(vCard.trimEnd()) ? LINE_END : ESCAPED_LINE_END).slice(1);
   const allProperties = unfoldLines(removeMargin(lines)).map(parseLine);
   const endIndex = allProperties.findIndex(({ name }) => name === 'END' || name === 'BEGIN');
   const properties = endIndex < 0 ? allProperties : allProperties.slice(0, endIndex);

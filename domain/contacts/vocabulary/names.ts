@@ -27,6 +27,9 @@ export const NAME_PARTICLES = new Set(
     al el bin bint ben ibn abu abou st`),
 );
 
+/** Compared as printed, because a folded "Ó" equals the initial "O.". */
+export const GAELIC_PARTICLES = new Set(splitTerms('Ó Ní Uí Mac Mc'));
+
 /** Common second halves of Spanish and Portuguese given names. */
 export const IBERIAN_MIDDLE_NAMES = new Set(
   splitTerms(`

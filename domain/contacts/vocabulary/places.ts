@@ -89,6 +89,15 @@ export const ADDRESS_STYLE_PATTERNS = {
   US: /\b(suite|ave|blvd)\b.*\p{L} \d{5}\b/iu,
 };
 
+/** Registers and legal forms of one country. A GmbH is German if its postal code has five digits. */
+export const REGISTRATION_PATTERNS = {
+  TR: /\bMersis\b|\bLtd\.? ?Şt[iİ]|\bA\.Ş/i,
+  DE: /\b(HR[AB] \d|Amtsgericht\b)|\bGmbH\b(.*[^\d ])? \d{5} \p{Lu}\p{Ll}{3}/u,
+  FR: /\bSIRE[NT]\b/,
+  IT: /\b(P\. ?|Partita )IVA\b/i,
+  PL: /\b(NIP|REGON|KRS):? \d|\bz o\. ?o\./,
+};
+
 export const hasStreetTerm = createTermMatcher(`
   street st road rd avenue ave av boulevard blvd lane drive way suite floor building box *strasse *str *weg *platz *allee
   *gasse postfach mah mahallesi cad caddesi cd sok sokak sk bulvari blv kat rue via viale piazza calle avenida rua ul`);
