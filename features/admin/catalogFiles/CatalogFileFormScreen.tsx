@@ -46,7 +46,7 @@ function CatalogFileForm({ catalogFileId: id, mode, event, file }: CatalogFileFo
       onSave={saveFile}
     >
       <DetailItem label={t('stand.event')}>{event.name}</DetailItem>
-      <PdfField form={form} baseUrl={baseValues.fileUrl} />
+      <PdfField form={form} />
       <FormTextField form={form} name="title" label={t('admin.catalogFiles.fileTitle')} />
       <FormControl
         form={form}

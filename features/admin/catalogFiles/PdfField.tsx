@@ -30,7 +30,7 @@ function suggestTitle(fileName: string): string {
   return fileName.replace(/\.pdf$/i, '').replaceAll('_', ' ');
 }
 
-export function PdfField({ form, baseUrl }: { form: SchemaForm<CatalogFileValues>; baseUrl: string }) {
+export function PdfField({ form }: { form: SchemaForm<CatalogFileValues> }) {
   const { t, i18n } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: 'fileUrl' });
   const { value: url, onChange: setUrl } = field;
@@ -43,7 +43,7 @@ export function PdfField({ form, baseUrl }: { form: SchemaForm<CatalogFileValues
     setUrl(importedUrl);
   }
 
-  const { importFile, isImporting, importError } = useFileImport(PDF_FILE_KIND, { url, baseUrl }, setFile);
+  const { importFile, isImporting, importError } = useFileImport(PDF_FILE_KIND, setFile);
   return (
     <Field
       label={t('admin.catalogFiles.file')}

@@ -13,7 +13,7 @@ export interface FileKind {
   storeFile: (mediaFiles: MediaFiles, sourceUri: string) => Promise<string>;
 }
 
-export interface MediaUrls {
+interface MediaUrls {
   /** The form's current value. */
   url: string;
   /** The value that editing started from. */
@@ -27,15 +27,8 @@ export function listPickedMediaIds({ url, baseUrl }: MediaUrls): string[] {
 }
 
 /** Picks a file, checks its size and type by the server's limits, and stores it for a queued upload. */
-export function useFileImport(kind: FileKind, urls: MediaUrls, onImported: (url: string, file: PickedFile) => void) {
-  const { mediaFiles, engine } = useWorkspace();
-
-  /** A write that is being edited keeps its file, because the user may still retry it. */
-  function discardPickedFile(): void {
-    const queuedMediaIds = engine.queue.writes.get().flatMap((write) => write.mediaIds);
-    for (const mediaId of listPickedMediaIds(urls))
-      if (!queuedMediaIds.includes(mediaId)) mediaFiles.remove(mediaId).catch(console.error);
-  }
+export function useFileImport(kind: FileKind, onImported: (url: string, file: PickedFile) => void) {
+  const { mediaFiles } = useWorkspace();
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
@@ -44,14 +37,12 @@ export function useFileImport(kind: FileKind, urls: MediaUrls, onImported: (url:
       if (file.sizeBytes > kind.maxMegabytes * BYTES_PER_MEGABYTE)
         throw new Refusal(413, 'file_too_large', { values: { megabytes: kind.maxMegabytes } });
       const mediaId = await kind.storeFile(mediaFiles, file.uri);
-      discardPickedFile();
       onImported(getMediaUrl(mediaId), file);
     },
   });
 
   return {
     importFile: () => mutate(),
-    discardPickedFile,
     isImporting: isPending,
     importError: error ? formatRefusal(describeError(error)) : undefined,
   };

@@ -42,11 +42,7 @@ export function LetterheadScreen() {
       <Text variant="small" color="caption">
         {t('admin.letterhead.introduction')}
       </Text>
-      <FormControl
-        form={form}
-        name="logoUrl"
-        render={(props) => <LogoField baseUrl={baseValues.logoUrl} {...props} />}
-      />
+      <FormControl form={form} name="logoUrl" render={(props) => <LogoField {...props} />} />
       <FormTextField form={form} name="name" next="address" label={t('admin.letterhead.name')} autoCapitalize="words" />
       <FormTextField multiline form={form} name="address" label={t('admin.letterhead.address')} />
       <Columns>

@@ -49,19 +49,13 @@ function LogoImage({ url }: { url: string }) {
 
 interface LogoFieldProps {
   value: string;
-  baseUrl: string;
   onChange: (url: string) => void;
   error?: string;
 }
 
-export function LogoField({ value: url, baseUrl, onChange, error }: LogoFieldProps) {
+export function LogoField({ value: url, onChange, error }: LogoFieldProps) {
   const { t } = useTranslation();
-  const fileImport = useFileImport(LOGO_FILE_KIND, { url, baseUrl }, onChange);
-
-  function removeLogo() {
-    fileImport.discardPickedFile();
-    onChange('');
-  }
+  const fileImport = useFileImport(LOGO_FILE_KIND, onChange);
 
   return (
     <Field
@@ -80,7 +74,7 @@ export function LogoField({ value: url, baseUrl, onChange, error }: LogoFieldPro
             isBusy={fileImport.isImporting}
             onPress={fileImport.importFile}
           />
-          {url !== '' && <Button variant="dangerLink" label={t('admin.remove')} onPress={removeLogo} />}
+          {url !== '' && <Button variant="dangerLink" label={t('admin.remove')} onPress={() => onChange('')} />}
         </Row>
       </Stack>
     </Field>
