@@ -95,6 +95,21 @@ test('a replaced file is fetched again and its previous copy is deleted', async 
   await expectPdfText(device, 'New prices');
 });
 
+test('a replaced file stays readable until its replacement is stored', async ({ openDevice, server }) => {
+  const admin = await server.signIn('admin');
+  const { id } = await createCatalogFile(admin, 'Prices');
+  const device = await openDevice('staff');
+  await openCatalogFile(device, 'Prices');
+  await expectPdfText(device, 'Prices');
+
+  const replacement = await uploadPdf(admin, await buildPdf('New edition'));
+  await device.page.route(server.url + replacement.fileUrl, (route) => route.abort());
+  await admin.update(`/catalog-files/${id}`, replacement);
+  await device.tap('Open previous version');
+  await expectPdfText(device, 'Prices');
+  await expect(device.getText(/^This is the previous version/)).toBeVisible();
+});
+
 test('Prepare for the fair reports ready only when every file is stored', async ({ openDevice, server }) => {
   const admin = await server.signIn('admin');
   const uploadImage = async () => (await admin.upload('/media', await readFile('assets/mark.png'))).body.url;

@@ -1,15 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '@/components/layout';
-import { Button, EmptyState, LoadingState, ProgressBar, showToast, Stack } from '@/components/ui';
+import { Button, EmptyState, LoadingState, Notice, ProgressBar, showToast, Stack } from '@/components/ui';
 import { isAdministrator } from '@/domain/access/permissions';
 import type { CatalogFile } from '@/domain/catalogFiles/schema';
 import { MissingRecordScreen, Screen } from '@/features/shell';
 import { useActor, useObservable, useRecord, useStackNavigation, useWorkspace } from '@/hooks';
 import { shareFile } from '@/services/files/shareFile';
+import type { StoredFile } from '@/services/files/types';
 import type { ScreenProps } from '@/types/navigation';
 import { PdfViewer } from '../pdfViewer/PdfViewer';
-import { loadOfflineCopy } from './offlineCopies';
+import { findPreviousCopy, loadOfflineCopy } from './offlineCopies';
 import { useFileStatus } from './useFileStatus';
 
 function DownloadProgress({ file }: { file: CatalogFile }) {
@@ -58,8 +60,22 @@ function ShareButton({ title, uri }: { title: string; uri: string }) {
   return <HeaderButton icon="share-line" label={t('catalog.file.share')} onPress={() => !isPending && mutate()} />;
 }
 
-function CatalogFileView({ file }: { file: CatalogFile }) {
+function PreviousCopyButton({ file, onOpen }: { file: CatalogFile; onOpen: (copy: StoredFile) => void }) {
+  const { t } = useTranslation();
   const workspace = useWorkspace();
+  const { data: copy } = useQuery({
+    queryKey: ['previousCatalogFile', file.fileUrl],
+    queryFn: () => findPreviousCopy(workspace, file),
+    gcTime: 0,
+  });
+  return copy && <Button variant="link" label={t('catalog.file.openPrevious')} onPress={() => onOpen(copy)} />;
+}
+
+function CatalogFileView({ file }: { file: CatalogFile }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { isStored } = useFileStatus(file);
+  const [previousCopy, setPreviousCopy] = useState<StoredFile>();
   // The query's signal is not used, so the download continues after the user leaves the screen.
   const {
     data: storedFile,
@@ -70,11 +86,23 @@ function CatalogFileView({ file }: { file: CatalogFile }) {
     queryFn: () => loadOfflineCopy(workspace, file),
     gcTime: 0,
   });
+  // A download in the background can succeed after the query has failed, and deletes the previous copy.
+  useEffect(() => {
+    if (isStored) void refetch({ cancelRefetch: false });
+  }, [isStored, refetch]);
 
+  if (!storedFile && previousCopy) {
+    return (
+      <Screen title={file.title} layout="fill" footer={<Notice tone="warning" message={t('catalog.file.outdated')} />}>
+        <PdfViewer key={previousCopy.path} file={previousCopy} title={file.title} />
+      </Screen>
+    );
+  }
   if (!storedFile) {
     return (
       <Screen title={file.title}>
         {isError ? <DownloadFailure onRetry={refetch} /> : <DownloadProgress file={file} />}
+        <PreviousCopyButton file={file} onOpen={setPreviousCopy} />
       </Screen>
     );
   }
@@ -91,7 +119,7 @@ export function CatalogFileScreen({ route }: ScreenProps<'CatalogFile'>) {
   const file = useRecord('catalogFiles', route.params.catalogFileId);
   const isAvailable = file && (file.active || isAdministrator(actor));
   return isAvailable ? (
-    <CatalogFileView file={file} />
+    <CatalogFileView key={file.fileUrl} file={file} />
   ) : (
     <MissingRecordScreen title={t('catalog.sections.materials')} />
   );

@@ -33,15 +33,38 @@ export async function removeOfflineCopy({ account, mediaFiles }: Workspace, file
   await createAccountStorage(account).remove(MARKER_KEY_PREFIX + file.id);
 }
 
-/** Deletes the copies that are not among `currentFiles`, and downloads the replacement of each replaced one. */
+/** Returns the marker of each of `files` that was replaced after its last download. */
+async function listOutdatedMarkers({ account }: Workspace, files: CatalogFile[]) {
+  const { documents: markers } = await readDocuments(createAccountStorage(account), MARKER_KEY_PREFIX, markerSchema);
+  return markers.filter((marker) => files.some((file) => file.id === marker.id && file.fileUrl !== marker.fileUrl));
+}
+
+/** Returns the stored copy of an earlier version of `file`, or null. */
+export async function findPreviousCopy(workspace: Workspace, file: CatalogFile): Promise<StoredFile | null> {
+  const { mediaFiles } = workspace;
+  const [marker] = await listOutdatedMarkers(workspace, [file]);
+  return marker && (await mediaFiles.isStored(marker.fileUrl)) ? mediaFiles.loadDocument(marker.fileUrl) : null;
+}
+
+/**
+ * Deletes the copies that are not among `currentFiles`, and downloads the replacement of each replaced one. A replaced
+ * copy stays until its replacement is stored, because a connection that syncs records may be too slow for a PDF.
+ */
 export async function refreshOfflineCopies(workspace: Workspace, currentFiles: CatalogFile[]): Promise<void> {
-  const { account, mediaFiles } = workspace;
-  for (const url of await mediaFiles.listDocumentUrls()) {
+  const { mediaFiles } = workspace;
+  const outdatedMarkers = await listOutdatedMarkers(workspace, currentFiles);
+
+  async function removeUnusedCopy(url: string): Promise<void> {
     if (!currentFiles.some((file) => file.fileUrl === url)) await mediaFiles.removeDocument(url);
   }
-  const { documents: markers } = await readDocuments(createAccountStorage(account), MARKER_KEY_PREFIX, markerSchema);
+
+  for (const url of await mediaFiles.listDocumentUrls()) {
+    if (!outdatedMarkers.some((marker) => marker.fileUrl === url)) await removeUnusedCopy(url);
+  }
   for (const file of currentFiles) {
-    const isReplaced = markers.some((marker) => marker.id === file.id && marker.fileUrl !== file.fileUrl);
-    if (isReplaced) await loadOfflineCopy(workspace, file).catch(ignoreRequestError);
+    const marker = outdatedMarkers.find(({ id }) => id === file.id);
+    if (!marker) continue;
+    const replacement = await loadOfflineCopy(workspace, file).catch(ignoreRequestError);
+    if (replacement) await removeUnusedCopy(marker.fileUrl);
   }
 }
