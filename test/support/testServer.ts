@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
 import { attachOpenIdProvider, buildDevServer } from '@/dev/devServer';
 import { createApiClient } from './apiClient';
-import { createTestDatabase } from './database';
+import { createTestDatabase, runSql } from './database';
 import { createMailbox } from './mailbox';
 
 function createAdjustableClock() {
@@ -18,9 +18,11 @@ export async function startTestServer({
   sample = 'fair',
   hasOpenIdProvider = false,
   overrides = {},
+  databaseSql = undefined,
   ...serverOptions
 } = {}) {
   const database = storeKind === 'postgres' ? await createTestDatabase() : undefined;
+  if (databaseSql) await runSql(database.url, databaseSql);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'standbook-media-'));
   const clock = createAdjustableClock();
   const mailbox = createMailbox();
