@@ -28,7 +28,15 @@ export function ScreenHeader({ title, onBack, actions, chip }: ScreenHeaderProps
       <View style={styles.content}>
         <Row gap="none" style={styles.titleRow}>
           {onBack && <HeaderButton icon="arrow-left-line" label={t('common.back')} onPress={onBack} />}
-          <Text role="heading" variant="title" color="onHeader" numberOfLines={2} maxScale={1.1} style={styles.title}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            color="onHeader"
+            numberOfLines={2}
+            maxScale={1.1}
+            style={styles.title}
+          >
             {title}
           </Text>
           {actions}

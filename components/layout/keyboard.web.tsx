@@ -5,7 +5,8 @@ export { Fragment as KeyboardProvider } from 'react';
 export { View as KeyboardFooter, View as KeyboardPaddingView } from 'react-native';
 
 export function KeyboardScrollView({ bottomOffset, ...props }: ScrollViewProps & { bottomOffset: number }) {
-  return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
+  // Focusable, so that a screen without controls can be scrolled from the keyboard.
+  return <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" {...props} />;
 }
 
 export function useKeyboardHeight(): number {

@@ -20,7 +20,7 @@ export function ActionTiles({ actions }: { actions: TileAction[] }) {
       {actions.map(({ icon, label, onPress }) => (
         <Card key={label} onPress={onPress} style={hasLargeText ? styles.wideTile : styles.tile}>
           <IconBox icon={icon} />
-          <Text variant="label" align="center">
+          <Text variant="label" align={hasLargeText ? 'left' : 'center'}>
             {label}
           </Text>
         </Card>

@@ -39,7 +39,7 @@ export function BottomSheet({ title, onClose, children, header, footer }: Bottom
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: insets.bottom + spacing.md }]}>
           <Row justify="space-between" style={styles.titleRow}>
-            <Text role="heading" variant="title" maxScale={1.4}>
+            <Text role="heading" aria-level={2} variant="title" maxScale={1.4}>
               {title}
             </Text>
             <IconButton icon="close-line" label={t('common.close')} onPress={onClose} />

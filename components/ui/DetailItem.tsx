@@ -6,7 +6,7 @@ import { Text } from './Text';
 export function DetailItem({ label, children }: { label: string; children: ReactNode }) {
   if (!children) return null;
   return (
-    <Stack gap="xs" role="group" aria-label={label}>
+    <Stack gap="xs" role="group" aria-label={label} style={{ maxWidth: '100%' }}>
       <Text variant="caption" color="caption">
         {label}
       </Text>

@@ -19,7 +19,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
   return (
     <Stack align="center" style={styles.container}>
       <IconBox icon={icon} tone={tone} size={56} />
-      <Text role="heading" variant="heading" align="center">
+      <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>
       {Boolean(message) && (

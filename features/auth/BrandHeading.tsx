@@ -9,7 +9,7 @@ export function BrandHeading({ subtitle }: { subtitle: string }) {
       <Stack align="center" justify="center" style={useStyles().logo}>
         <Icon name="contacts-book-2-fill" size={36} color="onPrimary" />
       </Stack>
-      <Text role="heading" variant="display" color="primary" maxScale={1.5}>
+      <Text role="heading" aria-level={1} variant="display" color="primary" maxScale={1.5}>
         {t('common.appName')}
       </Text>
       <Text color="secondaryText">{subtitle}</Text>

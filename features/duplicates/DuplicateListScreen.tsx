@@ -13,10 +13,10 @@ function PersonSummary({ person }: { person: Person }) {
   return (
     <Stack gap="none">
       <Text variant="heading">{getFullName(person)}</Text>
-      <Text variant="caption" color="caption" numberOfLines={2}>
+      <Text variant="caption" color="caption">
         {person.company}
       </Text>
-      <Text variant="caption" color="caption" numberOfLines={1}>
+      <Text variant="caption" color="caption">
         {person.email ?? formatPhone(person.phone ?? '')}
       </Text>
     </Stack>

@@ -35,7 +35,7 @@ export function MemberListScreen({ route, navigation }: ScreenProps<'AdminEventM
     <>
       <SearchField placeholder={t('admin.members.searchPlaceholder')} value={query} onChange={setQuery} />
       <Row justify="space-between" style={styles.summary}>
-        <Text variant="caption" color="caption" numberOfLines={1}>
+        <Text variant="caption" color="caption">
           {`${t('admin.members.count', { count: memberCount })} · ${event.name}`}
         </Text>
         <SyncBadge state={syncState} />

@@ -25,5 +25,7 @@ export function ViewerFrame({ ref, title, onMessage, onFailure }: ViewerFramePro
     if (!iframeRef.current?.contentDocument) onFailure();
   }
 
-  return <iframe ref={iframeRef} title={title} src={PAGE_URL} style={{ flex: 1, border: 0 }} onLoad={handleLoad} />;
+  // A frame whose color scheme differs from that of its document gets an opaque white background.
+  const style = { flex: 1, border: 0, colorScheme: 'light' };
+  return <iframe ref={iframeRef} title={title} src={PAGE_URL} style={style} onLoad={handleLoad} />;
 }

@@ -6,6 +6,8 @@ import type { Bar } from './useBars';
 const ColumnDrawing = lazy(() => import('./ColumnDrawing'));
 
 const CHART_HEIGHT = 148;
+/** In a browser, the chart library's own touchables would be unlabelled tab stops. */
+const UNFOCUSABLE_PROPS = { inert: true };
 const MIN_COLUMN_WIDTH = 24;
 const DIGIT_WIDTH = 7;
 
@@ -27,7 +29,7 @@ export function ColumnChart({ bars }: { bars: Bar[] }) {
             onPress={bar.openList}
           />
         ))}
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
+        <View aria-hidden {...UNFOCUSABLE_PROPS} style={[StyleSheet.absoluteFill, styles.drawing]}>
           <Suspense>
             {availableWidth > 0 && <ColumnDrawing bars={bars} columnWidth={columnWidth} height={CHART_HEIGHT} />}
           </Suspense>
