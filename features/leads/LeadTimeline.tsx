@@ -31,14 +31,14 @@ function ConversationEntry({ conversation: { id, type, createdAt, userId, standI
 }
 
 function QuotationEntry({ quotation }: { quotation: Quotation }) {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
   const navigation = useStackNavigation();
   const { id, number, total, currency, createdAt } = quotation;
   return (
     <ListRow
       testID={ENTRY_TEST_ID}
-      title={t('leads.quotationEntry', { number })}
+      title={number}
       details={[formatDayAndTime(createdAt), formatMoney(total, currency, i18n.language)]}
       leading={<IconBox icon="file-list-3-line" />}
       badges={<QuotationBadges quotation={quotation} />}
