@@ -56,6 +56,13 @@ export class LocalRecords implements LocalReader {
     };
   }
 
+  /** Returns the user's events without the effect of queued writes, which the server may never accept. */
+  listConfirmedEventIds(): string[] {
+    const listEventIds = () => this.getActor().eventIds;
+    const hasQueuedChange = this.find('events').some(({ id }) => this.getSyncState('events', id) !== 'synced');
+    return hasQueuedChange ? this.readBeforeWrite(0, listEventIds) : listEventIds();
+  }
+
   getSyncState(collection: CollectionName, id: string): SyncState {
     return this.overlay.getSyncState(collection, id);
   }

@@ -30,7 +30,7 @@ export class Puller {
     const { records, connection, storageLock } = this.context;
     if (connection.state.get() === 'offline' && !(await connection.checkHealth())) return;
     if (!(await this.pullScope(COMPANY_SCOPE))) return;
-    const { eventIds } = records.getActor();
+    const eventIds = records.listConfirmedEventIds();
     await storageLock.runExclusive(() => this.removeEventsExcept(eventIds));
 
     const outdatedEventIds = eventIds.filter((eventId) => this.isOutdated(eventId));
