@@ -5,6 +5,7 @@ import type { CollectionName, RecordTypes } from '@/domain/records/collections';
 import type { FilterOf } from '@/domain/records/query';
 import { getRecord, runReading } from '@/domain/records/reading';
 import type { LocalReader } from '@/sync/localRecords';
+import { shareStructure } from './shareStructure';
 import { useWorkspace } from './useWorkspace';
 
 export const RECORDS_QUERY_KEY = 'records';
@@ -16,6 +17,12 @@ function getSelectorId(selector: unknown): number {
   const selectorId = selectorIds.get(selector) ?? selectorIds.size;
   selectorIds.set(selector, selectorId);
   return selectorId;
+}
+
+function shareResult(previous: unknown, next: unknown): unknown {
+  const [previousData, nextData] = [previous, next] as ({ result: unknown } | undefined)[];
+  const result = shareStructure(previousData?.result, nextData?.result);
+  return previousData && result === previousData.result ? previousData : { result };
 }
 
 /**
@@ -34,6 +41,7 @@ export function useRecordSelector<Parameters extends unknown[], Result>(
     queryKey,
     queryFn: readResult,
     initialData: readResult,
+    structuralSharing: shareResult,
     staleTime: Infinity,
     gcTime: 0,
     throwOnError: true,
@@ -82,5 +90,5 @@ export function usePaging(criteria: unknown) {
   const criteriaKey = JSON.stringify(criteria);
   const [state, setState] = useState({ criteriaKey, limit: PAGE_SIZE });
   const limit = state.criteriaKey === criteriaKey ? state.limit : PAGE_SIZE;
-  return { limit, loadMore: () => setState({ criteriaKey, limit: limit + PAGE_SIZE }) };
+  return { criteriaKey, limit, loadMore: () => setState({ criteriaKey, limit: limit + PAGE_SIZE }) };
 }

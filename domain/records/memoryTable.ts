@@ -1,6 +1,23 @@
-import type { Identified } from './query';
+import { countLeadingMatches } from './binarySearch';
+import type { Identified, Scalar } from './query';
 
 export type Row = Identified & Record<string, unknown>;
+
+export interface Equality {
+  field: string;
+  equals: Scalar;
+}
+
+/** The rows that satisfy `equalities`, in ascending order of `field`. */
+interface SortedIndex {
+  field: string;
+  equalities: Equality[];
+  rows: Row[];
+}
+
+function matchesEqualities(row: Row, equalities: Equality[]): boolean {
+  return equalities.every(({ field, equals }) => row[field] === equals);
+}
 
 /** Ascending by `field` with nulls last, then by id, as PostgreSQL orders under the "C" collation. */
 export function compareRows(field: string, left: Row, right: Row): number {
@@ -12,14 +29,7 @@ export function compareRows(field: string, left: Row, right: Row): number {
 }
 
 function findSortedIndex(rows: Row[], field: string, row: Row): number {
-  let low = 0;
-  let high = rows.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (compareRows(field, rows[middle] as Row, row) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return countLeadingMatches(rows, (other) => compareRows(field, other, row) < 0);
 }
 
 function addToHashIndex(index: Map<unknown, Set<Row>>, field: string, row: Row): void {
@@ -34,7 +44,11 @@ const EMPTY_BUCKET: ReadonlySet<Row> = new Set();
 export class MemoryTable {
   private readonly rowsById = new Map<string, Row>();
   private readonly hashIndexes = new Map<string, Map<unknown, Set<Row>>>();
-  private readonly sortedIndexes = new Map<string, Row[]>();
+  private readonly sortedIndexes = new Map<string, SortedIndex>();
+
+  get size(): number {
+    return this.rowsById.size;
+  }
 
   get(id: string): Row | undefined {
     return this.rowsById.get(id);
@@ -58,20 +72,27 @@ export class MemoryTable {
     return index.get(value) ?? EMPTY_BUCKET;
   }
 
-  listSorted(field: string): readonly Row[] {
-    let rows = this.sortedIndexes.get(field);
-    if (!rows) {
-      rows = this.listRows().sort((left, right) => compareRows(field, left, right));
-      this.sortedIndexes.set(field, rows);
+  /** Each combination of arguments gets an index, so `equalities` must come from a small set, such as the stages. */
+  listSorted(field: string, equalities: Equality[] = []): readonly Row[] {
+    const key = JSON.stringify([field, equalities]);
+    let index = this.sortedIndexes.get(key);
+    if (!index) {
+      const rows =
+        equalities.length > 0
+          ? this.listSorted(field).filter((row) => matchesEqualities(row, equalities))
+          : this.listRows().sort((left, right) => compareRows(field, left, right));
+      index = { field, equalities, rows };
+      this.sortedIndexes.set(key, index);
     }
-    return rows;
+    return index.rows;
   }
 
   put(row: Row): void {
     this.remove(row.id);
     this.rowsById.set(row.id, row);
     for (const [field, index] of this.hashIndexes) addToHashIndex(index, field, row);
-    for (const [field, rows] of this.sortedIndexes) rows.splice(findSortedIndex(rows, field, row), 0, row);
+    for (const { field, equalities, rows } of this.sortedIndexes.values())
+      if (matchesEqualities(row, equalities)) rows.splice(findSortedIndex(rows, field, row), 0, row);
   }
 
   remove(id: string): void {
@@ -79,6 +100,7 @@ export class MemoryTable {
     if (!row) return;
     this.rowsById.delete(id);
     for (const [field, index] of this.hashIndexes) index.get(row[field])?.delete(row);
-    for (const [field, rows] of this.sortedIndexes) rows.splice(findSortedIndex(rows, field, row), 1);
+    for (const { field, equalities, rows } of this.sortedIndexes.values())
+      if (matchesEqualities(row, equalities)) rows.splice(findSortedIndex(rows, field, row), 1);
   }
 }

@@ -1,5 +1,5 @@
-import { compareRows, MemoryTable, type Row } from './memoryTable';
-import type { Collections, Condition, Filter, FilterOf, Identified } from './query';
+import { compareRows, MemoryTable, type Equality, type Row } from './memoryTable';
+import type { Collections, Condition, Filter, FilterOf, Identified, Join } from './query';
 
 /** Up to this many candidates are sorted directly; more are read from the sorted index, which can stop early. */
 const MAX_DIRECT_SORT_SIZE = 500;
@@ -11,6 +11,32 @@ export interface TableReader<Types extends Collections<Types>> {
   find<Name extends keyof Types & string>(collection: Name, filter?: FilterOf<Types[Name]>): Types[Name][];
 }
 
+interface QueryPlan {
+  /** A superset of the matches, in ascending order. */
+  candidates: readonly Row[];
+  /** What the chosen index leaves to check for each candidate. */
+  conditions: Condition[];
+}
+
+const isEquality = (condition: Condition): condition is Equality => 'equals' in condition;
+
+function planQuery(table: MemoryTable, { where = [], orderBy }: Filter): QueryPlan {
+  const findBucket = ({ field, equals }: Equality) => table.findByField(field, equals);
+  // A device holds one event in memory, so the `eventId` of a list usually excludes nothing.
+  const conditions = where.filter((condition) => !isEquality(condition) || findBucket(condition).size < table.size);
+  const equalities = conditions.filter(isEquality);
+  const [mostSelective] = [...equalities].sort((left, right) => findBucket(left).size - findBucket(right).size);
+  const bucket = mostSelective && findBucket(mostSelective);
+
+  if (orderBy && (!bucket || bucket.size > MAX_DIRECT_SORT_SIZE)) {
+    const candidates = table.listSorted(orderBy.field, equalities);
+    return { candidates, conditions: conditions.filter((condition) => !isEquality(condition)) };
+  }
+  const candidates = bucket ? [...bucket] : table.listRows();
+  if (orderBy) candidates.sort((left, right) => compareRows(orderBy.field, left, right));
+  return { candidates, conditions: conditions.filter((condition) => condition !== mostSelective) };
+}
+
 /** In-memory collections, used by the device and by the development server. Records are immutable. */
 export class MemoryTables<Types extends Collections<Types>> implements TableReader<Types> {
   private readonly tables = new Map<string, MemoryTable>();
@@ -20,9 +46,9 @@ export class MemoryTables<Types extends Collections<Types>> implements TableRead
   }
 
   find<Name extends keyof Types & string>(collection: Name, filter: FilterOf<Types[Name]> = {}): Types[Name][] {
-    const { where = [], orderBy, offset = 0, limit = Infinity } = filter;
-    const candidates = this.listCandidates(this.getTable(collection), filter);
-    const isMatch = this.compileConditions(where);
+    const { orderBy, offset = 0, limit = Infinity } = filter;
+    const { candidates, conditions } = planQuery(this.getTable(collection), filter);
+    const isMatch = this.compileConditions(conditions);
     const isDescending = orderBy?.direction === 'desc';
     const matches: Identified[] = [];
     for (let index = 0; index < candidates.length && matches.length < offset + limit; index++) {
@@ -50,25 +76,16 @@ export class MemoryTables<Types extends Collections<Types>> implements TableRead
     return table;
   }
 
-  /** Returns a superset of the matches in ascending order, narrowed by the most selective equality. */
-  private listCandidates(table: MemoryTable, { where = [], orderBy }: Filter): readonly Row[] {
-    const [smallestBucket] = where
-      .flatMap((condition) => ('equals' in condition ? [table.findByField(condition.field, condition.equals)] : []))
-      .sort((left, right) => left.size - right.size);
-    if (!orderBy) return smallestBucket ? [...smallestBucket] : table.listRows();
-    if (!smallestBucket || smallestBucket.size > MAX_DIRECT_SORT_SIZE) return table.listSorted(orderBy.field);
-    return [...smallestBucket].sort((left, right) => compareRows(orderBy.field, left, right));
-  }
-
   private compileConditions(conditions: Condition[]): Predicate {
-    const predicates = conditions.map((condition) => this.compileCondition(condition));
-    return (row) => predicates.every((isMatch) => isMatch(row));
+    const [first = () => true, ...others] = conditions.map((condition) => this.compileCondition(condition));
+    // Chained once here, because `every` and `some` would allocate a closure for each row.
+    return others.reduce((left, right) => (row) => left(row) && right(row), first);
   }
 
   private compileCondition(condition: Condition): Predicate {
     if ('anyOf' in condition) {
-      const predicates = condition.anyOf.map((alternative) => this.compileCondition(alternative));
-      return (row) => predicates.some((isMatch) => isMatch(row));
+      const [first = () => false, ...others] = condition.anyOf.map((alternative) => this.compileCondition(alternative));
+      return others.reduce((left, right) => (row) => left(row) || right(row), first);
     }
     const { field } = condition;
     if ('equals' in condition) return (row) => row[field] === condition.equals;
@@ -80,8 +97,17 @@ export class MemoryTables<Types extends Collections<Types>> implements TableRead
       const values = new Set<unknown>(condition.oneOf);
       return (row) => values.has(row[field]);
     }
-    const joinedTable = this.getTable(condition.joins.collection);
-    const isJoinedMatch = this.compileConditions(condition.joins.where);
-    return (row) => [...joinedTable.findByField(condition.joins.field, row[field])].some(isJoinedMatch);
+    return this.compileJoin(field, condition.joins);
+  }
+
+  private compileJoin(field: string, join: Join): Predicate {
+    const joinedTable = this.getTable(join.collection);
+    const isJoinedMatch = this.compileConditions(join.where);
+    if (join.field !== 'id') return (row) => [...joinedTable.findByField(join.field, row[field])].some(isJoinedMatch);
+    // A search joins every row to its person, so this path allocates nothing.
+    return (row) => {
+      const joinedRow = joinedTable.get(row[field] as string);
+      return joinedRow !== undefined && isJoinedMatch(joinedRow);
+    };
   }
 }

@@ -3,6 +3,7 @@ import { buildConversationFilter, type ConversationCriteria } from '@/domain/con
 import type { Conversation } from '@/domain/conversations/schema';
 import { findLead } from '@/domain/leads/leadRecord';
 import type { Person } from '@/domain/people/schema';
+import { countLeadingMatches } from '@/domain/records/binarySearch';
 import { runReading } from '@/domain/records/reading';
 import type { LocalReader } from '@/sync/localRecords';
 import type { SyncState } from '@/sync/overlay';
@@ -54,7 +55,7 @@ export function selectConversationList(
   conversations.slice(0, limit).forEach((conversation, index) => {
     if (index === dayEndIndex) {
       const dayStart = dayjs(conversation.createdAt).startOf('day').toISOString();
-      while ((conversations[dayEndIndex]?.createdAt ?? '') >= dayStart) dayEndIndex++;
+      dayEndIndex = countLeadingMatches(conversations, ({ createdAt }) => createdAt >= dayStart);
       items.push({ kind: 'day', id: dayStart, conversationCount: isSearch ? null : dayEndIndex - index });
     }
     items.push(selectConversationRow(records, conversation));

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { getFollowUpStatus, type FollowUp, type FollowUpStatus } from '@/domain/followUps/schema';
+import { countLeadingMatches } from '@/domain/records/binarySearch';
 import { matchFields } from '@/domain/records/query';
 import { useActor, useRecordSelector } from '@/hooks';
 import { subscribeToClock } from '@/i18n/useCurrentTime';
@@ -17,8 +18,7 @@ function selectOpenDueTimes(records: LocalReader, assigneeId?: string): string[]
 
 function countPassedTimes(sortedTimes: string[]): number {
   const now = readCurrentTime();
-  const firstFutureIndex = sortedTimes.findIndex((time) => time >= now);
-  return firstFutureIndex === -1 ? sortedTimes.length : firstFutureIndex;
+  return countLeadingMatches(sortedTimes, (time) => time < now);
 }
 
 /** The number of the user's overdue follow-ups in the selected event. */

@@ -20,12 +20,13 @@ function useCountedOptions<Value extends string>(
   options: Option<Value | undefined>[],
 ) {
   const { t } = useTranslation();
-  const counts = useRecordSelector(selectLeadCounts, criteria, field);
+  const values = options.map(({ value }) => value);
+  const counts = useRecordSelector(selectLeadCounts, criteria, field, values);
   if (!counts) return options;
-  return options.map(({ value, label }) => {
-    const total = value === undefined ? counts.total : (counts.byValue[value] ?? 0);
-    return { value, label: t('common.labelWithTotal', { label, total }) };
-  });
+  return options.map(({ value, label }, index) => ({
+    value,
+    label: t('common.labelWithTotal', { label, total: counts[index] }),
+  }));
 }
 
 export function StageFilter({ criteria, onChange }: FilterProps) {

@@ -31,24 +31,20 @@ export function selectLeadList(records: LocalReader, criteria: LeadCriteria, lim
   return leads.map((lead) => selectLeadRow(records, lead));
 }
 
-export interface LeadCounts {
-  total: number;
-  byValue: Record<string, number>;
-}
-
 /**
- * Counts the leads for each value of `field` under the other criteria. Returns null during a search, which stops at
- * one page.
+ * Counts the leads with each of `values` in `field` under the other criteria; undefined stands for any value. Returns
+ * null during a search, which stops at one page.
  */
 export function selectLeadCounts(
   records: LocalReader,
   criteria: LeadCriteria,
   field: 'stage' | 'ownerId',
-): LeadCounts | null {
+  values: (string | undefined)[],
+): number[] | null {
   if (criteria.q) return null;
-  const { where } = buildLeadFilter({ ...criteria, [field]: undefined }, records.getActor());
-  const leads = records.find('leads', { where });
-  const byValue: Record<string, number> = {};
-  for (const lead of leads) byValue[lead[field]] = (byValue[lead[field]] ?? 0) + 1;
-  return { total: leads.length, byValue };
+  const actor = records.getActor();
+  return values.map((value) => {
+    const { where } = buildLeadFilter({ ...criteria, [field]: value }, actor);
+    return records.find('leads', { where }).length;
+  });
 }
