@@ -1,7 +1,7 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { FailureScreen } from '@/components/layout';
-import { RECORDS_QUERY_KEY, useServerUrl, WorkspaceContext } from '@/hooks';
+import { subscribeToRecords, useServerUrl, WorkspaceContext } from '@/hooks';
 import { openWorkspace } from '@/services/workspace';
 import { endSession, useDeviceDispatch } from '@/store';
 import { createQueryClient } from './queryClient';
@@ -24,10 +24,7 @@ export function WorkspaceProvider({ userId, children }: { userId: string; childr
   });
 
   useLayoutEffect(
-    () =>
-      workspace?.engine.records.revision.subscribe(
-        () => void queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY] }),
-      ),
+    () => workspace && subscribeToRecords(queryClient, workspace.engine.records),
     [workspace, queryClient],
   );
 

@@ -1,14 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type Query, type QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Actor } from '@/domain/access/permissions';
 import type { CollectionName, RecordTypes } from '@/domain/records/collections';
+import type { TrackedResult } from '@/domain/records/memoryTables';
 import type { FilterOf } from '@/domain/records/query';
 import { getRecord, runReading } from '@/domain/records/reading';
-import type { LocalReader } from '@/sync/localRecords';
+import type { LocalReader, LocalRecords } from '@/sync/localRecords';
 import { shareStructure } from './shareStructure';
 import { useWorkspace } from './useWorkspace';
 
-export const RECORDS_QUERY_KEY = 'records';
+const RECORDS_QUERY_KEY = 'records';
 const PAGE_SIZE = 50;
 
 const selectorIds = new Map<unknown, number>();
@@ -19,10 +20,24 @@ function getSelectorId(selector: unknown): number {
   return selectorId;
 }
 
-function shareResult(previous: unknown, next: unknown): unknown {
-  const [previousData, nextData] = [previous, next] as ({ result: unknown } | undefined)[];
-  const result = shareStructure(previousData?.result, nextData?.result);
-  return previousData && result === previousData.result ? previousData : { result };
+function shareResult(previousData: unknown, nextData: unknown): TrackedResult {
+  const previous = previousData as TrackedResult | undefined;
+  const next = nextData as TrackedResult;
+  if (!previous) return next;
+  const result = shareStructure(previous.result, next.result);
+  const isUnchanged = result === previous.result && next.collections.join() === previous.collections.join();
+  return isUnchanged ? previous : { ...next, result };
+}
+
+/** Runs a selector again when a collection that it has read changes. Returns the function that unsubscribes. */
+export function subscribeToRecords(queryClient: QueryClient, { changedCollections }: LocalRecords): () => void {
+  // A run that has not delivered its result yet may have read other collections than the stored one.
+  const isAffected = ({ state }: Query) =>
+    state.fetchStatus !== 'idle' ||
+    (state.data as TrackedResult).collections.some((collection) => changedCollections.get().has(collection));
+  return changedCollections.subscribe(
+    () => void queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY], predicate: isAffected }),
+  );
 }
 
 /**
@@ -34,8 +49,7 @@ export function useRecordSelector<Parameters extends unknown[], Result>(
   ...parameters: Parameters
 ): Result {
   const { records } = useWorkspace().engine;
-  // Wrapped, because TanStack Query does not cache undefined.
-  const readResult = () => ({ result: selector(records, ...parameters) });
+  const readResult = () => records.trackReads(() => selector(records, ...parameters));
   const queryKey = [RECORDS_QUERY_KEY, getSelectorId(selector), parameters];
   return useQuery({
     queryKey,
@@ -86,9 +100,9 @@ export function useActor(): Actor {
 }
 
 /** The number of rows that a list reads. It grows by a page on `loadMore` and starts over when `criteria` change. */
-export function usePaging(criteria: unknown) {
+export function usePaging(criteria: unknown, pageSize = PAGE_SIZE) {
   const criteriaKey = JSON.stringify(criteria);
-  const [state, setState] = useState({ criteriaKey, limit: PAGE_SIZE });
-  const limit = state.criteriaKey === criteriaKey ? state.limit : PAGE_SIZE;
-  return { criteriaKey, limit, loadMore: () => setState({ criteriaKey, limit: limit + PAGE_SIZE }) };
+  const [state, setState] = useState({ criteriaKey, limit: pageSize });
+  const limit = state.criteriaKey === criteriaKey ? state.limit : pageSize;
+  return { criteriaKey, limit, loadMore: () => setState({ criteriaKey, limit: limit + pageSize }) };
 }

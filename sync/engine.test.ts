@@ -305,8 +305,8 @@ describe('pulling', () => {
   });
 
   it('does not notify readers when a poll finds nothing', async () => {
-    const revision = device.engine.records.revision.get();
+    const changedCollections = device.engine.records.changedCollections.get();
     await device.sync();
-    expect(device.engine.records.revision.get()).toBe(revision);
+    expect(device.engine.records.changedCollections.get()).toBe(changedCollections);
   });
 });

@@ -10,7 +10,7 @@ import {
   type RecordReader,
   type RecordTypes,
 } from '@/domain/records/collections';
-import { MemoryTables } from '@/domain/records/memoryTables';
+import { MemoryTables, type TrackedResult } from '@/domain/records/memoryTables';
 import { runReading } from '@/domain/records/reading';
 import { Observable } from './observable';
 import { Overlay, type SyncState } from './overlay';
@@ -30,8 +30,8 @@ function rejectGeneratedId(): never {
 
 /** What screens read: the company data and the selected event, with the queued writes applied on top. */
 export class LocalRecords implements LocalReader {
-  /** Increments whenever a read could return something else. */
-  readonly revision = new Observable(0);
+  /** Set anew whenever a read could return something else. */
+  readonly changedCollections = new Observable<ReadonlySet<string>>(new Set());
   private readonly tables = new MemoryTables<RecordTypes>();
   private readonly overlay = new Overlay(this.tables, (write) => this.runQueuedWrite(write));
   private writes: readonly QueuedWrite[] = [];
@@ -64,7 +64,13 @@ export class LocalRecords implements LocalReader {
   }
 
   getSyncState(collection: CollectionName, id: string): SyncState {
+    // The state changes only together with the record, so reading that lets `trackReads` see the dependency.
+    this.get(collection, id);
     return this.overlay.getSyncState(collection, id);
+  }
+
+  trackReads<Result>(read: () => Result): TrackedResult<Result> {
+    return this.tables.trackReads(read);
   }
 
   /** Computes the result of a command without applying it. Throws its `Refusal`. */
@@ -142,7 +148,7 @@ export class LocalRecords implements LocalReader {
 
   private publish(): void {
     this.reconcile(this.writes);
-    this.revision.set(this.revision.get() + 1);
+    this.changedCollections.set(this.tables.takeChangedCollections());
   }
 
   private runQueuedWrite(write: QueuedWrite): Change<CollectionName>[] {

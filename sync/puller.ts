@@ -9,6 +9,8 @@ import { isHistoryDiverged, type RestoreRecovery } from './restoreRecovery';
 const BACKGROUND_INTERVAL_MS = 60_000;
 /** A poll that the network dropped must not delay the next one for long. */
 const POLL_TIMEOUT_MS = 3000;
+/** Storing a page blocks taps, so pages are small unless the user is waiting for the first download. */
+const BACKGROUND_PAGE_SIZE = 200;
 const REPORTED_FAILURE_COUNT = 3;
 const PRUNE_INTERVAL_MS = 60 * 60_000;
 
@@ -80,8 +82,14 @@ export class Puller {
   /** The caller holds the storage lock. */
   private async prepareRequest(scope: string): Promise<{ request: HttpRequest; generation: number }> {
     await this.recovery.flagWritesWithoutCursor();
-    const { cursor, isResetting } = this.getState(scope);
-    const query = { scope, cursor: cursor ?? undefined, commits: await this.context.acceptedWrites.readLastCommitId() };
+    const { cursor, isResetting, syncedAt } = this.getState(scope);
+    const isAwaited = syncedAt === null && [COMPANY_SCOPE, this.context.records.eventId].includes(scope);
+    const query = {
+      scope,
+      limit: isAwaited ? undefined : String(BACKGROUND_PAGE_SIZE),
+      cursor: cursor ?? undefined,
+      commits: await this.context.acceptedWrites.readLastCommitId(),
+    };
     // A download, or a poll that may have failed only for being slow, gets the default timeout.
     const timeoutMs = isResetting || this.failureCountsByScope.get(scope) ? undefined : POLL_TIMEOUT_MS;
     return { request: { method: 'GET', path: '/changes', query, timeoutMs }, generation: this.recovery.generation };

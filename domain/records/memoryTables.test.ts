@@ -37,3 +37,16 @@ test('a filtered list equals a scan of all rows after each write', () => {
   };
   assert(property(array(writeArbitrary, { minLength: 5 }), checkWrites), { seed: 1, numRuns: 20 });
 });
+
+test('tracked reads include a joined collection', () => {
+  const tables = new MemoryTables();
+  const where = [{ field: 'personId', joins: { collection: 'people', field: 'id', where: [] } }];
+  expect(tables.trackReads(() => tables.find('leads', { where })).collections).toEqual(['leads', 'people']);
+});
+
+test('a changed collection is reported once', () => {
+  const tables = new MemoryTables();
+  tables.put('leads', buildLead(0));
+  expect([...tables.takeChangedCollections()]).toEqual(['leads']);
+  expect([...tables.takeChangedCollections()]).toEqual([]);
+});

@@ -11,6 +11,12 @@ export interface TableReader<Types extends Collections<Types>> {
   find<Name extends keyof Types & string>(collection: Name, filter?: FilterOf<Types[Name]>): Types[Name][];
 }
 
+/** `result` stays valid until one of `collections` changes. */
+export interface TrackedResult<Result = unknown> {
+  result: Result;
+  collections: string[];
+}
+
 interface QueryPlan {
   /** A superset of the matches, in ascending order. */
   candidates: readonly Row[];
@@ -40,6 +46,8 @@ function planQuery(table: MemoryTable, { where = [], orderBy }: Filter): QueryPl
 /** In-memory collections, used by the device and by the development server. Records are immutable. */
 export class MemoryTables<Types extends Collections<Types>> implements TableReader<Types> {
   private readonly tables = new Map<string, MemoryTable>();
+  private changedCollections = new Set<string>();
+  private readCollections: Set<string> | undefined;
 
   get<Name extends keyof Types & string>(collection: Name, id: string): Types[Name] | undefined {
     return this.getTable(collection).get(id) as Types[Name] | undefined;
@@ -60,17 +68,37 @@ export class MemoryTables<Types extends Collections<Types>> implements TableRead
 
   put(collection: keyof Types & string, record: Identified): void {
     this.getTable(collection).put(record as Row);
+    this.changedCollections.add(collection);
   }
 
   remove(collection: keyof Types & string, id: string): void {
     this.getTable(collection).remove(id);
+    this.changedCollections.add(collection);
   }
 
   clear(collection: keyof Types & string): void {
     this.tables.delete(collection);
+    this.changedCollections.add(collection);
+  }
+
+  /** Returns the collections that were written since the previous call. */
+  takeChangedCollections(): ReadonlySet<string> {
+    const collections = this.changedCollections;
+    this.changedCollections = new Set();
+    return collections;
+  }
+
+  trackReads<Result>(read: () => Result): TrackedResult<Result> {
+    const collections = (this.readCollections = new Set<string>());
+    try {
+      return { result: read(), collections: [...collections] };
+    } finally {
+      this.readCollections = undefined;
+    }
   }
 
   private getTable(collection: string): MemoryTable {
+    this.readCollections?.add(collection);
     const table = this.tables.get(collection) ?? new MemoryTable();
     this.tables.set(collection, table);
     return table;

@@ -29,7 +29,7 @@ export function useReminders(
       onPermissionChecked: (isGranted) => areRemindersBlocked.set(!isGranted),
     });
     const updateReminders = () => void scheduler.updateReminders().catch(console.error);
-    const sources = [engine.records.revision, engine.confirmed.isLoaded, engine.confirmed.scopeStates];
+    const sources = [engine.records.changedCollections, engine.confirmed.isLoaded, engine.confirmed.scopeStates];
     const unsubscribers = sources.map((source) => source.subscribe(updateReminders));
     // In the background the permission can change, and delivered reminders make room for later ones.
     const appStateSubscription = AppState.addEventListener('change', updateReminders);

@@ -1,7 +1,8 @@
+import { countLeadingMatches } from '@/domain/records/binarySearch';
 import { matchFields } from '@/domain/records/query';
 import type { SyncEngine } from '@/sync/engine';
 import { createSingleFlight } from '@/sync/singleFlight';
-import { planReminders } from './planReminders';
+import { MAX_REMINDER_COUNT, planReminders } from './planReminders';
 import { buildReminder, type FollowUpWithPerson, type Notifier, type Reminder } from './reminder';
 
 interface ReminderPorts {
@@ -37,18 +38,30 @@ export class ReminderScheduler {
     if (this.isClosed) return;
     // A partly loaded event would lose the reminders of the follow-ups that are not in memory yet.
     if (!engine.confirmed.isLoaded.get()) return;
-    const candidates = [...this.listSelectedEventReminders(), ...(await this.listOtherEventReminders(scheduled))];
-    const { toCancel, toSchedule } = planReminders(candidates, scheduled, new Date().toISOString());
+    const now = new Date().toISOString();
+    const candidates = [
+      ...this.listSelectedEventReminders(scheduled, now),
+      ...(await this.listOtherEventReminders(scheduled)),
+    ];
+    const { toCancel, toSchedule } = planReminders(candidates, scheduled, now);
 
     await Promise.all(toCancel.map(({ followUpId }) => notifier.cancelReminder(followUpId)));
     if (toSchedule.length === 0 || !(await this.ensurePermission())) return;
     await Promise.all(toSchedule.map((reminder) => notifier.scheduleReminder(reminder)));
   }
 
-  private listSelectedEventReminders(): Reminder[] {
+  /** Runs after every change of a record, so it leaves out the follow-ups that cannot be among the next reminders. */
+  private listSelectedEventReminders(scheduled: Reminder[], now: string): Reminder[] {
     const { records } = this.ports.engine;
-    return records
-      .find('followUps', { where: matchFields({ assigneeId: records.getActor().id, status: 'open' }) })
+    const followUps = records.find('followUps', {
+      where: matchFields({ status: 'open', assigneeId: records.getActor().id }),
+      orderBy: { field: 'dueAt', direction: 'asc' },
+    });
+    const overdueCount = countLeadingMatches(followUps, ({ dueAt }) => dueAt <= now);
+    const scheduledIds = new Set(scheduled.map(({ followUpId }) => followUpId));
+    return followUps
+      .slice(0, overdueCount + MAX_REMINDER_COUNT)
+      .filter(({ id }, index) => index >= overdueCount || scheduledIds.has(id))
       .map((followUp) =>
         buildReminder({ followUp, person: followUp.personId ? records.get('people', followUp.personId) : null }),
       );
