@@ -3,10 +3,18 @@ import { useSyncExternalStore } from 'react';
 
 const TICK_INTERVAL_MS = 1000;
 
-/** For `useSyncExternalStore`: a snapshot that depends on the time is checked every second. */
+const tickListeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+/** For `useSyncExternalStore`: a snapshot that depends on the time is checked every second. All rows share one timer. */
 export function subscribeToClock(onTick: () => void): () => void {
-  const timer = setInterval(onTick, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
+  if (tickListeners.size === 0)
+    timer = setInterval(() => tickListeners.forEach((listener) => listener()), TICK_INTERVAL_MS);
+  tickListeners.add(onTick);
+  return () => {
+    tickListeners.delete(onTick);
+    if (tickListeners.size === 0) clearInterval(timer);
+  };
 }
 
 /** The start of the current day in epoch milliseconds. Renders again at midnight. */

@@ -23,14 +23,31 @@ interface TabBarProps<Item extends TabItem> {
   isRail?: boolean;
 }
 
+/** A component of its own, so that a switch renders only the two tabs that change. */
+function TabContent({ item, isActive, isRail }: { item: TabItem; isActive: boolean; isRail?: boolean }) {
+  const styles = useStyles();
+  const { label, icon, activeIcon, badge } = item;
+  const color = isActive ? 'primary' : 'caption';
+  return (
+    <>
+      <View style={styles.icon}>
+        <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+        <CountBadge count={badge?.count ?? 0} />
+      </View>
+      <Text variant={isRail ? 'label' : 'tab'} color={color} numberOfLines={1} maxScale={isRail ? 1.3 : 1}>
+        {label}
+      </Text>
+    </>
+  );
+}
+
 export function TabBar<Item extends TabItem>({ items, activeKey, onSelect, isRail }: TabBarProps<Item>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   function renderTab(item: Item) {
-    const { key, label, icon, activeIcon, badge } = item;
+    const { key, label, badge } = item;
     const isActive = key === activeKey;
-    const color = isActive ? 'primary' : 'caption';
     return (
       <Touchable
         key={key}
@@ -40,13 +57,7 @@ export function TabBar<Item extends TabItem>({ items, activeKey, onSelect, isRai
         style={isRail ? [styles.railTab, isActive && styles.activeRailTab] : styles.barTab}
         onPress={() => onSelect(item)}
       >
-        <View style={styles.icon}>
-          <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-          <CountBadge count={badge?.count ?? 0} />
-        </View>
-        <Text variant={isRail ? 'label' : 'tab'} color={color} numberOfLines={1} maxScale={isRail ? 1.3 : 1}>
-          {label}
-        </Text>
+        <TabContent item={item} isActive={isActive} isRail={isRail} />
       </Touchable>
     );
   }

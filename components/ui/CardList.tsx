@@ -1,22 +1,47 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+
+const MIN_DRAW_DISTANCE = 50;
+/** FlashList's default on phones. */
+const MAX_DRAW_DISTANCE = 250;
+
+/** A list at its top renders few rows ahead, because each keystroke of a search replaces all of them. */
+function computeDrawDistance(scrollOffset: number): number {
+  return Math.min(MAX_DRAW_DISTANCE, MIN_DRAW_DISTANCE + Math.max(0, scrollOffset) / 4);
+}
 
 function Separator() {
   return <View style={styles.separator} />;
 }
 
-interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached'> {
-  /** `loadMore` is called near the end of the list while `data` has at least `limit` items. */
-  paging?: { limit: number; loadMore: () => void };
+interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached' | 'onScroll'> {
+  /**
+   * `loadMore` is called near the end of the list while `data` has at least `limit` items. The list returns to its top
+   * when `criteriaKey` changes.
+   */
+  paging?: { limit: number; loadMore: () => void; criteriaKey?: string };
 }
 
 /** A virtualized list with the page padding and the spacing of cards. */
 export function CardList<Item extends { id: string }>({ paging, ...props }: CardListProps<Item>) {
   const mayHaveMore = paging && (props.data?.length ?? 0) >= paging.limit;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [drawDistance, setDrawDistance] = useState(MIN_DRAW_DISTANCE);
+
+  const scrollToTop = useEffectEvent(() => {
+    const isScrolled = drawDistance > MIN_DRAW_DISTANCE;
+    if (isScrolled) listRef.current?.scrollToTop({ animated: false });
+  });
+  useLayoutEffect(() => scrollToTop(), [paging?.criteriaKey]);
+
   return (
     <FlashList
+      ref={listRef}
+      drawDistance={drawDistance}
+      onScroll={({ nativeEvent }) => setDrawDistance(computeDrawDistance(nativeEvent.contentOffset.y))}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}

@@ -1,26 +1,38 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing, type Spacing } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: Spacing | 'none';
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of the parent. */
   fill?: boolean;
 }
 
 export function Stack({ gap = 'md', align, justify, fill, style, ...props }: StackProps) {
-  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && { flex: 1 }, style]} {...props} />;
+  const layout = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify], fill && styles.fill];
+  return <View style={[layout, style]} {...props} />;
 }
 
 export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return (
-    <Stack
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...props}
-    />
-  );
+  return <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...spacing, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});

@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { APPLIED_TEXT_SCALE, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { APPLIED_TEXT_SCALE, createStylesHook, typography, type ColorName, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,16 +9,33 @@ export interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-export function Text({ variant = 'body', color = 'text', align, maxScale, style, ...props }: TextProps) {
-  const { colors } = useTheme();
-  const { fontFamily, fontSize, lineHeight } = typography[variant];
-  const reduction = Math.min(1, (maxScale ?? Infinity) / APPLIED_TEXT_SCALE);
-  const textStyle = { fontFamily, fontSize: fontSize * reduction, lineHeight: lineHeight * reduction };
+/** A phone applies `maxFontSizeMultiplier` itself; in a browser the scale is part of the variant. */
+function limitTextSize(variant: TextVariant, maxScale = Infinity) {
+  const reduction = maxScale / APPLIED_TEXT_SCALE;
+  const { fontSize, lineHeight } = typography[variant];
+  return reduction < 1 && { fontSize: fontSize * reduction, lineHeight: lineHeight * reduction };
+}
+
+export function Text({ variant = 'body', color = 'text', align = 'left', maxScale, style, ...props }: TextProps) {
+  const colorStyle = useColorStyles()[color];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
-      style={[textStyle, { color: colors[color], textAlign: align ?? 'left', flexShrink: 1 }, style]}
+      style={[styles.text, styles[variant], styles[align], colorStyle, limitTextSize(variant, maxScale), style]}
       {...props}
     />
   );
 }
+
+// Style sheets are resolved once, whereas a style object is resolved again for every text that is rendered.
+const styles = StyleSheet.create({
+  ...typography,
+  text: { flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

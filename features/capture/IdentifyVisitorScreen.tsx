@@ -23,8 +23,9 @@ function SearchResults({ query, onChoose }: { query: string; onChoose: (personId
   });
   return (
     <>
-      {people.slice(0, MAX_RESULT_COUNT).map((person) => (
-        <KnownPersonCard key={person.id} person={person} onPress={() => onChoose(person.id)} />
+      {/* Keyed by index, so that a keystroke updates the cards instead of mounting new ones. */}
+      {people.slice(0, MAX_RESULT_COUNT).map((person, index) => (
+        <KnownPersonCard key={index} person={person} onPress={() => onChoose(person.id)} />
       ))}
       {people.length > MAX_RESULT_COUNT && <Text color="caption">{t('common.searchForMore')}</Text>}
       {people.length === 0 && (

@@ -109,7 +109,6 @@ export function CatalogScreen() {
   return (
     <TabScreen title={t('tabs.catalog')} layout="fill" toolbar={toolbar}>
       <CardList
-        key={String(chip)}
         data={items}
         getItemType={(item) => item.kind}
         renderItem={({ item }) => <CatalogItem item={item} onShowAllFiles={() => setSelectedChip(MATERIALS_CHIP)} />}

@@ -88,8 +88,6 @@ export function FollowUpListScreen() {
   return (
     <TabScreen title={t('tabs.followUps')} layout="fill" toolbar={toolbar}>
       <CardList
-        // Another segment starts at its top.
-        key={status}
         data={items}
         extraData={selectedIds}
         getItemType={(item) => item.kind}

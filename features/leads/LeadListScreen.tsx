@@ -58,8 +58,6 @@ export function LeadListScreen() {
   return (
     <TabScreen title={t('tabs.leads')} layout="fill" toolbar={toolbar}>
       <CardList
-        // Another stage starts at its top.
-        key={filters.stage}
         data={rows}
         renderItem={({ item }) => <LeadRow row={item} />}
         paging={paging}

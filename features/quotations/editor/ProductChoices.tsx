@@ -9,6 +9,9 @@ import { usePaging, useRecordSelector } from '@/hooks';
 import type { LocalReader } from '@/sync/localRecords';
 import { spacing } from '@/theme';
 
+/** Small, because these rows are not virtualized. */
+const PAGE_SIZE = 20;
+
 export function joinBrandNames(records: LocalReader, product: Product): string {
   return runReading(records, listCommonBrands([product]))
     .map((brand) => brand.name)
@@ -30,7 +33,7 @@ interface ProductChoicesProps {
 
 export function ProductChoices({ query, productIds, onChange }: ProductChoicesProps) {
   const { t } = useTranslation();
-  const { limit, loadMore } = usePaging(query);
+  const { limit, loadMore } = usePaging(query, PAGE_SIZE);
   const choices = useRecordSelector(selectChoices, query, limit);
 
   if (choices.length === 0) {
@@ -50,9 +53,10 @@ export function ProductChoices({ query, productIds, onChange }: ProductChoicesPr
   }
   return (
     <Card style={{ gap: spacing.sm }}>
-      {choices.map(({ product: { id, name }, description }) => (
+      {/* Keyed by index, so that a keystroke updates the rows instead of mounting new ones. */}
+      {choices.map(({ product: { id, name }, description }, index) => (
         <Toggle
-          key={id}
+          key={index}
           role="checkbox"
           label={name}
           description={description}
