@@ -1,13 +1,13 @@
 import type { FollowUp } from '../followUps/schema';
 import { matchFields } from '../records/query';
-import { findRecord, type Reading } from '../records/reading';
+import { findRecord, getRecord, type Reading } from '../records/reading';
 import type { Lead, LeadStage } from './schema';
 
 const isClosedStage = (stage: LeadStage) => stage === 'won' || stage === 'lost';
 
-/** Whether the lead is neither won nor lost and its person has no open follow-up at the event. */
+/** Whether the lead is neither won nor lost and its person, unless erased, has no open follow-up at the event. */
 export function* needsNextStep({ eventId, personId, stage }: Lead): Reading<boolean> {
-  if (isClosedStage(stage)) return false;
+  if (isClosedStage(stage) || (yield* getRecord('people', personId))?.erasedAt) return false;
   return (yield* findRecord('followUps', matchFields({ eventId, personId, status: 'open' }))) === undefined;
 }
 

@@ -46,7 +46,7 @@ function LeadDetails({ lead }: { lead: Lead }) {
       />
       {hasContactData && <ContactActions person={person} />}
       <StageCard lead={lead} personName={getDisplayName(person)} />
-      {hasContactData && needsNextStep && <Notice tone="warning" message={t('leads.noNextStepMessage')} />}
+      {needsNextStep && <Notice tone="warning" message={t('leads.noNextStepMessage')} />}
       <LeadTimeline leadId={lead.id} />
       {hasContactData && (
         <Section title={t('leads.contact')}>
