@@ -3,6 +3,7 @@ import remixFont from 'remixicon/fonts/remixicon.ttf';
 import { useTheme, type ColorName } from '@/theme';
 import iconGlyphs from './iconGlyphs.json';
 
+// iconGlyphs.json maps each class name in remixicon.css to its code point.
 const RemixIcon = createIconSet(iconGlyphs, 'remixicon', remixFont);
 
 export const iconFontAssets = { remixicon: remixFont };
