@@ -16,6 +16,8 @@ import { CONTENT_SECURITY_POLICY, registerWebApp } from './http/webApp';
 import { registerRoutes } from './routes';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+/** Compresses a feed page in half the time of the default level, for a seventh more bytes. */
+const GZIP_LEVEL = 3;
 /** Bounds receiving a request. It equals the app's timeout for an upload. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 
@@ -42,7 +44,7 @@ export async function buildServer(dependencies: ServerDependencies, options: Ser
   // Credentials are bearer tokens, which a browser never attaches by itself, so every origin may call.
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   await api.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: { level: GZIP_LEVEL } });
 
   registerAuthentication(api);
   await registerUploads(api);

@@ -37,16 +37,20 @@ function createReader(runStatement: StatementRunner, getTable: TableLookup): Sto
 
 function createStore(database: Kysely<unknown>, readPool: Pool, writePool: Pool, getTable: TableLookup): Store {
   const runRead = createStatementRunner(database, readPool);
-  const writeQueue = new WriteQueue(writePool);
+  const writeQueue = new WriteQueue(writePool, async (client) => {
+    const runStatement = createStatementRunner(database, client);
+    return { runStatement, head: getOnlyRow(await runStatement(LOCK_COUNTER_STATEMENT)) };
+  });
   return {
     ...createReader(runRead, getTable),
     readFeed: async (request) => getOnlyRow(await runRead(buildFeedStatement(getTable, request))),
     runTransaction: (work) =>
-      writeQueue.enqueueWrite(async (client) => {
-        const runStatement = createStatementRunner(database, client);
-        const lockedHead = getOnlyRow(await runStatement(LOCK_COUNTER_STATEMENT));
-        const { changes, head, result } = await work(createReader(runStatement, getTable), lockedHead);
-        if (changes.length > 0) await runStatement(buildWriteStatement(getTable, changes, head));
+      writeQueue.enqueueWrite(async (transaction) => {
+        const { runStatement } = transaction;
+        const { changes, head, result } = await work(createReader(runStatement, getTable), transaction.head);
+        if (changes.length === 0) return result;
+        await runStatement(buildWriteStatement(getTable, changes, head));
+        transaction.head = head;
         return result;
       }),
     async close() {

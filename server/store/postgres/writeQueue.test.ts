@@ -9,7 +9,7 @@ beforeAll(async () => {
   database = await createTestDatabase();
   await runSql(database.url, 'create table numbers (value integer check (value > 0) unique initially deferred)');
   pool = createWritePool(database.url);
-  queue = new WriteQueue(pool);
+  queue = new WriteQueue(pool, async (client) => client);
 });
 beforeEach(() => runSql(database.url, 'delete from numbers'));
 afterAll(async () => {
