@@ -1,4 +1,4 @@
-import type { CommitResponse } from '@/domain/protocol/changeFeed';
+import { COMPANY_SCOPE, type CommitResponse } from '@/domain/protocol/changeFeed';
 import type { SyncContext } from './context';
 import type { QueuedWrite } from './queuedWrite';
 
@@ -9,10 +9,12 @@ const RETENTION_MS = 14 * 24 * 60 * 60_000;
  * logged first, because it is what reveals that a restore lost the records of the answer.
  */
 export async function acceptWrite(context: SyncContext, write: QueuedWrite, response: CommitResponse): Promise<void> {
-  const { confirmed, acceptedWrites, queue } = context;
+  const { confirmed, records, acceptedWrites, queue } = context;
   const { commitId, serverTime, occurredAt, changesByScope } = response;
   await acceptedWrites.add({ write: { ...write, occurredAt }, commitId, acceptedAt: serverTime });
   for (const [scope, changes] of Object.entries(changesByScope)) {
+    // An administrator is also answered with the records of events that their device does not replicate.
+    if (scope !== COMPANY_SCOPE && !records.listConfirmedEventIds().includes(scope)) continue;
     const state = confirmed.getScopeState(scope);
     // The feed has already delivered, or superseded, every change up to its position.
     await confirmed.updateScope(scope, { changes: changes.filter((change) => change.version > state.position), state });

@@ -298,6 +298,19 @@ describe('pulling', () => {
     expect(device.engine.records.get('stands', recordId)).toBeUndefined();
   });
 
+  it('stores no answer for an event that an administrator has left', async () => {
+    const adminDevice = await openTestDevice(server, 'manager');
+    await adminDevice.submit(
+      createConversation,
+      buildConversation({ id: randomUUID(), person: buildPerson({ id: randomUUID() }) }),
+    );
+    const admin = await server.signIn('admin');
+    await admin.update(`/users/${DEV_USERS.manager.id}`, { role: 'admin' });
+    await admin.update(`/events/${eventId}`, { memberIds: [] });
+    await adminDevice.sync();
+    expect([adminDevice.listWrites(), adminDevice.ports.replica.rowsByScope.has(eventId)]).toEqual([[], false]);
+  });
+
   it('reports a feed that keeps failing while the API is healthy', async () => {
     device.network = (request, forward) => (request.path === '/changes' ? { status: 200, body: {} } : forward(request));
     await device.sync(3);
