@@ -22,6 +22,8 @@ export function registerChangeRoutes(api: Api): void {
         summary: 'Read the changes of a scope; 409 means that the database was restored',
         querystring: changesQuerySchema,
       },
+      // The security headers for documents would double the size of a poll, which devices repeat all day.
+      helmet: false,
       config: { documentedSchema: { response: { 200: changePageSchema } } },
     },
     async ({ query, caller }, reply) => {
@@ -32,7 +34,7 @@ export function registerChangeRoutes(api: Api): void {
         serverTime: api.dependencies.clock.now().getTime(),
       };
       const pageJson = await readChangePage(api.dependencies.store, caller.actor, request);
-      return reply.type('application/json').send(pageJson);
+      return reply.type('application/json').header('x-content-type-options', 'nosniff').send(pageJson);
     },
   );
 }
