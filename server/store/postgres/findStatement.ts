@@ -50,6 +50,13 @@ function compileOrdering(tableName: string, { orderBy }: Filter, hasTextSearch: 
   return sql`order by ${sql.join(keys.map((key) => sql`${key} ${direction}`))}`;
 }
 
+/** PostgreSQL plans a statement anew on each run when its paging has parameters, so lookups avoid them. */
+function compilePaging({ limit, offset }: Filter): Fragment {
+  if (offset === undefined && limit === undefined) return sql``;
+  if (offset === undefined && limit === 1) return sql`limit 1`;
+  return sql`limit ${limit ?? null} offset ${offset ?? 0}`;
+}
+
 /** PostgreSQL builds each record as JSON, which replaces per-type parsing in the driver. */
 export function buildFindStatement<Item>(table: Table, filter: Filter): Statement<{ record: Item }> {
   const hasTextSearch = filter.where?.some(isTextSearch) ?? false;
@@ -58,7 +65,7 @@ export function buildFindStatement<Item>(table: Table, filter: Filter): Statemen
       select ${sql.raw(table.selectList)} from ${sql.id(table.name)}
       where ${compileConditions(table.name, filter.where ?? [])}
       ${compileOrdering(table.name, filter, hasTextSearch)}
-      limit ${filter.limit ?? null} offset ${filter.offset ?? 0}
+      ${compilePaging(filter)}
     ) selected`;
   return { builder, isPrepared: !hasTextSearch };
 }
