@@ -67,6 +67,7 @@ test('a form that was left can be continued from the list', async ({ openDevice 
     await device.getByRole('heading', title).waitFor();
     await device.tap('Back');
   }
+  await device.getButton('New conversation').waitFor();
   await expect(device.getText('Not saved yet: Elif Aydın')).toBeVisible();
 
   await device.tap('Continue');
