@@ -224,6 +224,21 @@ describe('sending', () => {
     expect(device.listWrites()).toMatchObject([{ problem: null }, { problem: null }]);
   });
 
+  it('keeps a pending follow-up visible when its lead is joined into one that was not pulled yet', async () => {
+    const [person, leadId] = [buildPerson(), randomUUID()];
+    await device.submit(
+      createConversation,
+      buildConversation({ id: randomUUID(), person: { ...person, id: randomUUID() }, leadId }),
+    );
+    const followUp = { id: randomUUID(), eventId, leadId, title: 'Call', dueAt: '2027-03-22T09:00:00.000Z' };
+    await device.submit(createFollowUp, followUp, { holdMs: 5000 });
+    server.clock.offsetMs = 60_000;
+    await manager.create('/leads', { eventId, person });
+    server.clock.offsetMs = 0;
+    await device.engine.sendWrites();
+    expect(device.engine.records.get('followUps', followUp.id)).toMatchObject({ title: 'Call' });
+  });
+
   it('pauses on 401 and keeps the queue', async () => {
     await submitConversation();
     await server.setFaults({ status: 401 });

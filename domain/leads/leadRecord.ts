@@ -43,5 +43,6 @@ export function* ensureLead(
   const id = yield* claimId('leads', requestedId, context);
   if (!lead) return addLead({ ...key, id, ownerId: context.actor.id }, context);
   context.changes.put('aliases', { id, version: UNCOMMITTED_VERSION, targetId: lead.id, eventId: lead.eventId });
-  return lead;
+  // Written again, so that the answer never gives a device an alias without its target.
+  return context.changes.put('leads', lead);
 }

@@ -48,6 +48,9 @@ export function* addAttendee(eventId: string, input: NewPerson, context: Command
       eventId: null,
     });
   }
+  // Written again, because the device may not have received the same person and their attendance yet.
+  const attendance = samePerson && (yield* getRecord('attendances', getAttendanceId(eventId, samePerson.id)));
+  if (attendance) context.changes.put('attendances', attendance);
   const person = context.changes.put('people', samePerson ? joinPeople(samePerson, candidate) : candidate);
   return yield* linkToEvent(person, eventId, input.badgeId, context);
 }
