@@ -18,6 +18,8 @@ import { excludeDistinctPeople } from './distinctPairs';
 import { listIdentityDigests } from './erasedIdentities';
 import { requireRecordsOfPerson } from './recordsOfPerson';
 
+const SCAN_PAGE_SIZE = 200;
+
 /** A person who returned and was erased again keeps the later time. */
 async function addErasedIdentities(
   changes: StoredChangeSet,
@@ -84,6 +86,24 @@ export async function readReceipt(reader: StoreReader, erasureId: string): Promi
   return { erasedAt, recordIds, mediaIds, identityDigests: listIds(identities) };
 }
 
+/** Digests cannot be queried, so this reads every earlier person, in pages between which other requests proceed. */
+async function findEarlierCaptures(reader: StoreReader, receipt: ErasureReceipt): Promise<Person[]> {
+  const digests = new Set(receipt.identityDigests);
+  const matches: Person[] = [];
+  let lastId: string | undefined;
+  do {
+    const isAfterLastPage = lastId ? [{ field: 'id', lessThan: lastId } as const] : [];
+    const people: Person[] = await reader.find('people', {
+      where: [{ field: 'createdAt', lessThan: receipt.erasedAt }, ...isAfterLastPage],
+      orderBy: { field: 'id', direction: 'desc' },
+      limit: SCAN_PAGE_SIZE,
+    });
+    matches.push(...people.filter((person) => listIdentityDigests(person).some((digest) => digests.has(digest))));
+    lastId = people.at(-1)?.id;
+  } while (lastId);
+  return matches;
+}
+
 /** Repeats an erasure that a restore lost, also for captures that devices have sent since under another id. */
 export async function repeatErasure(
   dependencies: ServerDependencies,
@@ -94,9 +114,8 @@ export async function repeatErasure(
   const { store } = dependencies;
   // Committed first, so that no late capture can arrive between the search below and the erasure.
   await commitChanges(store, (changes, reader) => addErasedIdentities(changes, reader, id, receipt));
-  const digests = new Set(receipt.identityDigests);
-  const earlierPeople = await store.find('people', { where: [{ field: 'createdAt', lessThan: receipt.erasedAt }] });
-  const matches = earlierPeople.filter((person) => listIdentityDigests(person).some((digest) => digests.has(digest)));
+  // `applyErasure` erases nobody once the erasure is recorded.
+  const matches = (await findById(store, 'erasures', id)) ? [] : await findEarlierCaptures(store, receipt);
   const matchedIds = listIds(await excludeDistinctPeople(store, id, matches));
   await applyErasure(dependencies, actor, id, { ...receipt, recordIds: [...receipt.recordIds, ...matchedIds] });
 }
