@@ -40,11 +40,12 @@ export const fileStorage: FileStorage = {
 
   downloadFile: (path, url, headers, { onProgress, signal }) =>
     writeAtomically(path, (temporaryFile) =>
-      File.downloadFileAsync(url, temporaryFile, {
+      // On Android a task waits 60 seconds for data, but `downloadFileAsync` only 10, which an export can exceed.
+      File.createDownloadTask(url, temporaryFile, {
         headers,
         signal,
         onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-      }),
+      }).downloadAsync(),
     ),
 
   findUri: (path) => Promise.resolve(getFile(path).exists ? getFile(path).uri : null),

@@ -5,7 +5,9 @@ import { NativeModules } from 'react-native';
 
 NativeModules.TextRecognition = {};
 
-jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => file.write('%PDF-1.7 catalog'));
+jest
+  .spyOn(File, 'createDownloadTask')
+  .mockImplementation((_url, file) => ({ downloadAsync: async () => file.write('%PDF-1.7 catalog') }));
 
 jest.mock('expo-asset', () => ({
   ...jest.requireActual('expo-asset'),
