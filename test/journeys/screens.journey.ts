@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { listClippedTexts, listScreenLinks, openLink, SIGNED_OUT_LINKS } from './support/screens';
 
 /** Setting this runs every layout and saves a screenshot of each screen there. */
-const { SCREENSHOT_DIRECTORY } = process.env;
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
 const LAYOUTS = [
   { name: 'narrow', width: 320, height: 568, language: 'de', colorScheme: 'dark' },
