@@ -15,7 +15,6 @@ export function LoadedGate({ children, isCompanyData }: { children: ReactNode; i
     Boolean(states[scope]?.syncedAt),
   );
   const isOnline = useObservable(engine.connection.state) === 'online';
-  const progress = useObservable(engine.downloadProgress);
 
   if (isLoaded && isDownloaded) return children;
   if (!isDownloaded && !isOnline) {
@@ -28,5 +27,5 @@ export function LoadedGate({ children, isCompanyData }: { children: ReactNode; i
       />
     );
   }
-  return <LoadingState label={t('loading.label')} fraction={progress} />;
+  return <LoadingState label={t('loading.label')} />;
 }

@@ -4,6 +4,7 @@ import { HeaderButton, ScreenFrame, type ScreenFrameProps } from '@/components/l
 import { canManageTeam } from '@/domain/access/permissions';
 import { useActor, useStackNavigation } from '@/hooks';
 import { spacing } from '@/theme';
+import { DownloadProgress } from './DownloadProgress';
 import { StandChip } from './StandChip';
 import { SyncButton } from './SyncButton';
 
@@ -14,7 +15,7 @@ export function Screen(props: ScreenFrameProps) {
 }
 
 /** The first screen of a tab, with the buttons that every tab shares. */
-export function TabScreen(props: Omit<ScreenFrameProps, 'actions' | 'onBack'>) {
+export function TabScreen({ children, ...props }: Omit<ScreenFrameProps, 'actions' | 'onBack'>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isManager = canManageTeam(useActor());
@@ -38,5 +39,10 @@ export function TabScreen(props: Omit<ScreenFrameProps, 'actions' | 'onBack'>) {
       />
     </>
   );
-  return <ScreenFrame chip={<StandChip />} actions={actions} {...props} />;
+  return (
+    <ScreenFrame chip={<StandChip />} actions={actions} {...props}>
+      <DownloadProgress />
+      {children}
+    </ScreenFrame>
+  );
 }
