@@ -22,17 +22,12 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   );
 }
 
-/** Shows a bar when `fraction` is known and a spinner otherwise. */
-export function LoadingState({ label, fraction = null }: { label: string; fraction?: number | null }) {
+export function LoadingState({ label }: { label: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Stack style={styles.container}>
-      {fraction === null ? (
-        <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
-      ) : (
-        <ProgressBar label={label} fraction={fraction} />
-      )}
+      <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
       <Text variant="small" color="caption" align="center">
         {label}
       </Text>

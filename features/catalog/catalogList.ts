@@ -35,14 +35,12 @@ function listFileItems(records: LocalReader, { eventId, q }: CatalogCriteria): C
 }
 
 function listProductItems(records: LocalReader, criteria: CatalogCriteria, limit: number): CatalogListItem[] {
-  return records
-    .find('products', { ...buildProductFilter(criteria), limit })
-    .map((product) => ({
-      kind: 'product',
-      id: product.id,
-      product,
-      brands: selectActiveBrands(records, product.brandIds),
-    }));
+  return records.find('products', { ...buildProductFilter(criteria), limit }).map((product) => ({
+    kind: 'product',
+    id: product.id,
+    product,
+    brands: selectActiveBrands(records, product.brandIds),
+  }));
 }
 
 /** `limit` applies to the products. */
