@@ -71,6 +71,8 @@ test('a form that was left can be continued from the list', async ({ openDevice 
   await expect(device.getText('Not saved yet: Elif Aydın')).toBeVisible();
 
   await device.tap('Continue');
+  await expect(device.getField('First name')).toHaveValue('Elif');
+  await device.tap('Save and continue');
   await expect(device.getField('General note')).toHaveValue('Left for the next visitor');
 });
 
