@@ -44,7 +44,8 @@ export const createConversation = defineCommand({
     const { id: personId } = yield* resolveAttendee(input, context);
     const createdAt = input.createdAt && input.createdAt < occurredAt ? input.createdAt : occurredAt;
     const leadContext = { ...context, occurredAt: createdAt };
-    if (input.leadId) yield* ensureLead({ id: input.leadId, eventId, personId }, leadContext);
+    const isNewPerson = personId === input.person?.id;
+    if (input.leadId) yield* ensureLead({ id: input.leadId, eventId, personId, isNewPerson }, leadContext);
     else yield* recordLeadActivity({ eventId, personId }, leadContext);
 
     return changes.put(

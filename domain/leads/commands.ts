@@ -28,10 +28,11 @@ export const createLead = defineCommand({
     const { actor } = context;
     const { id: eventId } = yield* requireEvent(input.eventId, actor);
     const { id: personId } = yield* resolveAttendee(input, context);
-    const existingLead = yield* findLead({ eventId, personId });
+    const leadFields = { eventId, personId, isNewPerson: personId === input.person?.id };
+    const existingLead = yield* findLead(leadFields);
     // A refusal would discard the inline person, who was just joined into the person of that lead.
     if (existingLead && (!input.personId || input.joinsExistingLead)) {
-      return yield* ensureLead({ id: input.id ?? existingLead.id, eventId, personId }, context);
+      return yield* ensureLead({ ...leadFields, id: input.id ?? existingLead.id }, context);
     }
     if (existingLead) throw new Refusal(409, 'lead_exists', { existingLeadId: existingLead.id });
 
@@ -41,7 +42,7 @@ export const createLead = defineCommand({
       yield* requireEventMember(eventId, ownerId, 'ownerId');
     }
     const id = yield* claimId('leads', input.id, context);
-    return addLead({ id, eventId, personId, ownerId }, context);
+    return yield* addLead({ ...leadFields, id, ownerId }, context);
   },
 });
 

@@ -3,9 +3,10 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { DEV_USERS } from '@/dev/accounts';
 import { leadSchema } from '@/domain/leads/schema';
 import { WRITE_AGE_HEADER } from '@/domain/protocol/http';
-import { buildPerson, createFair, createLead, createPerson, eventId } from '../support/builders';
+import { buildPerson, createConversation, createFair, createLead, createPerson, eventId } from '../support/builders';
 import { describeContract } from '../support/contract';
-import { HOUR_MS } from '../support/followUps';
+import { createFollowUp, HOUR_MS } from '../support/followUps';
+import { createQuotation } from '../support/quotations';
 
 const { staff, manager, newcomer } = DEV_USERS;
 
@@ -15,6 +16,29 @@ describeContract('leads', (context) => {
       const { id: personId } = await createPerson(context.staff);
       const lead = await context.staff.create('/leads', { eventId, personId });
       expect(leadSchema.strict().parse(lead)).toMatchObject({ personId, ownerId: staff.id, stage: 'new' });
+    });
+
+    it('becomes the lead of an earlier follow-up', async () => {
+      const { id: conversationId, personId } = await createConversation(context.staff);
+      const { id } = await createFollowUp(context.staff, { conversationId });
+      const { id: leadId } = await context.staff.create('/leads', { eventId, personId });
+      expect(await context.staff.list('/followups', { eventId, leadId })).toMatchObject([{ id }]);
+    });
+
+    it('becomes the lead of an earlier quotation', async () => {
+      const { id, personId } = await createQuotation(context.staff);
+      const { id: leadId } = await context.staff.create('/leads', { eventId, personId });
+      expect(await context.staff.read(`/quotations/${id}`)).toMatchObject({ leadId });
+    });
+
+    it('takes its last activity from a newer conversation that arrived first', async () => {
+      const { personId, createdAt } = await createConversation(context.staff);
+      const { body } = await context.staff.post(
+        '/leads',
+        { eventId, personId },
+        { [WRITE_AGE_HEADER]: String(HOUR_MS) },
+      );
+      expect(body.lastActivityAt).toBe(createdAt);
     });
 
     it('forbids a lead at the event of others', async () => {
