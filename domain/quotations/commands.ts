@@ -2,7 +2,9 @@ import { requireEvent } from '../access/eventRecords';
 import { assertAllowed, canEditRecord } from '../access/permissions';
 import { claimId, defineCommand, type CommandContext } from '../commands/command';
 import { Refusal } from '../commands/refusal';
+import type { FairEvent } from '../events/schema';
 import { recordLeadActivity } from '../leads/leadRecord';
+import { getEventClock } from '../overview/eventClock';
 import { resolveAttendee } from '../people/attendees';
 import type { Person } from '../people/schema';
 import { applyPatch } from '../records/patch';
@@ -21,12 +23,14 @@ function* completeDocument(
   input: QuotationInput,
   buyer: Person,
   stored: Quotation | undefined,
+  { timeZone }: FairEvent,
   { actor, occurredAt }: CommandContext,
 ): Reading<QuotationDocument> {
   const author = yield* requireRecord('users', actor.id);
   const parent = input.parentId ? yield* getRecord('quotations', input.parentId) : undefined;
   const { language } = stored ?? parent ?? author;
-  const snapshot = stored?.personId === buyer.id ? stored : yield* takeSnapshot(buyer, author, occurredAt.slice(0, 10));
+  const issuedOn = input.issuedOn ?? getEventClock(timeZone).getDayAndHour(occurredAt).day;
+  const snapshot = stored?.personId === buyer.id ? stored : yield* takeSnapshot(buyer, author, issuedOn);
   return documentSchema.parse(
     applyPatch<Partial<QuotationDocument>>(
       { ...snapshot, language },
@@ -69,7 +73,8 @@ export const saveQuotation = defineCommand({
   collection: 'quotations',
   input: quotationInputSchema,
   *run(input, context) {
-    const { id: eventId } = yield* requireEvent(input.eventId, context.actor);
+    const event = yield* requireEvent(input.eventId, context.actor);
+    const eventId = event.id;
     const alreadySaved = input.editId && (yield* findRecordWithEdit(eventId, input.editId));
     if (alreadySaved) return alreadySaved;
 
@@ -80,7 +85,7 @@ export const saveQuotation = defineCommand({
 
     const buyer = yield* resolveAttendee(input, context);
     const personId = buyer.id;
-    const document = yield* completeDocument(input, buyer, stored, context);
+    const document = yield* completeDocument(input, buyer, stored, event, context);
     const isUnchanged = stored !== undefined && isSameDocument(stored, document);
     if (isUnchanged && (stored.status === 'sent' || isRepeatedRequest(input, stored))) return stored;
 

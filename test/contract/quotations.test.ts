@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { WRITE_TIME_HEADER } from '@/domain/protocol/http';
 import { quotationSchema } from '@/domain/quotations/schema';
 import { createFair, createLead, createPerson, eventId } from '../support/builders';
 import { describeContract } from '../support/contract';
@@ -8,6 +9,9 @@ import { buildLine, buildQuotation, buildSection, createQuotation, putQuotation 
 const buildEdit = ({ clientRequestId, personId }, fields) => buildQuotation({ clientRequestId, personId, ...fields });
 const buildRevision = ({ id, personId, number, revision }) =>
   buildQuotation({ personId, number, parentId: id, revision: revision + 1 });
+
+/** The start of the current year at the sample fair, when it was still 31 December in UTC. */
+const getNewYearInBerlin = () => `${new Date().getUTCFullYear()}-01-01T00:00:00+01:00`;
 
 describeContract('quotations', (context) => {
   const listByPerson = (personId) => context.manager.list('/quotations', { eventId, personId });
@@ -21,6 +25,19 @@ describeContract('quotations', (context) => {
       buyer: { company: 'Aydın Dental' },
       sections: [buildSection()],
     });
+  });
+
+  it("dates a quotation in the event's time zone", async () => {
+    const { id: personId } = await createPerson(context.staff);
+    const quotation = buildQuotation({ personId });
+    const headers = { [WRITE_TIME_HEADER]: getNewYearInBerlin() };
+    const { body } = await context.staff.sendRequest(
+      'PUT',
+      `/quotations/${quotation.clientRequestId}`,
+      quotation,
+      headers,
+    );
+    expect(body.issuedOn).toBe(`${new Date().getUTCFullYear()}-01-01`);
   });
 
   it('forbids a quotation at the event of others', async () => {
