@@ -1,18 +1,24 @@
 import type { FollowUp } from '../followUps/schema';
 import { matchFields } from '../records/query';
-import { findRecord, getRecord, type Reading } from '../records/reading';
-import type { Lead, LeadStage } from './schema';
+import { findRecords, getRecord, type Reading } from '../records/reading';
+import type { Lead } from './schema';
 
-const isClosedStage = (stage: LeadStage) => stage === 'won' || stage === 'lost';
-
-/** Whether the lead is neither won nor lost and its person, unless erased, has no open follow-up at the event. */
-export function* needsNextStep({ eventId, personId, stage }: Lead): Reading<boolean> {
-  if (isClosedStage(stage) || (yield* getRecord('people', personId))?.erasedAt) return false;
-  return (yield* findRecord('followUps', matchFields({ eventId, personId, status: 'open' }))) === undefined;
+/**
+ * Returns the leads of one event that are neither won nor lost and whose person has no open follow-up. An erased
+ * person is left out, because a follow-up for them would be refused.
+ */
+export function pickLeadsNeedingNextStep(leads: Lead[], followUps: FollowUp[], erasedIds: ReadonlySet<string>): Lead[] {
+  const plannedPersonIds = new Set(followUps.filter(({ status }) => status === 'open').map(({ personId }) => personId));
+  return leads.filter(
+    ({ stage, personId }) =>
+      stage !== 'won' && stage !== 'lost' && !plannedPersonIds.has(personId) && !erasedIds.has(personId),
+  );
 }
 
-/** Applies `needsNextStep` to the leads of one event without a read for each. */
-export function pickLeadsNeedingNextStep(leads: Lead[], followUps: FollowUp[]): Lead[] {
-  const plannedPersonIds = new Set(followUps.filter(({ status }) => status === 'open').map(({ personId }) => personId));
-  return leads.filter(({ stage, personId }) => !isClosedStage(stage) && !plannedPersonIds.has(personId));
+/** Reads what `pickLeadsNeedingNextStep` needs for a single lead. */
+export function* needsNextStep(lead: Lead): Reading<boolean> {
+  const { eventId, personId } = lead;
+  const followUps = yield* findRecords('followUps', { where: matchFields({ eventId, personId }) });
+  const person = yield* getRecord('people', personId);
+  return pickLeadsNeedingNextStep([lead], followUps, new Set(person?.erasedAt ? [personId] : [])).length > 0;
 }

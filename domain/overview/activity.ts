@@ -29,10 +29,9 @@ export function* readEventActivity(eventId: string): Reading<EventActivity> {
   };
 }
 
-/** Leaves out erased people: the erasure removed their follow-ups, and a new one would be refused. */
 export function pickLeadsToFollowUp({ leads, followUps, erasures }: EventActivity): Lead[] {
   const erasedIds = new Set(erasures.flatMap(({ recordIds }) => recordIds));
-  return pickLeadsNeedingNextStep(leads, followUps).filter(({ personId }) => !erasedIds.has(personId));
+  return pickLeadsNeedingNextStep(leads, followUps, erasedIds);
 }
 
 /**
