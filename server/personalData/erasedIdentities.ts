@@ -1,10 +1,8 @@
 import { isAdministrator, type Actor } from '@/domain/access/permissions';
 import { Refusal } from '@/domain/commands/refusal';
-import { matchAccessiblePeople } from '@/domain/people/filters';
 import type { Capture, CapturedIdentity } from '@/domain/personalData/captures';
 import { listIdentityKeys } from '@/domain/personalData/identities';
 import { hashSecret } from '../auth/secrets';
-import { findOne } from '../store/reads';
 import type { StoreReader } from '../store/store';
 
 /** The digest of the id recognizes a resent capture whose name or address was corrected later. */
@@ -26,27 +24,18 @@ export async function assertNotErased(reader: StoreReader, digests: string[], oc
   if (erasureIds.length > 0) throw new Refusal(410, 'person_erased');
 }
 
-/** The blank record of an erased person stays linked to their events. */
-async function canAccessErasedPerson(reader: StoreReader, actor: Actor, erasureIds: string[]): Promise<boolean> {
-  if (isAdministrator(actor)) return true;
-  const erasures = await reader.find('erasures', { where: [{ field: 'id', oneOf: erasureIds }] });
-  const recordIds = erasures.flatMap((erasure) => erasure.recordIds);
-  const person = await findOne(reader, 'people', [{ field: 'id', oneOf: recordIds }, ...matchAccessiblePeople(actor)]);
-  return person !== undefined;
-}
-
-/** Answers only for people of the actor's events, so that the erasure of anyone else does not leak. */
+/** Reveals what the refusal of these captures would, so an actor who cannot capture at any event gets no answer. */
 export async function findErasedCaptureIds(
   reader: StoreReader,
   actor: Actor,
   captures: Capture[],
   now: Date,
 ): Promise<string[]> {
+  if (!isAdministrator(actor) && actor.eventIds.length === 0) return [];
   const erasedIds: string[] = [];
   for (const capture of captures) {
     const erasureIds = await findLaterErasureIds(reader, listIdentityDigests(capture), now.getTime() - capture.ageMs);
-    if (!capture.id || erasureIds.length === 0) continue;
-    if (await canAccessErasedPerson(reader, actor, erasureIds)) erasedIds.push(capture.id);
+    if (capture.id && erasureIds.length > 0) erasedIds.push(capture.id);
   }
   return erasedIds;
 }
