@@ -1,12 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { useSchemaForm, showFieldErrors } from './useSchemaForm';
 import { useSave } from './useSave';
-import { useWorkspace } from './useWorkspace';
+import { CurrentStandContext, useWorkspace } from './useWorkspace';
 
 interface DraftFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
@@ -30,6 +30,7 @@ export function reportDraftError(): void {
 export function useDraftForm<Values extends FieldValues, Output>(options: DraftFormOptions<Values, Output>) {
   const { schema, initialValues, draftKey, step = 'main', getSubject } = options;
   const { drafts, engine } = useWorkspace();
+  const standId = use(CurrentStandContext)?.stand.id;
   const navigation = useNavigation();
   const { name, params } = useRoute();
   const [{ values: startValues, baseValues }] = useState(() => {
@@ -45,6 +46,7 @@ export function useDraftForm<Values extends FieldValues, Output>(options: DraftF
     const fields = {
       key: draftKey,
       eventId: engine.records.eventId,
+      standId,
       route: { name, params },
       subject: getSubject(values),
     };

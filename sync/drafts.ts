@@ -16,6 +16,8 @@ export const draftSchema = z.object({
   key: z.string(),
   /** The event that was selected while the user typed. */
   eventId: z.string().nullable(),
+  /** The stand that was selected at the first input. */
+  standId: z.string().optional(),
   /** The screen on which the user continues. */
   route: z.object({ name: z.string(), params: z.custom<object>().optional() }),
   /** Names the draft for the user. May be empty. */
@@ -26,6 +28,8 @@ export const draftSchema = z.object({
   replacedWriteId: z.string().nullable(),
   /** Still equal to the form of the replaced write, so leaving it loses nothing. */
   isUnchangedCopy: z.boolean().optional(),
+  /** The time of the first input. */
+  createdAt: z.number().optional(),
   updatedAt: z.number(),
   /** One entry per step of a flow. `baseValues` is what the form started from, to find the edited fields. */
   forms: z.record(z.string(), z.object({ values: formValuesSchema, baseValues: formValuesSchema })),
@@ -64,18 +68,31 @@ export class DraftStore {
   }
 
   saveStep(
-    fields: Pick<Draft, 'key' | 'eventId' | 'route' | 'subject'>,
+    fields: Pick<Draft, 'key' | 'eventId' | 'standId' | 'route' | 'subject'>,
     step: string,
     form: Draft['forms'][string],
   ): Promise<void> {
-    const { forms, replacedWriteId = null } = this.find(fields.key) ?? {};
+    const {
+      forms,
+      replacedWriteId = null,
+      standId = fields.standId,
+      createdAt = Date.now(),
+    } = this.find(fields.key) ?? {};
     return this.save({
       ...fields,
       formatVersion: DRAFT_FORMAT_VERSION,
       isOpen: true,
       replacedWriteId,
+      standId,
+      createdAt,
       forms: { ...forms, [step]: form },
     });
+  }
+
+  /** A stand that is chosen while a form is open applies to that form. */
+  async moveOpenDrafts(eventId: string, standId: string): Promise<void> {
+    const openDrafts = this.all.get().filter((draft) => draft.isOpen && draft.eventId === eventId);
+    await Promise.all(openDrafts.map((draft) => this.save({ ...draft, standId })));
   }
 
   /** Records that the user left the form. A draft without any input is removed. */

@@ -13,6 +13,8 @@ export interface SubmitOptions {
   mediaIds?: string[];
   /** Delays sending, so that discarding the write in that time undoes it. */
   holdMs?: number;
+  /** Epoch milliseconds at which the record was made, if that was before this save. */
+  madeAt?: number;
   /** If it has a `replacedWriteId`, the new write takes the position and time of that write. */
   draft?: Draft;
 }
@@ -25,10 +27,10 @@ export function buildQueuedWrite(
   options: SubmitOptions,
 ): QueuedWrite {
   const { records, queue, clock, confirmed } = context;
-  const { subject, mediaIds = [], draft = null } = options;
+  const { subject, mediaIds = [], draft = null, madeAt = clock.getWallTime() } = options;
   const input = parseInput(command.input, rawInput);
   const replacedWrite = draft?.replacedWriteId ? queue.find(draft.replacedWriteId) : undefined;
-  const { sequence, queuedAt } = replacedWrite ?? { sequence: queue.allocateSequence(), queuedAt: clock.getWallTime() };
+  const { sequence, queuedAt } = replacedWrite ?? { sequence: queue.allocateSequence(), queuedAt: madeAt };
 
   const evaluate = () => {
     const { record, changes } = records.evaluateCommand(command, input, queuedAt);

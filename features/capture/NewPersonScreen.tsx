@@ -15,7 +15,7 @@ import { SaveBar, Screen } from '@/features/shell';
 import { useCurrentStand, useDraftForm, useRecordSelector, useWorkspace, type SchemaForm } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { queueAttachments } from './attachments';
-import { findDraftPerson, getCaptureDraftKey, PERSON_STEP, selectSamePerson } from './captureDraft';
+import { findDraftPerson, getCaptureDraftKey, getCaptureTime, PERSON_STEP, selectSamePerson } from './captureDraft';
 import { ScanSummary } from './ScanSummary';
 import { StepIndicator } from './StepIndicator';
 import { createBlankPerson } from './useCaptureDraft';
@@ -78,7 +78,11 @@ export function NewPersonScreen({ route: { params: capture }, navigation }: Scre
     const write = await saver.save(
       createPerson,
       { ...person, eventId: event.id },
-      { subject: getFullName(person), queueRelatedWrites: ({ draft }) => queueAttachments(engine, draft, person.id) },
+      {
+        subject: getFullName(person),
+        madeAt: getCaptureTime(drafts.find(draftKey)),
+        queueRelatedWrites: ({ draft }) => queueAttachments(engine, draft, person.id),
+      },
     );
     if (write) flow.openNextStep(write.recordId, 'replace');
   });

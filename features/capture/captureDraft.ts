@@ -9,6 +9,8 @@ import type { Draft } from '@/sync/drafts';
 import type { LocalReader } from '@/sync/localRecords';
 
 export const PERSON_STEP = 'person';
+/** A capture that is saved within this time takes the time of its save, so that it appears at the top of its list. */
+const MAX_CAPTURE_DURATION_MS = 10 * 60_000;
 
 export function getCaptureDraftKey(captureId: string): string {
   return `capture/${captureId}`;
@@ -16,6 +18,12 @@ export function getCaptureDraftKey(captureId: string): string {
 
 export function findDraftPerson(draft: Draft | null | undefined): PersonFormValues | undefined {
   return draft?.forms[PERSON_STEP]?.values as PersonFormValues | undefined;
+}
+
+/** Returns when the visitor of `draft` was met, which for a draft that is continued later is its first input. */
+export function getCaptureTime(draft: Draft | undefined, now = Date.now()): number {
+  const startTime = draft?.createdAt ?? now;
+  return now - startTime > MAX_CAPTURE_DURATION_MS ? startTime : now;
 }
 
 /** Fills `values` from `contact`. Unedited values of `previousContact` are cleared, so that two cards never mix. */

@@ -20,7 +20,7 @@ export function useCaptureDraft({ captureId }: Capture): Draft | undefined {
 /** Stores what the readers found in the capture's draft, from which the person form starts. */
 export function useCaptureDraftActions(capture: Capture) {
   const { drafts } = useWorkspace();
-  const { event } = useCurrentStand();
+  const { event, stand } = useCurrentStand();
   const key = getCaptureDraftKey(capture.captureId);
   const findCard = () => findDraftCard(drafts.find(key));
   const getValues = () => findDraftPerson(drafts.find(key)) ?? createBlankPerson();
@@ -29,6 +29,7 @@ export function useCaptureDraftActions(capture: Capture) {
     const fields = {
       key,
       eventId: event.id,
+      standId: stand.id,
       route: { name: 'NewPerson', params: capture },
       subject: getFullName(values),
     };

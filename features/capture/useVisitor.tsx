@@ -6,7 +6,7 @@ import { KnownPersonCard, PersonCard, type PersonFormValues } from '@/features/p
 import { useRecord, useStackNavigation, useWorkspace, type SaveOptions } from '@/hooks';
 import type { Capture, CapturePurpose, CaptureResult } from '@/types/navigation/capture';
 import { queueAttachments } from './attachments';
-import { findDraftPerson, getCaptureDraftKey } from './captureDraft';
+import { findDraftPerson, getCaptureDraftKey, getCaptureTime } from './captureDraft';
 import { useCaptureFlow } from './useCaptureFlow';
 
 /** The result of the first step, for the form that follows it. */
@@ -19,7 +19,7 @@ export interface Visitor {
   /** Spread into the input of the command that creates the record. */
   reference: { personId?: string; person?: PersonFormValues };
   /** Pass to `saver.save` with that command. */
-  saveOptions: SaveOptions;
+  getSaveOptions: () => SaveOptions;
   /** Call after that command was saved. Closes every screen of the capture. */
   completeCapture: () => void;
 }
@@ -50,10 +50,11 @@ export function useVisitor(purpose: CapturePurpose, { captureId, personId }: Cap
       name: getFullName(person),
       knownPerson,
       reference,
-      saveOptions: {
+      getSaveOptions: () => ({
         subject: getFullName(person),
+        madeAt: getCaptureTime(drafts.find(draftKey)),
         queueRelatedWrites: () => queueAttachments(engine, drafts.find(draftKey), person.id),
-      },
+      }),
       completeCapture: closeFlow,
     }
   );

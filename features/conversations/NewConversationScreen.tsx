@@ -1,23 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormControl } from '@/components/form';
-import { showToast, Toggle } from '@/components/ui';
+import { Notice, showToast, Toggle } from '@/components/ui';
 import { createConversation } from '@/domain/conversations/commands';
+import { getStandLabel } from '@/domain/events/schema';
 import { findLead } from '@/domain/leads/leadRecord';
 import { runReading } from '@/domain/records/reading';
 import { StepIndicator, useVisitor, VisitorCard, type Visitor } from '@/features/capture';
 import { MissingRecordScreen, SaveBar, Screen } from '@/features/shell';
-import { useCurrentStand, useDraftForm, useWorkspace } from '@/hooks';
+import { useCurrentStand, useDraftForm, useObservableSelector, useRecord, useWorkspace } from '@/hooks';
 import { createId } from '@/services/ids';
 import type { ScreenProps } from '@/types/navigation';
 import { ConversationFields, conversationFormSchema } from './ConversationFields';
 
+function OtherStandNotice({ standId }: { standId: string }) {
+  const { t } = useTranslation();
+  const stand = useRecord('stands', standId);
+  return (
+    stand && <Notice icon="map-pin-line" message={t('conversations.otherStand', { stand: getStandLabel(stand) })} />
+  );
+}
+
 function NewConversationForm({ visitor }: { visitor: Visitor }) {
   const { t } = useTranslation();
-  const { records } = useWorkspace().engine;
+  const { engine, drafts } = useWorkspace();
   const { event, stand } = useCurrentStand();
+  const standId = useObservableSelector(drafts.all, () => drafts.find(visitor.draftKey)?.standId ?? stand.id);
   const { personId } = visitor.reference;
-  const [hasLead] = useState(() => Boolean(personId && runReading(records, findLead({ eventId: event.id, personId }))));
+  const [hasLead] = useState(() =>
+    Boolean(personId && runReading(engine.records, findLead({ eventId: event.id, personId }))),
+  );
   const { form, saver } = useDraftForm({
     schema: conversationFormSchema,
     initialValues: {
@@ -33,18 +45,15 @@ function NewConversationForm({ visitor }: { visitor: Visitor }) {
   });
 
   const saveConversation = form.handleSubmit(async ({ lead, ...fields }) => {
-    const id = visitor.capture.captureId;
-    // A queued conversation that is being edited keeps the stand at which it was held.
-    const standId = records.get('conversations', id)?.standId ?? stand.id;
     const input = {
       ...fields,
       ...visitor.reference,
-      id,
+      id: visitor.capture.captureId,
       eventId: event.id,
       standId,
       leadId: lead?.isRequested ? lead.id : undefined,
     };
-    if (!(await saver.save(createConversation, input, visitor.saveOptions))) return;
+    if (!(await saver.save(createConversation, input, visitor.getSaveOptions()))) return;
     showToast({ message: t('conversations.saved') });
     visitor.completeCapture();
   });
@@ -67,6 +76,7 @@ function NewConversationForm({ visitor }: { visitor: Visitor }) {
       footer={footer}
     >
       <VisitorCard visitor={visitor} />
+      {standId !== stand.id && <OtherStandNotice standId={standId} />}
       <ConversationFields form={form} />
     </Screen>
   );

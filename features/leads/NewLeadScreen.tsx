@@ -57,7 +57,7 @@ function NewLeadForm({ visitor }: { visitor: Visitor }) {
 
   const saveLead = form.handleSubmit(async ({ ownerId }) => {
     const input = { ...visitor.reference, id, eventId: event.id, ownerId };
-    if (!(await saver.save(createLead, input, visitor.saveOptions))) return;
+    if (!(await saver.save(createLead, input, visitor.getSaveOptions()))) return;
     // The id becomes an alias when the person turns out to have a lead already.
     const isDuplicate = engine.records.get('aliases', id) !== undefined;
     showToast(isDuplicate ? { tone: 'primary', message: t('errors.lead_exists') } : { message: t('leads.saved') });

@@ -1,19 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { IconBox, ListRow } from '@/components/ui';
 import { isAdministrator } from '@/domain/access/permissions';
+import type { Stand } from '@/domain/events/schema';
 import { SetupCard } from '@/features/admin';
 import { Screen, TabScreen } from '@/features/shell';
-import { useActor, useCurrentStand, useStackNavigation } from '@/hooks';
+import { reportDraftError, useActor, useCurrentStand, useStackNavigation, useWorkspace } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { StandPicker } from './StandPicker';
 
 export function ChooseStandScreen({ navigation }: ScreenProps<'ChooseStand'>) {
   const { t } = useTranslation();
   const { event } = useCurrentStand();
+  const { drafts } = useWorkspace();
+
+  function closePicker(stand: Stand) {
+    // The screens below this one show records of the previous event.
+    if (stand.eventId !== event.id) return navigation.popToTop();
+    drafts.moveOpenDrafts(event.id, stand.id).catch(reportDraftError);
+    navigation.goBack();
+  }
+
   return (
     <Screen title={t('stand.title')} chip={null}>
-      {/* The screens below this one show records of the previous event. */}
-      <StandPicker onChosen={(stand) => (stand.eventId === event.id ? navigation.goBack() : navigation.popToTop())} />
+      <StandPicker onChosen={closePicker} />
     </Screen>
   );
 }

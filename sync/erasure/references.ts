@@ -34,8 +34,8 @@ export function listCaptures(writes: readonly QueuedWrite[], drafts: readonly Dr
   }
   return [
     ...writes.flatMap(({ command, input, queuedAt }) => parseCapture(findNewPerson(command, input), queuedAt)),
-    ...drafts.flatMap(({ forms, updatedAt }) =>
-      Object.values(forms).flatMap(({ values }) => parseCapture(values, updatedAt)),
+    ...drafts.flatMap(({ forms, updatedAt, createdAt = updatedAt }) =>
+      Object.values(forms).flatMap(({ values }) => parseCapture(values, createdAt)),
     ),
   ];
 }

@@ -1,4 +1,5 @@
-import { eventId } from '../support/builders';
+import { eventId, standId } from '../support/builders';
+import { HOUR_MS } from '../support/followUps';
 import { logConversation, startConversation, VISITOR_FIELDS, VISITOR_VCARD } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
@@ -59,7 +60,7 @@ test('a half-filled form is back after a restart', async ({ openDevice, server }
   await expect(device.getText('Elif Aydın')).toBeVisible();
 });
 
-test('a form that was left can be continued from the list', async ({ openDevice }) => {
+test('a form that was left is continued from the list with its stand and time', async ({ openDevice, server }) => {
   const device = await openDevice('staff');
   await startConversation(device);
   await device.fillFields({ 'General note': 'Left for the next visitor' });
@@ -70,10 +71,20 @@ test('a form that was left can be continued from the list', async ({ openDevice 
   await device.getButton('New conversation').waitFor();
   await expect(device.getText('Not saved yet: Elif Aydın')).toBeVisible();
 
+  await device.page.clock.setSystemTime(Date.now() + HOUR_MS);
+  await device.tap(/Hall 4, C-20/);
+  await device.tap(/Hall 11, F-08/);
   await device.tap('Continue');
   await expect(device.getField('First name')).toHaveValue('Elif');
   await device.tap('Save and continue');
   await expect(device.getField('General note')).toHaveValue('Left for the next visitor');
+  await expect(device.getText(/started at Hall 4, C-20/)).toBeVisible();
+  await device.tap('Save');
+  await device.getButton('New conversation').waitFor();
+
+  // The clock of the server has not advanced, so there the conversation is an hour old.
+  const [conversation] = await (await server.signIn('staff')).list('/conversations', { eventId, standId });
+  expect(Date.now() - Date.parse(conversation.createdAt)).toBeGreaterThan(HOUR_MS);
 });
 
 test('a second visitor neither overwrites the first nor inherits their notes', async ({ openDevice }) => {

@@ -1,0 +1,14 @@
+import { describe, expect, it } from 'vitest';
+import { getCaptureTime } from './captureDraft';
+
+const MINUTE_MS = 60_000;
+
+describe('getCaptureTime', () => {
+  it('is the time of the save for a capture of two minutes', () => {
+    expect(getCaptureTime({ createdAt: 0 }, 2 * MINUTE_MS)).toBe(2 * MINUTE_MS);
+  });
+
+  it('is the time of the first input for a draft that is continued an hour later', () => {
+    expect(getCaptureTime({ createdAt: 0 }, 60 * MINUTE_MS)).toBe(0);
+  });
+});
