@@ -1,5 +1,6 @@
+import { listFieldValues } from '../people/identity';
+import { getDigits } from '../people/phone';
 import { getFullName, type Person } from '../people/schema';
-import { listFieldValues } from '../personalData/identities';
 import { compareNames, isSameCompany, listCompanyWords, listNameWords } from './names';
 import { getPairId, type DuplicatePair, type MatchReason } from './schema';
 
@@ -35,7 +36,7 @@ function buildCandidate(person: Person): Candidate {
     nameWords,
     companyWords,
     emails: listFieldValues(person, 'email'),
-    phoneSuffixes: phones.map((phone) => phone.replace(/\P{Nd}/gu, '').slice(-PHONE_SUFFIX_LENGTH)),
+    phoneSuffixes: phones.map((phone) => getDigits(phone).slice(-PHONE_SUFFIX_LENGTH)),
     sortKey: [...[...nameWords].sort(), ...companyWords, person.id].join(' '),
   };
 }

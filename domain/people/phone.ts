@@ -2,8 +2,12 @@ import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from
 
 const MIN_DIGIT_COUNT = 5;
 
+export function getDigits(phone: string): string {
+  return phone.replace(/\P{Nd}/gu, '');
+}
+
 export function hasEnoughDigits(phone: string): boolean {
-  return (phone.match(/\p{Nd}/gu)?.length ?? 0) >= MIN_DIGIT_COUNT;
+  return getDigits(phone).length >= MIN_DIGIT_COUNT;
 }
 
 /** Parses a number in international format, or in the national format of `country`. */

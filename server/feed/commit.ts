@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { ChangeSet, getRecordKey, type Change } from '@/domain/records/changeSet';
 import { isSyncedCollection } from '@/domain/records/collections';
+import { listDigestChanges } from '../store/lookupDigests';
 import type { Head, Store, StoreReader } from '../store/store';
 import type { StoredCollection, StoredTypes } from '../store/storedTypes';
 import { listPublications, type Publication, type SyncedChange } from './feedEntries';
@@ -18,7 +19,7 @@ interface PreparedCommit {
   publications: Publication[];
 }
 
-/** Assigns the next versions to the replicated records and adds their feed entries and the commit record. */
+/** Assigns the next versions to the replicated records and adds their digests, feed entries and commit record. */
 export async function prepareCommit(
   reader: StoreReader,
   head: Head,
@@ -44,6 +45,7 @@ export async function prepareCommit(
     changes: [
       ...privateChanges,
       ...syncedChanges,
+      ...(await listDigestChanges(reader, syncedChanges)),
       ...publications.map(({ entry }) => ({ collection: 'feedEntries', record: entry, isRemoved: false }) as const),
       { collection: 'commits', record: commit, isRemoved: false },
     ],

@@ -36,4 +36,13 @@ export const personalData = `
     erased_at timestamptz not null
   );
   create index on erased_identities (erasure_id);
+
+  create table lookup_digests (
+    id identifier primary key,
+    digest identifier not null,
+    collection text not null,
+    record_id identifier not null
+  );
+  create index on lookup_digests (digest);
+  create index on lookup_digests (record_id);
 `;

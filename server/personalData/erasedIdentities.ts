@@ -1,8 +1,9 @@
 import { isAdministrator, type Actor } from '@/domain/access/permissions';
 import { Refusal } from '@/domain/commands/refusal';
+import { listIdentityKeys } from '@/domain/people/identity';
 import type { Capture, CapturedIdentity } from '@/domain/personalData/captures';
-import { listIdentityKeys } from '@/domain/personalData/identities';
 import { hashSecret } from '../auth/secrets';
+import { findByIds } from '../store/reads';
 import type { StoreReader } from '../store/store';
 
 /** The digest of the id recognizes a resent capture whose name or address was corrected later. */
@@ -13,8 +14,7 @@ export function listIdentityDigests(person: CapturedIdentity | undefined): strin
 
 /** Returns the ids of the erasures that cover one of `digests` and happened after `captureTime`. */
 async function findLaterErasureIds(reader: StoreReader, digests: string[], captureTime: number): Promise<string[]> {
-  if (digests.length === 0) return [];
-  const identities = await reader.find('erasedIdentities', { where: [{ field: 'id', oneOf: digests }] });
+  const identities = await findByIds(reader, 'erasedIdentities', digests);
   return identities.filter(({ erasedAt }) => Date.parse(erasedAt) > captureTime).map(({ erasureId }) => erasureId);
 }
 

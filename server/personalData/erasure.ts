@@ -10,15 +10,14 @@ import { UNCOMMITTED_VERSION } from '@/domain/records/syncedRecord';
 import { hashSecret } from '../auth/secrets';
 import type { ServerDependencies } from '../dependencies';
 import { commitChanges, type StoredChangeSet } from '../feed/commit';
-import { findById, findOne, runStoreReading } from '../store/reads';
+import { findByDigests } from '../store/lookupDigests';
+import { findById, findByIds, findOne, runStoreReading } from '../store/reads';
 import type { StoreReader } from '../store/store';
 import { addAuditEntry } from './addAuditEntry';
 import { findCardPhotoIds, removeCardPhotos } from './cardPhotos';
 import { excludeDistinctPeople } from './distinctPairs';
 import { listIdentityDigests } from './erasedIdentities';
 import { requireRecordsOfPerson } from './recordsOfPerson';
-
-const SCAN_PAGE_SIZE = 200;
 
 /** A person who returned and was erased again keeps the later time. */
 async function addErasedIdentities(
@@ -27,7 +26,7 @@ async function addErasedIdentities(
   erasureId: string,
   { identityDigests, erasedAt }: ErasureReceipt,
 ): Promise<void> {
-  const stored = await reader.find('erasedIdentities', { where: [{ field: 'id', oneOf: identityDigests }] });
+  const stored = await findByIds(reader, 'erasedIdentities', identityDigests);
   const laterDigests = listIds(stored.filter((identity) => identity.erasedAt > erasedAt));
   for (const id of identityDigests) {
     if (!laterDigests.includes(id)) changes.put('erasedIdentities', { id, erasureId, erasedAt });
@@ -86,22 +85,9 @@ export async function readReceipt(reader: StoreReader, erasureId: string): Promi
   return { erasedAt, recordIds, mediaIds, identityDigests: listIds(identities) };
 }
 
-/** Digests cannot be queried, so this reads every earlier person, in pages between which other requests proceed. */
 async function findEarlierCaptures(reader: StoreReader, receipt: ErasureReceipt): Promise<Person[]> {
-  const digests = new Set(receipt.identityDigests);
-  const matches: Person[] = [];
-  let lastId: string | undefined;
-  do {
-    const isAfterLastPage = lastId ? [{ field: 'id', lessThan: lastId } as const] : [];
-    const people: Person[] = await reader.find('people', {
-      where: [{ field: 'createdAt', lessThan: receipt.erasedAt }, ...isAfterLastPage],
-      orderBy: { field: 'id', direction: 'desc' },
-      limit: SCAN_PAGE_SIZE,
-    });
-    matches.push(...people.filter((person) => listIdentityDigests(person).some((digest) => digests.has(digest))));
-    lastId = people.at(-1)?.id;
-  } while (lastId);
-  return matches;
+  const people = await findByDigests(reader, 'people', receipt.identityDigests);
+  return people.filter(({ createdAt }) => createdAt < receipt.erasedAt);
 }
 
 /** Repeats an erasure that a restore lost, also for captures that devices have sent since under another id. */
@@ -114,8 +100,7 @@ export async function repeatErasure(
   const { store } = dependencies;
   // Committed first, so that no late capture can arrive between the search below and the erasure.
   await commitChanges(store, (changes, reader) => addErasedIdentities(changes, reader, id, receipt));
-  // `applyErasure` erases nobody once the erasure is recorded.
-  const matches = (await findById(store, 'erasures', id)) ? [] : await findEarlierCaptures(store, receipt);
+  const matches = await findEarlierCaptures(store, receipt);
   const matchedIds = listIds(await excludeDistinctPeople(store, id, matches));
   await applyErasure(dependencies, actor, id, { ...receipt, recordIds: [...receipt.recordIds, ...matchedIds] });
 }

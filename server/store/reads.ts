@@ -21,3 +21,11 @@ export async function findOne<Name extends StoredCollection>(
 export function findById<Name extends StoredCollection>(reader: StoreReader, collection: Name, id: string) {
   return findOne(reader, collection, matchFields({ id }));
 }
+
+export async function findByIds<Name extends StoredCollection>(
+  reader: StoreReader,
+  collection: Name,
+  ids: string[],
+): Promise<StoredTypes[Name][]> {
+  return ids.length === 0 ? [] : reader.find(collection, { where: [{ field: 'id', oneOf: ids }] });
+}

@@ -99,6 +99,22 @@ describeContract('erasure', (context) => {
     expect(await searchForVisitor()).toEqual([]);
   });
 
+  it('covers a record whose phone has no country and other spacing', async () => {
+    const fair = await createFair(context.admin, ['newcomer']);
+    const fields = { ...visitor.fields, email: null, country: null };
+    await createPerson(context.newcomer, { ...fields, eventId: fair.eventId, phone: '0532-1234567' });
+    await context.staff.update(`/people/${visitor.personId}`, { phone: '0532 123 45 67', country: null });
+    await eraseVisitor();
+    expect(await searchForVisitor()).toEqual([]);
+  });
+
+  it('spares a record that matches only a value which a correction replaced', async () => {
+    const namesake = await captureAtOtherFair();
+    await context.newcomer.update(`/people/${namesake.id}`, { email: 'other@visitor.example', phone: null });
+    await eraseVisitor();
+    expect((await context.admin.get(`/people/${namesake.id}`)).status).toBe(200);
+  });
+
   it('covers a record that matches only another record of the person', async () => {
     const fair = await createFair(context.admin, ['newcomer']);
     const phone = '+905320000002';
@@ -174,6 +190,13 @@ describeContract('erasure', (context) => {
     await eraseVisitor();
     const phone = visitor.fields.phone.replace('+90', '0');
     const body = { ...visitor.fields, eventId, firstName: 'ELİF', email: null, phone, country: 'TR' };
+    expect((await context.staff.post('/people', body, HOUR_OLD_WRITE)).status).toBe(410);
+  });
+
+  it('recognizes an earlier capture whose phone has no country and other spacing', async () => {
+    const fields = { ...visitor.fields, firstName: 'Deniz', email: null, country: null };
+    await erasePerson(context.admin, (await createPerson(context.staff, { ...fields, phone: '0532 123 45 67' })).id);
+    const body = { ...fields, eventId, phone: '0532-1234567' };
     expect((await context.staff.post('/people', body, HOUR_OLD_WRITE)).status).toBe(410);
   });
 

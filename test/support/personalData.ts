@@ -13,6 +13,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'commits',
   'erasedIdentities',
   'feedEntries',
+  'lookupDigests',
   'mediaFiles',
 ];
 

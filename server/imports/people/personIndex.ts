@@ -1,59 +1,78 @@
-import { getNameKey, isSamePerson, listContactKeys, type PersonIdentity } from '@/domain/people/identity';
-import type { Person } from '@/domain/people/schema';
+import { compareByCreation } from '@/domain/overview/activity';
+import { getAttendanceId } from '@/domain/people/attendees';
+import { listIdentityKeys } from '@/domain/people/identity';
+import type { Attendance, Person } from '@/domain/people/schema';
+import { findByKeys, getBadgeKey } from '../../store/lookupDigests';
+import { findByIds } from '../../store/reads';
 import type { StoreReader } from '../../store/store';
-import { iterateChunks } from '../collections';
 import { restorePhone } from './importedPhone';
 import type { PersonValues } from './personItem';
 
 /** A phone is looked up restored and as written, because one that could not be normalized is stored as typed. */
-export function listIdentities({ firstName, lastName, email, phone, country }: PersonValues): PersonIdentity[] {
+export function listRowKeys({ firstName, lastName, email, phone, country }: PersonValues): string[] {
   const phones = phone ? new Set([restorePhone(phone, country), phone]) : [null];
-  return [...phones].map((notation) => ({ firstName, lastName, email: email || null, phone: notation }));
+  return [...phones].flatMap((notation) => listIdentityKeys({ firstName, lastName, email, phone: notation }));
 }
 
-/** A key includes the name, so that a switchboard number shared by thousands does not make a lookup linear. */
-function listKeys(identity: PersonIdentity): string[] {
-  return listContactKeys(identity).map((contactKey) => `${getNameKey(identity)}\n${contactKey}`);
-}
-
-/** The people that one request has read or planned. A planned version hides the stored one. */
+/** The people that one request has read or planned, with their attendance. A planned version hides the stored one. */
 export class PersonIndex {
+  readonly attendancesByPersonId = new Map<string, Attendance>();
   private readonly peopleById = new Map<string, Person>();
-  private readonly idsByKey = new Map<string, string[]>();
-  private readonly loadedValues = new Set<string>();
+  private readonly keysByPersonId = new Map<string, string[]>();
+  private readonly personIdsByKey = new Map<string, string[]>();
+  private readonly personIdsByBadgeId = new Map<string, string>();
 
-  constructor(private readonly reader: StoreReader) {}
+  constructor(
+    private readonly reader: StoreReader,
+    private readonly eventId: string,
+  ) {}
 
-  /** Reads the people who have one of `values` in `field`. Each value is queried once. */
-  async loadPeople(field: 'id' | 'nameKey', values: (string | null | undefined)[], limit?: number) {
-    const newValues = values.flatMap((value) => (value && !this.loadedValues.has(value) ? [value] : []));
-    if (newValues.length === 0) return;
-    for (const value of newValues) this.loadedValues.add(value);
-    const people = await this.reader.find('people', { where: [{ field, oneOf: newValues }], limit });
-    for await (const chunk of iterateChunks(people)) {
-      for (const person of chunk) if (!this.peopleById.has(person.id)) this.putPerson(person);
-    }
+  async loadByIds(ids: string[]): Promise<void> {
+    await this.addStoredPeople(await findByIds(this.reader, 'people', ids));
   }
 
-  loadCandidates(identities: PersonIdentity[], limit?: number): Promise<void> {
-    return this.loadPeople('nameKey', identities.map(getNameKey), limit);
+  async loadByKeys(keys: string[]): Promise<void> {
+    await this.addStoredPeople(await findByKeys(this.reader, 'people', keys));
+  }
+
+  async loadByBadges(badgeIds: string[]): Promise<void> {
+    const keys = badgeIds.map((badgeId) => getBadgeKey(this.eventId, badgeId));
+    const attendances = await findByKeys(this.reader, 'attendances', keys);
+    await this.loadByIds(attendances.map(({ personId }) => personId));
   }
 
   putPerson(person: Person): void {
+    const keys = listIdentityKeys(person);
     this.peopleById.set(person.id, person);
-    for (const key of listKeys(person)) this.idsByKey.set(key, [...(this.idsByKey.get(key) ?? []), person.id]);
+    this.keysByPersonId.set(person.id, keys);
+    for (const key of keys) this.personIdsByKey.set(key, [...(this.personIdsByKey.get(key) ?? []), person.id]);
   }
 
-  getPerson(id: string | undefined): Person | undefined {
-    return id === undefined ? undefined : this.peopleById.get(id);
+  putAttendance(attendance: Attendance): void {
+    this.attendancesByPersonId.set(attendance.personId, attendance);
+    for (const badgeId of attendance.badgeIds) this.personIdsByBadgeId.set(badgeId, attendance.personId);
   }
 
-  /** Returns the people who are the same as one of `identities`, oldest first. */
-  listSamePeople(identities: PersonIdentity[]): Person[] {
-    const ids = new Set(identities.flatMap(listKeys).flatMap((key) => this.idsByKey.get(key) ?? []));
-    return [...ids]
-      .flatMap((id) => this.getPerson(id) ?? [])
-      .filter((person) => identities.some((identity) => isSamePerson(person, identity)))
-      .sort((left, right) => left.createdAt.localeCompare(right.createdAt) || left.id.localeCompare(right.id));
+  getPerson(id: string): Person | undefined {
+    return this.peopleById.get(id);
+  }
+
+  getBadgeHolder(badgeId: string): Person | undefined {
+    return this.getPerson(this.personIdsByBadgeId.get(badgeId) ?? '');
+  }
+
+  /** Returns the people who currently have one of `keys`, oldest first. */
+  listSamePeople(keys: string[]): Person[] {
+    const ids = keys.flatMap((key) =>
+      (this.personIdsByKey.get(key) ?? []).filter((id) => this.keysByPersonId.get(id)?.includes(key)),
+    );
+    return [...new Set(ids)].flatMap((id) => this.getPerson(id) ?? []).sort(compareByCreation);
+  }
+
+  private async addStoredPeople(people: Person[]): Promise<void> {
+    const newPeople = people.filter(({ id }) => !this.peopleById.has(id));
+    for (const person of newPeople) this.putPerson(person);
+    const attendanceIds = newPeople.map(({ id }) => getAttendanceId(this.eventId, id));
+    for (const attendance of await findByIds(this.reader, 'attendances', attendanceIds)) this.putAttendance(attendance);
   }
 }

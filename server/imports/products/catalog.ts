@@ -1,8 +1,20 @@
 import type { Brand, Product, Template } from '@/domain/products/schema';
-import type { FilterOf } from '@/domain/records/query';
+import { listSpellings } from '@/domain/text/search';
+import { findByKeys } from '../../store/lookupDigests';
+import { findByIds } from '../../store/reads';
 import type { StoreReader } from '../../store/store';
 import { iterateChunks } from '../collections';
 import { NameIndex } from './nameIndex';
+
+interface Reference {
+  id?: string;
+  name: string;
+}
+
+/** Of two records with one name, the active one is matched. The id keeps the choice the same in every request. */
+function compareActiveFirst(left: Brand | Product, right: Brand | Product): number {
+  return Number(right.active) - Number(left.active) || left.id.localeCompare(right.id);
+}
 
 class NamedRecords<Item extends Brand | Product> {
   private readonly recordsById = new Map<string, Item>();
@@ -13,7 +25,7 @@ class NamedRecords<Item extends Brand | Product> {
     this.idsByName.getOrInsert(record.name, record.id);
   }
 
-  findRecord({ id = '', name }: { id?: string; name: string }): Item | undefined {
+  findRecord({ id = '', name }: Reference): Item | undefined {
     return this.recordsById.get(id) ?? this.recordsById.get(this.idsByName.get(name) ?? '');
   }
 }
@@ -41,23 +53,21 @@ export class Catalog {
   }
 }
 
-/** Loads the records that match the filters, or all records without them. */
-export async function loadCatalog(
-  reader: StoreReader,
-  brandFilter?: FilterOf<Brand>,
-  productFilter?: FilterOf<Product>,
-): Promise<Catalog> {
+/** Loads all brands, and the products that have the id or name of one of `references` with their templates. */
+export async function loadCatalog(reader: StoreReader, references: Reference[]): Promise<Catalog> {
   const catalog = new Catalog();
-  // Of two records with one name, the active one is matched.
-  const orderBy = { field: 'active', direction: 'desc' } as const;
-  for await (const brands of iterateChunks(await reader.find('brands', { ...brandFilter, orderBy }))) {
-    catalog.putRecords({ brands });
-  }
-  const allProducts = await reader.find('products', { ...productFilter, orderBy });
-  for await (const products of iterateChunks(allProducts)) catalog.putRecords({ products });
-  const where = productFilter && [{ field: 'productId', oneOf: allProducts.map(({ id }) => id) } as const];
-  for await (const templates of iterateChunks(await reader.find('templates', { where }))) {
-    catalog.putRecords({ templates });
+  catalog.putRecords({ brands: (await reader.find('brands', {})).sort(compareActiveFirst) });
+  for await (const chunk of iterateChunks(references)) {
+    const ids = chunk.flatMap(({ id }) => id ?? []);
+    const spellings = chunk.flatMap(({ name }) => listSpellings(name));
+    const products = [
+      ...(await findByIds(reader, 'products', ids)),
+      ...(await findByKeys(reader, 'products', spellings)),
+    ];
+    const templates = await reader.find('templates', {
+      where: [{ field: 'productId', oneOf: products.map(({ id }) => id) }],
+    });
+    catalog.putRecords({ products: products.sort(compareActiveFirst), templates });
   }
   return catalog;
 }

@@ -70,6 +70,7 @@ export async function* planProducts(
   { currency, decimalSeparator }: NumberOptions,
 ): AsyncGenerator<PlannedEntry> {
   const options = { currency, decimalSeparator: decimalSeparator ?? (await detectDecimalSeparator(rows)) };
-  const catalog = await loadCatalog(reader);
-  for (const group of await groupRowsByProduct(rows)) yield await planProduct(group, catalog, options);
+  const groups = await groupRowsByProduct(rows);
+  const catalog = await loadCatalog(reader, groups);
+  for (const group of groups) yield await planProduct(group, catalog, options);
 }

@@ -1,5 +1,5 @@
 import { CONTACT_FIELDS, type Person } from '@/domain/people/schema';
-import { listFieldValues } from '@/domain/personalData/identities';
+import { listFieldValues } from '@/domain/people/identity';
 import { getRevisionLabel } from '@/domain/quotations/schema';
 import type { Language } from '@/domain/users/schema';
 import { getTranslator } from '../../http/translation';
