@@ -9,7 +9,7 @@ import { QuotationRow } from './QuotationRows';
 
 export function AddToQuotationScreen({ route, navigation }: ScreenProps<'AddToQuotation'>) {
   const { t } = useTranslation();
-  const { productId } = route.params;
+  const { productId, brandId } = route.params;
   const { event } = useCurrentStand();
   const product = useRecord('products', productId);
   const paging = usePaging(event.id);
@@ -40,7 +40,7 @@ export function AddToQuotationScreen({ route, navigation }: ScreenProps<'AddToQu
         renderItem={({ item }) => (
           <QuotationRow
             quotation={item}
-            onPress={() => navigation.replace('EditQuotation', { quotationId: item.id, productId })}
+            onPress={() => navigation.replace('EditQuotation', { quotationId: item.id, productId, brandId })}
           />
         )}
         paging={paging}

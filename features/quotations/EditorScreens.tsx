@@ -23,6 +23,7 @@ export function NewQuotationScreen({ route: { params }, navigation }: ScreenProp
       quotationId={params.captureId}
       buyer={visitor.knownPerson}
       productId={catalogParams?.productId}
+      brandId={catalogParams?.brandId}
       onSaved={(savedParams) => {
         visitor.completeCapture();
         navigation.push('Quotation', savedParams);
@@ -36,8 +37,8 @@ export function EditQuotationScreen({ route: { params }, navigation }: ScreenPro
   const actor = useActor();
   const quotation = useRecord('quotations', params.quotationId);
   const buyer = useRecord('people', quotation?.personId);
-  // A draft stores the route's parameters, so a resumed one would offer the added product a second time.
-  useEffect(() => navigation.setParams({ productId: undefined }), [navigation]);
+  // A draft stores the route's parameters, so a resumed one would add the product a second time.
+  useEffect(() => navigation.setParams({ productId: undefined, brandId: undefined }), [navigation]);
   if (!quotation || !buyer) return <MissingRecordScreen title={t('quotations.quotation')} />;
   if (!canEditRecord(actor, quotation.createdBy)) return <ForbiddenScreen title={quotation.number} />;
   return (

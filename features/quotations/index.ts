@@ -9,7 +9,7 @@ export { QuotationBadges, QuotationRow } from './QuotationRows';
 
 export const quotationRoutes: Routes = {
   NewQuotation: { component: NewQuotationScreen, path: 'quotes/new/:captureId', needsStand: true },
-  AddToQuotation: { component: AddToQuotationScreen, path: 'quotes/add/:productId', needsStand: true },
+  AddToQuotation: { component: AddToQuotationScreen, path: 'quotes/add/:productId/:brandId', needsStand: true },
   Quotation: { component: QuotationScreen, path: 'quotes/:quotationId', needsStand: true },
   EditQuotation: { component: EditQuotationScreen, path: 'quotes/:quotationId/edit', needsStand: true },
   ReviseQuotation: { component: ReviseQuotationScreen, path: 'quotes/:parentId/revise/:quotationId', needsStand: true },

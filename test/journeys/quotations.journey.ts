@@ -174,7 +174,7 @@ test('a refused quotation is corrected under Needs attention and keeps its numbe
   ]);
 });
 
-test('catalog products go into a new quotation and into a saved one', async ({ openDevice }) => {
+test('catalog products go into a new quotation and into a saved one, in the brand shown', async ({ openDevice }) => {
   const device = await openDevice('staff');
   await device.openTab('Catalog');
   await device.tap(/Surgical Kit/);
@@ -182,17 +182,17 @@ test('catalog products go into a new quotation and into a saved one', async ({ o
   await device.tap('New quote');
   await device.fillFields({ 'Or find someone you know': 'Samuel' });
   await device.tap(/Samuel Mueller/);
-  await chooseProducts(device, []);
   await saveQuotation(device);
   await device.tap('Back');
   await device.tap('Back');
 
-  await device.tap(/Compressive Implant/);
+  await device.tap(/Two Stage Implant/);
+  await device.tap(device.getByRole('radio', 'Ossimed'));
   await device.tap('Add to quotation');
   await device.tap(/Samuel Mueller/);
-  await chooseProducts(device, []);
-  // The resumed draft must not offer the product again.
+  await expect(device.getRows('quotation-section')).toHaveCount(2);
+  // The resumed draft must not add the product again.
   await device.page.reload();
   await saveQuotation(device);
-  await expect(device.getRows('section-summary')).toHaveText([/^Surgical Kit/, /^Compressive Implant/]);
+  await expect(device.getRows('section-summary')).toHaveText([/^Surgical Kit/, /^Two Stage Implant.*Ossimed/]);
 });

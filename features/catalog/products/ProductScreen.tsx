@@ -19,7 +19,7 @@ export function ProductScreen({ route, navigation }: ScreenProps<'CatalogProduct
     <Button
       icon="add-line"
       label={t('catalog.product.addToQuotation')}
-      onPress={() => navigation.navigate('AddToQuotation', { productId: product.id })}
+      onPress={() => navigation.navigate('AddToQuotation', { productId: product.id, brandId: brand.id })}
     />
   );
   return (

@@ -14,21 +14,27 @@ import { ProductSelectionScreen, ProductSelectionSheet } from './ProductSelectio
 import { QuotationLanguageProvider, QuotationLanguageSwitch } from './QuotationLanguage';
 import { SectionEditor } from './SectionEditor';
 import { SnapshotToggle } from './SnapshotToggle';
+import { useCatalogSection } from './useCatalogSection';
 import { useQuotationForm, type QuotationEditorProps } from './useQuotationForm';
 
 const UNDO_DURATION_MS = 6000;
 const WITHOUT_FOCUS = { shouldFocus: false };
 
 function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotationForm>) {
-  const { quotationId, parent, buyer, productId, form, saver, submitForm } = props;
+  const { quotationId, parent, buyer, form, saver, submitForm } = props;
   const { t } = useTranslation();
   const { records } = useWorkspace().engine;
   const { hasLargeText } = useLayout();
   const stored = useRecord('quotations', quotationId);
   const currency = useWatch({ control: form.control, name: 'currency' });
   const sections = useFieldArray({ control: form.control, name: 'sections' });
-  const [isFirstSelection, setIsFirstSelection] = useState(sections.fields.length === 0);
-  const [selectedProductIds, setSelectedProductIds] = useState(productId ? [productId] : null);
+  // The draft of a new quotation already holds the catalog item that it was started with.
+  const isResumedDraft = !stored && sections.fields.length > 0;
+  const hasCatalogSection = useCatalogSection(isResumedDraft ? {} : props, (added) =>
+    sections.append(added, WITHOUT_FOCUS),
+  );
+  const [isFirstSelection, setIsFirstSelection] = useState(sections.fields.length === 0 && !hasCatalogSection);
+  const [selectedProductIds, setSelectedProductIds] = useState<string[] | null>(null);
   const buyerLabel = `${getDisplayName(buyer)} · ${buyer.company}`;
 
   function addSections(newSections: Section[]) {

@@ -13,14 +13,12 @@ import { showErrorToast, useCurrentStand, useDraftForm, useRecord, useStackNavig
 import { readInstallationCode } from '@/services/credentials';
 import { createId } from '@/services/ids';
 import { issueQuotationNumber } from '@/services/quotationNumbers';
-import type { QuotationParams } from '@/types/navigation/quotations';
+import type { CatalogItem, QuotationParams } from '@/types/navigation/quotations';
 import { quotationFormSchema, type QuotationFields, type QuotationValues } from './quotationForm';
 import { buildDocument, buildSaveInput, type EditorTarget } from './saveInput';
 
-export interface QuotationEditorProps extends EditorTarget {
+export interface QuotationEditorProps extends EditorTarget, Partial<CatalogItem> {
   buyer: Person;
-  /** Starts a selection with this product. */
-  productId?: string;
   /** Receives the parameters with which to open the saved quotation. */
   onSaved: (params: QuotationParams['Quotation']) => void;
 }

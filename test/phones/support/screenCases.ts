@@ -102,7 +102,10 @@ export const SIGNED_IN_CASES = {
   EditFollowUp: { getParams: ({ followUpId }) => ({ followUpId }), value: 'Call about the quotation' },
 
   NewQuotation: { getParams: continueCapture, text: 'Surgical Kit' },
-  AddToQuotation: { getParams: ({ productId }) => ({ productId }), text: /quotation for Two Stage Implant/ },
+  AddToQuotation: {
+    getParams: ({ productId, brandId }) => ({ productId, brandId }),
+    text: /quotation for Two Stage Implant/,
+  },
   Quotation: { getParams: ({ quotationId }) => ({ quotationId }), text: /Messepreis/ },
   EditQuotation: { getParams: ({ quotationId }) => ({ quotationId }), value: /Messepreis/ },
   ReviseQuotation: {
