@@ -98,9 +98,8 @@ export function FollowUpListScreen() {
       />
       {selectedIds ? (
         <SelectionBar
-          followUps={items.flatMap((item) => (item.kind === 'row' ? [item.followUp] : []))}
+          criteria={criteria}
           selectedIds={selectedIds}
-          action={status === 'completed' ? 'reopen' : 'reassign'}
           onSelect={setSelectedIds}
           onDone={() => setSelectedIds(null)}
         />

@@ -1,27 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Toggle } from '@/components/ui';
-import type { FollowUp } from '@/domain/followUps/schema';
+import { buildFollowUpFilter, type FollowUpCriteria } from '@/domain/followUps/filters';
 import { MemberSheet, useMemberOptions } from '@/features/members';
+import { useRecords } from '@/hooks';
 import { createStylesHook, spacing } from '@/theme';
 import { useFollowUpActions } from './useFollowUpActions';
+import { useOverdueCutoff } from './useOverdue';
 
 interface SelectionBarProps {
-  /** The follow-ups in the list. A selected id that has left the list is ignored. */
-  followUps: FollowUp[];
+  /** The whole list, including the pages that are not loaded. A selected id that has left it is ignored. */
+  criteria: FollowUpCriteria;
   selectedIds: string[];
-  action: 'reassign' | 'reopen';
   onSelect: (selectedIds: string[]) => void;
   onDone: () => void;
 }
 
-export function SelectionBar({ followUps, selectedIds, action, onSelect, onDone }: SelectionBarProps) {
+export function SelectionBar({ criteria, selectedIds, onSelect, onDone }: SelectionBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const memberOptions = useMemberOptions();
   const { reopenAll, reassignAll } = useFollowUpActions();
   const [isChoosingMember, setIsChoosingMember] = useState(false);
-  const selection = followUps.filter(({ id }) => selectedIds.includes(id));
+  const followUps = useRecords('followUps', buildFollowUpFilter(criteria, useOverdueCutoff()));
+  const selectedIdSet = new Set(selectedIds);
+  const selection = followUps.filter(({ id }) => selectedIdSet.has(id));
+  const action = criteria.status === 'completed' ? 'reopen' : 'reassign';
   return (
     <Row wrap gap="md" style={styles.bar}>
       <Toggle

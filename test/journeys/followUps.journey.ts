@@ -91,16 +91,17 @@ test('an undone completion never reaches the server', async ({ openDevice, serve
     .toMatchObject([{ title: 'Finished' }]);
 });
 
-test('a manager reopens and reassigns several follow-ups at once', async ({ openDevice, server }) => {
+test('a manager reopens and reassigns more follow-ups than one page holds', async ({ openDevice, server }) => {
   const client = await server.signIn('staff');
   for (const title of ['First', 'Second']) await createCompletedFollowUp(client, { title });
+  await Promise.all(Array.from({ length: 49 }, () => createFollowUp(client)));
   const device = await openDevice('manager');
   await device.openTab('Follow-ups');
   await openSegment(device, 'Everyone’s');
 
   for (const [segment, action] of [
     ['Completed 2', 'Reopen (2)'],
-    ['Open 2', 'Reassign (2)'],
+    ['Open 51', 'Reassign (51)'],
   ]) {
     await openSegment(device, segment);
     await device.tap('Select');
@@ -109,8 +110,8 @@ test('a manager reopens and reassigns several follow-ups at once', async ({ open
   }
   await device.tap(device.getByRole('radio', 'Arda Yalçın'));
 
-  const query = { eventId, status: 'open', assigneeId: DEV_USERS.admin.id };
-  await expect.poll(() => client.list('/followups', query)).toHaveLength(2);
+  const query = { eventId, status: 'open', assigneeId: DEV_USERS.admin.id, page: 2 };
+  await expect.poll(() => client.list('/followups', query)).toHaveLength(1);
 });
 
 test('the reminder of an event that is not selected opens its follow-up', async ({ openDevice, server }) => {
