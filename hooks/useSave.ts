@@ -7,6 +7,7 @@ import type { QueuedWrite } from '@/sync/queuedWrite';
 import type { SubmitOptions } from '@/sync/submission';
 import { waitForOutcome } from '@/sync/writeOutcome';
 import { describeError, showErrorToast } from './describeError';
+import { useIsMounted } from './useIsMounted';
 import { useWorkspace } from './useWorkspace';
 
 const SLOW_SAVE_THRESHOLD_MS = 3000;
@@ -45,14 +46,8 @@ export function useSave(form?: DraftBinding): Saver {
   const [error, setError] = useState<RefusalBody | null>(null);
   const activeSave = useRef<AbortController | null>(null);
   // Not an abort reason, because React Native's AbortController drops reasons.
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-      activeSave.current?.abort();
-    };
-  }, []);
+  const isMounted = useIsMounted();
+  useEffect(() => () => activeSave.current?.abort(), []);
 
   async function submitAndWait(
     command: Command,
@@ -68,7 +63,7 @@ export function useSave(form?: DraftBinding): Saver {
     if (draft) await drafts.remove(draft.key).catch(console.error);
 
     const outcome = await waitForOutcome(engine, write.id, signal);
-    if (outcome.kind !== 'refused') return isMounted.current ? write : null;
+    if (outcome.kind !== 'refused') return isMounted() ? write : null;
     // An edited write stays under "Needs attention", because later writes may depend on it.
     const isEdit = Boolean(draft?.replacedWriteId);
     if (draft) await drafts.save({ ...draft, replacedWriteId: isEdit ? write.id : null });

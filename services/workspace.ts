@@ -15,7 +15,7 @@ import {
   listImageUrlsOutsideScope,
 } from './database/sqliteReplica';
 import { startDraftFileCleanup } from './files/draftFileCleanup';
-import { clearDownloads, MediaFiles } from './files/mediaFiles';
+import { clearDownloads, clearPersonalDownloads, MediaFiles } from './files/mediaFiles';
 import { createId } from './ids';
 import { subscribeToNetworkEvents } from './networkEvents';
 
@@ -34,8 +34,9 @@ export interface Workspace {
   signOut: () => Promise<void>;
 }
 
-async function clearCachedRecords(): Promise<void> {
-  await clearDownloads();
+/** The user of an expired session signs in again, possibly on a network that is too slow for the catalogs. */
+async function clearCachedRecords(reason: SignOutReason = 'requested'): Promise<void> {
+  await (reason === 'expired' ? clearPersonalDownloads() : clearDownloads());
   await clearReplica(await getDatabase());
 }
 
@@ -88,7 +89,7 @@ export async function openWorkspace(
     try {
       await engine.close();
       await removeToken();
-      await clearCachedRecords();
+      await clearCachedRecords(reason);
     } finally {
       onSignedOut(reason);
     }

@@ -6,7 +6,7 @@ import { getMediaUrl } from '@/domain/media/mediaUrl';
 import type { NewPerson } from '@/domain/people/schema';
 import { CardPhoto, type PersonFormValues } from '@/features/people';
 import { useStackNavigation, type SchemaForm } from '@/hooks';
-import { findDraftCard } from '@/services/cardPhotos/draftCards';
+import { findDraftCard } from '@/sync/draftFiles';
 import { spacing, useLayout } from '@/theme';
 import type { Capture } from '@/types/navigation/capture';
 import { AssignTextSheet } from './AssignTextSheet';

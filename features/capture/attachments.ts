@@ -3,7 +3,7 @@ import { addBadge, updatePerson } from '@/domain/people/commands';
 import { findPersonByBadge } from '@/domain/people/lookup';
 import { getFullName, type Person } from '@/domain/people/schema';
 import { getRecord, runReading } from '@/domain/records/reading';
-import { findDraftCard } from '@/services/cardPhotos/draftCards';
+import { findDraftCard } from '@/sync/draftFiles';
 import type { Draft } from '@/sync/drafts';
 import type { SyncEngine } from '@/sync/engine';
 import { findDraftPerson, selectSamePerson } from './captureDraft';

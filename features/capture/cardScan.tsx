@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, LoadingState, showToast, Stack } from '@/components/ui';
 import { useStackNavigation, useWorkspace } from '@/hooks';
-import { pickPhoto } from '@/services/cardPhotos/photoFiles';
+import { pickPhoto } from '@/services/cardPhotos/pickPhoto';
 import { scanCard } from '@/services/cardPhotos/scanCard';
 import { textRecognizer } from '@/services/textRecognition';
 import type { Capture } from '@/types/navigation/capture';

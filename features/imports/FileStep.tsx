@@ -12,7 +12,7 @@ import {
 import { BYTES_PER_MEGABYTE } from '@/domain/media/mediaTypes';
 import { LoadedGate } from '@/features/shell';
 import { describeError, useRecords } from '@/hooks';
-import { releasePickedFile } from '@/services/files/pickedFile';
+import { removeTemporaryFile } from '@/services/files/temporaryFiles';
 import { pickFile, type PickedFile } from '@/services/files/pickFile';
 import { ImportFrame } from './ImportFrame';
 import { SampleFileCard } from './SampleFileCard';
@@ -29,7 +29,7 @@ const PICKABLE_MEDIA_TYPES = [
 async function pickImportFile(): Promise<PickedFile | null> {
   const file = await pickFile(PICKABLE_MEDIA_TYPES);
   if (!file || file.sizeBytes <= MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE) return file;
-  releasePickedFile(file);
+  removeTemporaryFile(file.uri);
   throw new Refusal(413, 'file_too_large', { values: { megabytes: MAX_IMPORT_MEGABYTES } });
 }
 

@@ -7,10 +7,9 @@ import { useObservable, useWorkspace } from '@/hooks';
 
 type ImportFrameProps = Pick<ScreenFrameProps, 'children' | 'footer' | 'layout'> & { kind: ImportKind };
 
-/** Leaves out the stand chip, because an import has its own choice of event. */
 export function ImportFrame({ kind, ...props }: ImportFrameProps) {
   const { t } = useTranslation();
   const isOffline = useObservable(useWorkspace().engine.connection.state) !== 'online';
   const toolbar = isOffline && <Notice tone="warning" icon="cloud-off-line" message={t('imports.offline')} />;
-  return <Screen title={t(`imports.${kind}.title`)} chip={null} toolbar={toolbar} {...props} />;
+  return <Screen title={t(`imports.${kind}.title`)} toolbar={toolbar} {...props} />;
 }

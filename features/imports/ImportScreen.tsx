@@ -4,7 +4,7 @@ import { isAdministrator } from '@/domain/access/permissions';
 import { IMPORT_KINDS, type ImportKind } from '@/domain/imports/schema';
 import { ForbiddenScreen, MissingRecordScreen } from '@/features/shell';
 import { CurrentStandContext, useActor } from '@/hooks';
-import { releasePickedFile } from '@/services/files/pickedFile';
+import { removeTemporaryFile } from '@/services/files/temporaryFiles';
 import type { PickedFile } from '@/services/files/pickFile';
 import type { ScreenProps } from '@/types/navigation';
 import { FileImport } from './FileImport';
@@ -17,7 +17,7 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   const eventId = kind === 'people' ? (chosenEventId ?? currentEventId) : undefined;
 
   // The file holds personal data, so no copy outlives its import.
-  useEffect(() => (file ? () => releasePickedFile(file) : undefined), [file]);
+  useEffect(() => (file ? () => removeTemporaryFile(file.uri) : undefined), [file]);
 
   if (!file) return <FileStep kind={kind} eventId={eventId} onEventChange={setChosenEventId} onFilePicked={setFile} />;
   return <FileImport source={{ kind, eventId, file }} onDiscardFile={() => setFile(null)} />;

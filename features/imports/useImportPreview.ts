@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { serializeImportOptions, type ImportOptions } from '@/domain/imports/options';
 import { importPreviewSchema } from '@/domain/imports/schema';
 import { useWorkspace } from '@/hooks';
-import { createPickedFilePart } from '@/services/files/pickedFile';
+import { createFormPart } from '@/services/files/formPart';
 import type { ImportSource } from './importSource';
 
 const PREVIEW_TIMEOUT_MS = 10 * 60_000;
@@ -14,7 +14,7 @@ export function useImportPreview({ kind, eventId, file }: ImportSource, options:
 
   async function fetchPreview() {
     const body = new FormData();
-    body.append('file', await createPickedFilePart(file));
+    body.append('file', await createFormPart(file.uri));
     const headers = { 'content-type': 'multipart/form-data' };
     const path = `/imports/${kind}/preview`;
     return callApi({ method: 'POST', path, query, headers, body, timeoutMs: PREVIEW_TIMEOUT_MS }, importPreviewSchema);

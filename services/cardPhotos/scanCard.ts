@@ -1,9 +1,9 @@
 import { readCard } from '@/domain/contacts/readCard';
+import type { ScannedCard } from '@/sync/draftFiles';
 import type { MediaFiles } from '../files/mediaFiles';
+import { shrinkPhoto } from '../files/shrinkImage';
+import { removeTemporaryFile } from '../files/temporaryFiles';
 import { textRecognizer } from '../textRecognition';
-import type { ScannedCard } from './draftCards';
-import { shrinkPhoto } from './photoFiles';
-import { removeTemporaryFile } from './temporaryFiles';
 
 /** Shrinks, reads and stores the picture at `temporaryUri`. The photo is kept even if recognition fails. */
 export async function scanCard(temporaryUri: string, mediaFiles: MediaFiles): Promise<ScannedCard> {

@@ -1,18 +1,7 @@
-import { findMediaId } from '@/domain/media/mediaUrl';
-import type { Draft, DraftStore } from '@/sync/drafts';
+import { listDraftMediaIds } from '@/sync/draftFiles';
+import type { DraftStore } from '@/sync/drafts';
 import type { MediaOutbox } from '@/sync/ports';
 import type { WriteQueue } from '@/sync/writeQueue';
-import { findDraftCard } from '../cardPhotos/draftCards';
-
-/** Returns the media ids of the draft's card photo and of the files that were picked for its fields. */
-function listDraftMediaIds(draft: Draft): string[] {
-  const pickedMediaIds = Object.values(draft.forms).flatMap(({ values, baseValues }) =>
-    Object.entries(values).map(([name, value]) =>
-      typeof value === 'string' && value !== baseValues[name] ? findMediaId(value) : undefined,
-    ),
-  );
-  return [findDraftCard(draft)?.mediaId, ...pickedMediaIds].filter((mediaId) => mediaId !== undefined);
-}
 
 /** Deletes a file as soon as it leaves its draft without a write that uploads it: discarded, retaken or removed. */
 export function startDraftFileCleanup(drafts: DraftStore, queue: WriteQueue, mediaOutbox: MediaOutbox): void {

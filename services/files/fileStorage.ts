@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { createId } from '../ids';
-import type { FileStorage } from './types';
+import type { DownloadOptions, FileStorage } from './types';
 
 const getFile = (path: string) => new File(Paths.document, path);
 
@@ -35,18 +35,32 @@ function removeIfPresent(entry: File | Directory): Promise<void> {
   return Promise.resolve();
 }
 
+/** On Android a task waits 60 seconds for data, but `downloadFileAsync` only 10, which an export can exceed. */
+function runDownloadTask(
+  file: File,
+  url: string,
+  headers: Record<string, string>,
+  { onProgress, signal }: DownloadOptions,
+): Promise<unknown> {
+  const task = File.createDownloadTask(url, file, {
+    headers,
+    signal,
+    // A background session of iOS waits for an unreachable server instead of failing.
+    sessionType: 'foreground',
+    onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+  });
+  return new Promise((resolve, reject) => {
+    // On Android a task that is cancelled between two reads never settles.
+    signal?.addEventListener('abort', () => reject(new Error(`The download of ${url} was aborted`)));
+    task.downloadAsync().then(resolve, reject);
+  });
+}
+
 export const fileStorage: FileStorage = {
   importFile: (path, sourceUri) => writeAtomically(path, (temporaryFile) => new File(sourceUri).copy(temporaryFile)),
 
-  downloadFile: (path, url, headers, { onProgress, signal }) =>
-    writeAtomically(path, (temporaryFile) =>
-      // On Android a task waits 60 seconds for data, but `downloadFileAsync` only 10, which an export can exceed.
-      File.createDownloadTask(url, temporaryFile, {
-        headers,
-        signal,
-        onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-      }).downloadAsync(),
-    ),
+  downloadFile: (path, url, headers, options) =>
+    writeAtomically(path, (temporaryFile) => runDownloadTask(temporaryFile, url, headers, options)),
 
   findUri: (path) => Promise.resolve(getFile(path).exists ? getFile(path).uri : null),
 
@@ -57,8 +71,6 @@ export const fileStorage: FileStorage = {
   },
 
   readSize: (path) => Promise.resolve(getFile(path).size),
-
-  readFirstBytes: (path, byteCount) => fileStorage.readBytes(path, 0, byteCount),
 
   readBytes(path, offset, byteCount) {
     const handle = getFile(path).open(FileMode.ReadOnly);
@@ -71,10 +83,6 @@ export const fileStorage: FileStorage = {
   },
 
   readBase64: (path) => getFile(path).base64(),
-
-  // React Native's FormData takes a file as a URI descriptor and reads it natively.
-  createFormPart: (path) =>
-    Promise.resolve({ uri: getFile(path).uri, name: 'file', type: 'application/octet-stream' } as unknown as Blob),
 
   removeFile: (path) => removeIfPresent(getFile(path)),
   removeDirectory: (path) => removeIfPresent(new Directory(Paths.document, path)),

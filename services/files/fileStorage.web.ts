@@ -1,5 +1,6 @@
 import { create as createAxios } from 'axios';
 import { createStore, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { readDataUri } from './readDataUri';
 import type { FileStorage } from './types';
 
 const blobStore = createStore('standbook-files', 'files');
@@ -48,22 +49,11 @@ export const fileStorage: FileStorage = {
 
   readSize: async (path) => (await requireBlob(path)).size,
 
-  readFirstBytes: (path, byteCount) => fileStorage.readBytes(path, 0, byteCount),
-
   readBytes: async (path, offset, byteCount) =>
     new Uint8Array(await (await requireBlob(path)).slice(offset, offset + byteCount).arrayBuffer()),
 
-  async readBase64(path) {
-    const blob = await requireBlob(path);
-    return new Promise((resolve, reject) => {
-      const reader = new FileReader();
-      reader.onload = () => resolve((reader.result as string).replace(/^[^,]*,/, ''));
-      reader.onerror = () => reject(new Error(`Cannot read the file at path "${path}"`, { cause: reader.error }));
-      reader.readAsDataURL(blob);
-    });
-  },
+  readBase64: async (path) => (await readDataUri(await requireBlob(path))).replace(/^[^,]*,/, ''),
 
-  createFormPart: requireBlob,
   removeFile: (path) => removeFiles([path]),
   removeDirectory: async (path) => removeFiles(await listPaths(path)),
 };

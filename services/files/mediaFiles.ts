@@ -5,11 +5,13 @@ import type { Account } from '../accountStorage';
 import { RequestError } from '../api/requestError';
 import { createId } from '../ids';
 import { fileStorage } from './fileStorage';
+import { createFormPart } from './formPart';
 import { MediaIndex } from './mediaIndex';
 import { SharedDownloads } from './sharedDownloads';
 import type { DownloadOptions, StoredFile } from './types';
 
-export const DOWNLOAD_DIRECTORY = 'downloads';
+const DOWNLOAD_DIRECTORY = 'downloads';
+export const EXPORT_DIRECTORY = `${DOWNLOAD_DIRECTORY}/exports`;
 const IMAGE_DIRECTORY = `${DOWNLOAD_DIRECTORY}/images`;
 const DOCUMENT_DIRECTORY = `${DOWNLOAD_DIRECTORY}/documents`;
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
@@ -20,8 +22,14 @@ export function clearDownloads(): Promise<void> {
   return fileStorage.removeDirectory(DOWNLOAD_DIRECTORY);
 }
 
+/** Leaves the catalog PDFs, which hold no personal data. */
+export async function clearPersonalDownloads(): Promise<void> {
+  await fileStorage.removeDirectory(IMAGE_DIRECTORY);
+  await fileStorage.removeDirectory(EXPORT_DIRECTORY);
+}
+
 async function readMediaType(path: string) {
-  return detectMediaType(await fileStorage.readFirstBytes(path, SIGNATURE_BYTE_COUNT));
+  return detectMediaType(await fileStorage.readBytes(path, 0, SIGNATURE_BYTE_COUNT));
 }
 
 function getPath(directory: string, url: string): string {
@@ -61,10 +69,10 @@ export class MediaFiles implements MediaOutbox {
   }
 
   async upload(mediaId: string): Promise<HttpResponse | null> {
-    const path = this.getOutboxPath(mediaId);
-    if ((await fileStorage.findUri(path)) === null) return null;
+    const uri = await fileStorage.findUri(this.getOutboxPath(mediaId));
+    if (uri === null) return null;
     const body = new FormData();
-    body.append('file', await fileStorage.createFormPart(path));
+    body.append('file', await createFormPart(uri));
     const headers = { 'content-type': 'multipart/form-data' };
     return this.sendRequest({
       method: 'POST',

@@ -4,7 +4,7 @@ import { readToken } from '../credentials';
 import { createId } from '../ids';
 import type { Workspace } from '../workspace';
 import { fileStorage } from './fileStorage';
-import { DOWNLOAD_DIRECTORY } from './mediaFiles';
+import { EXPORT_DIRECTORY } from './mediaFiles';
 import type { SharedFile } from './sharedFile';
 import { shareFile } from './shareFile';
 
@@ -16,7 +16,7 @@ export async function shareDownload(
 ): Promise<void> {
   // A Wi-Fi login page would answer the download with status 200.
   if (!(await engine.connection.checkHealth())) throw new RequestError(null);
-  const path = `${DOWNLOAD_DIRECTORY}/${createId()}`;
+  const path = `${EXPORT_DIRECTORY}/${createId()}`;
   const headers = getAuthorizationHeaders((await readToken()) ?? '');
   try {
     const uri = await fileStorage.downloadFile(path, account.serverUrl + apiPath, headers, {}).then(

@@ -21,12 +21,9 @@ export interface FileStorage {
   /** Returns an empty list if `directory` does not exist. It must have no subdirectories. */
   listFiles(directory: string): Promise<{ name: string; sizeBytes: number }[]>;
   readSize(path: string): Promise<number>;
-  readFirstBytes(path: string, byteCount: number): Promise<Uint8Array>;
   /** Returns fewer than `byteCount` bytes at the end of the file. */
   readBytes(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
   readBase64(path: string): Promise<string>;
-  /** Returns the value to append to a `FormData`. */
-  createFormPart(path: string): Promise<Blob>;
   removeFile(path: string): Promise<void>;
   removeDirectory(path: string): Promise<void>;
 }

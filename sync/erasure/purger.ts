@@ -3,12 +3,13 @@ import { erasureCheckResponseSchema, MAX_CAPTURES_PER_REQUEST } from '@/domain/p
 import type { Erasure } from '@/domain/personalData/schema';
 import { emptyResponseSchema } from '@/domain/users/signIn';
 import type { SyncContext } from '../context';
+import { listDraftMediaIds } from '../draftFiles';
 import type { DraftStore } from '../drafts';
 import type { QueuedWrite } from '../queuedWrite';
 import type { Sender } from '../sender';
 import { listDependents } from '../writeDependencies';
 import { ErasureReceipts } from './receipts';
-import { hasAnonymousInput, isDraftAbout, isWriteAbout, listCaptures, listDraftMediaIds } from './references';
+import { hasAnonymousInput, isDraftAbout, isWriteAbout, listCaptures } from './references';
 import { StoredMap } from './storedMap';
 
 /** Removes erased people from what the change feed does not overwrite: queue, drafts, accepted writes and photos. */

@@ -1,10 +1,6 @@
-import { z } from 'zod';
 import { capturedIdentitySchema, findNewPerson, type Capture } from '@/domain/personalData/captures';
 import type { Draft } from '../drafts';
 import { listStrings, type QueuedWrite } from '../queuedWrite';
-
-/** The step of a capture draft that holds the photo of a business card. */
-const cardStepSchema = z.object({ card: z.object({ mediaId: z.string() }) });
 
 /** Ignores `recordId`: a device that had not seen the erasure yet may have joined a new visit into the old record. */
 export function isWriteAbout({ input }: QueuedWrite, ids: ReadonlySet<string>): boolean {
@@ -18,12 +14,6 @@ export function isDraftAbout({ route, forms }: Draft, ids: ReadonlySet<string>):
 /** The lead of an erased person remains, so the server still accepts a change to it that carries no text. */
 export function hasAnonymousInput({ command, input }: QueuedWrite): boolean {
   return command === 'changeLeadOwner' || (command === 'moveLeadStage' && !input.reason);
-}
-
-export function listDraftMediaIds(draft: Draft | null): string[] {
-  return Object.values(draft?.forms ?? {}).flatMap(
-    ({ values }) => cardStepSchema.safeParse(values).data?.card.mediaId ?? [],
-  );
 }
 
 /** Returns the new people in `writes` and `drafts`, whose ids the server has not seen. */

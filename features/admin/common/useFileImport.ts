@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { Refusal } from '@/domain/commands/refusal';
 import { BYTES_PER_MEGABYTE } from '@/domain/media/mediaTypes';
 import { findMediaId, getMediaUrl } from '@/domain/media/mediaUrl';
-import { describeError, formatRefusal, useWorkspace } from '@/hooks';
+import { describeError, formatRefusal, useIsMounted, useWorkspace } from '@/hooks';
 import type { MediaFiles } from '@/services/files/mediaFiles';
 import { pickFile, type PickedFile } from '@/services/files/pickFile';
+import { removeTemporaryFile } from '@/services/files/temporaryFiles';
 
 export interface FileKind {
   mediaTypes: string[];
@@ -26,21 +27,32 @@ export function listPickedMediaIds({ url, baseUrl }: MediaUrls): string[] {
   return mediaId && url !== baseUrl ? [mediaId] : [];
 }
 
+/** Resolves to null when the user cancels. */
+async function pickAndStoreFile(kind: FileKind, mediaFiles: MediaFiles) {
+  const file = await pickFile(kind.mediaTypes);
+  if (!file) return null;
+  try {
+    if (file.sizeBytes > kind.maxMegabytes * BYTES_PER_MEGABYTE)
+      throw new Refusal(413, 'file_too_large', { values: { megabytes: kind.maxMegabytes } });
+    return { file, mediaId: await kind.storeFile(mediaFiles, file.uri) };
+  } finally {
+    removeTemporaryFile(file.uri);
+  }
+}
+
 /** Picks a file, checks its size and type by the server's limits, and stores it for a queued upload. */
 export function useFileImport(kind: FileKind, onImported: (url: string, file: PickedFile) => void) {
   const { mediaFiles } = useWorkspace();
-
+  const isMounted = useIsMounted();
   const { mutate, isPending, error } = useMutation({
-    async mutationFn() {
-      const file = await pickFile(kind.mediaTypes);
-      if (!file) return;
-      if (file.sizeBytes > kind.maxMegabytes * BYTES_PER_MEGABYTE)
-        throw new Refusal(413, 'file_too_large', { values: { megabytes: kind.maxMegabytes } });
-      const mediaId = await kind.storeFile(mediaFiles, file.uri);
-      onImported(getMediaUrl(mediaId), file);
+    mutationFn: () => pickAndStoreFile(kind, mediaFiles),
+    async onSuccess(stored) {
+      if (!stored) return;
+      // A form that was closed during the copy stores no draft, so nothing would refer to the file.
+      if (isMounted()) onImported(getMediaUrl(stored.mediaId), stored.file);
+      else await mediaFiles.remove(stored.mediaId);
     },
   });
-
   return {
     importFile: () => mutate(),
     isImporting: isPending,

@@ -5,7 +5,8 @@ import { Button, Field, Notice, Row, Stack } from '@/components/ui';
 import { createFieldRefusal } from '@/domain/commands/refusal';
 import { MAX_IMAGE_MEGABYTES } from '@/domain/media/mediaTypes';
 import { useWorkspace } from '@/hooks';
-import { shrinkLogo } from '@/services/files/shrinkLogo';
+import { shrinkLogo } from '@/services/files/shrinkImage';
+import { removeTemporaryFile } from '@/services/files/temporaryFiles';
 import { createStylesHook, radii, spacing } from '@/theme';
 import { useFileImport, type FileKind } from '../common/useFileImport';
 
@@ -19,7 +20,7 @@ const LOGO_FILE_KIND: FileKind = {
     const logoUri = await shrinkLogo(sourceUri).catch(() => {
       throw createFieldRefusal('logoUrl', 'not_a_picture');
     });
-    return mediaFiles.add(logoUri);
+    return mediaFiles.add(logoUri).finally(() => removeTemporaryFile(logoUri));
   },
 };
 

@@ -3,11 +3,16 @@ import { createAccountStorage } from '@/services/accountStorage';
 import { RequestError } from '@/services/api/requestError';
 import type { StoredFile } from '@/services/files/types';
 import type { Workspace } from '@/services/workspace';
+import type { ScopeState } from '@/sync/ports';
 import { readDocuments } from '@/sync/storedDocuments';
 
 /** A marker records which `fileUrl` of a catalog file was downloaded last, so that a replacement can be detected. */
 const MARKER_KEY_PREFIX = 'offlineCatalogFile/';
 const markerSchema = catalogFileSchema.pick({ id: true, fileUrl: true });
+
+export function isScopeDownloaded(state: ScopeState | undefined): boolean {
+  return Boolean(state?.syncedAt) && !state?.isResetting;
+}
 
 /** For background downloads: the file stays listed as not downloaded, and the next run retries it. */
 export function ignoreRequestError(error: unknown): void {

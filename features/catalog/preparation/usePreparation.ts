@@ -1,6 +1,7 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { COMPANY_SCOPE } from '@/domain/protocol/changeFeed';
 import { showErrorToast, useObservable, useObservableSelector, useRecordSelector, useWorkspace } from '@/hooks';
+import { isScopeDownloaded } from '../files/offlineCopies';
 import { useMediaIndex } from '../files/useFileStatus';
 import { downloadEvent } from './downloadEvent';
 import { computeTotals, selectEventFiles } from './eventFiles';
@@ -37,7 +38,7 @@ export function usePreparation(eventId: string) {
   const isLoaded = useObservable(engine.confirmed.isLoaded);
   const isOnline = useObservable(engine.connection.state) === 'online';
   const hasRecords = useObservableSelector(engine.confirmed.scopeStates, (states) =>
-    [states[COMPANY_SCOPE], states[eventId]].every((state) => state?.syncedAt && !state.isResetting),
+    [states[COMPANY_SCOPE], states[eventId]].every(isScopeDownloaded),
   );
   const files = useRecordSelector(selectEventFiles, eventId);
   const { isRunning, hasRun, startDownload, stopDownload } = useEventDownload(eventId);

@@ -1,0 +1,3 @@
+export async function createFormPart(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
