@@ -1,9 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { showToast } from '@/components/ui';
 import { invitedUserSchema } from '@/domain/users/accounts';
-import { useWorkspace } from '@/hooks';
+import { useRefreshingApi, useWorkspace } from '@/hooks';
 import type { CallApi } from '@/services/api/publicApi';
 
 const ACCOUNT_QUERY_KEY = 'account';
@@ -24,16 +24,9 @@ export function useAccountResource<Body>(
   });
 }
 
-/** Like `callApi`, for requests that change an account: a success refreshes what the screens show. */
+/** For requests that change an account. */
 export function useAccountApi(): CallApi {
-  const { callApi, syncNow } = useWorkspace();
-  const queryClient = useQueryClient();
-  return async (request, schema) => {
-    const body = await callApi(request, schema);
-    void syncNow();
-    void queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
-    return body;
-  };
+  return useRefreshingApi(ACCOUNT_QUERY_KEY);
 }
 
 export function useInvitationResend(userId: string) {

@@ -18,6 +18,7 @@ import { ProductListScreen } from './products/ProductListScreen';
 import { TemplateFormScreen } from './templates/TemplateFormScreen';
 import { TemplateListScreen } from './templates/TemplateListScreen';
 
+export { ListScreen } from './common/ListScreen';
 export { useCreateActions } from './common/useCreateActions';
 export { AdminScreen } from './home/AdminScreen';
 export { SetupCard } from './home/SetupCard';

@@ -73,7 +73,7 @@ export function DuplicateListScreen() {
   const actor = useActor();
   if (!canManageTeam(actor)) return <ForbiddenScreen title={t('duplicates.title')} />;
   return (
-    <Screen title={t('duplicates.title')} chip={null} layout="fill">
+    <Screen title={t('duplicates.title')} layout="fill">
       <DuplicateList />
     </Screen>
   );

@@ -68,7 +68,6 @@ function Comparison({ kept, duplicate, onMergeError }: ComparisonProps) {
   return (
     <Screen
       title={t('duplicates.compareTitle')}
-      chip={null}
       footer={<MergeActions kept={kept.person} request={request} onMergeError={onMergeError} />}
     >
       <SideBySide left={<ProfileCard profile={kept} />} right={<ProfileCard profile={duplicate} />} />
@@ -110,7 +109,7 @@ function ComparisonLoader({ personId, duplicateId }: RootParams['MergePeople']) 
   const query = useServerResource(`/duplicates/${personId}/${duplicateId}`, comparisonSchema);
   if (query.data) return <Comparison {...query.data} onMergeError={() => void query.refetch()} />;
   return (
-    <Screen title={t('duplicates.compareTitle')} chip={null}>
+    <Screen title={t('duplicates.compareTitle')}>
       <QueryStatus query={query} />
     </Screen>
   );

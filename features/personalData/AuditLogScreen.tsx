@@ -35,7 +35,7 @@ export function AuditLogScreen() {
   const { t } = useTranslation();
   const query = useServerPages('/audit-log', auditLogPageSchema);
   return (
-    <Screen title={t('admin.auditLog.title')} chip={null} layout="fill">
+    <Screen title={t('admin.auditLog.title')} layout="fill">
       <ServerList
         query={query}
         header={

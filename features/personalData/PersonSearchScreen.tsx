@@ -48,7 +48,6 @@ export function PersonSearchScreen() {
   return (
     <Screen
       title={t('admin.personalData.title')}
-      chip={null}
       layout="fill"
       toolbar={
         <SearchField placeholder={t('personalData.search.placeholder')} value={typedText} onChange={setTypedText} />

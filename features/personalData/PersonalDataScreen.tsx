@@ -34,7 +34,7 @@ export function PersonalDataScreen({ route }: ScreenProps<'PersonalData'>) {
     .flatMap(({ activities }) => activities)
     .reduce((sum, activity) => sum + activity.sentQuotationCount, 0);
   return (
-    <Screen title={t('admin.personalData.title')} chip={null}>
+    <Screen title={t('admin.personalData.title')}>
       <QueryStatus query={query} />
       {profiles.length > 1 && <Notice message={t('personalData.severalRecords', { recordCount: profiles.length })} />}
       {profiles.map((profile) => (

@@ -1,6 +1,6 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
-import { useWorkspace } from '@/hooks';
+import { useRefreshingApi, useWorkspace } from '@/hooks';
 import type { CallApi } from '@/services/api/publicApi';
 
 const LIST_QUERY_KEY = 'serverList';
@@ -34,14 +34,7 @@ export function useServerPages<Body extends Page>(path: string, schema: z.ZodTyp
   });
 }
 
-/** Like `callApi`, for requests that change people: a success refreshes the open lists and the device's records. */
+/** For requests that change people. */
 export function usePeopleApi(): CallApi {
-  const { callApi, syncNow } = useWorkspace();
-  const queryClient = useQueryClient();
-  return async (request, schema) => {
-    const body = await callApi(request, schema);
-    void syncNow();
-    void queryClient.invalidateQueries({ queryKey: [LIST_QUERY_KEY] });
-    return body;
-  };
+  return useRefreshingApi(LIST_QUERY_KEY);
 }

@@ -39,7 +39,7 @@ export function BrandListScreen({ navigation }: ScreenProps<'AdminBrands'>) {
         title: t('admin.brands.emptyTitle'),
         message: t('admin.brands.emptyMessage'),
       }}
-      formRouteName="AdminBrandForm"
+      formRouteNames={['AdminBrandForm']}
       createAction={{ label: t('admin.brands.new'), onPress: openNewBrand }}
     />
   );

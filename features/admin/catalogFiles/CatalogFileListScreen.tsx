@@ -73,7 +73,7 @@ export function CatalogFileListScreen({ route, navigation }: ScreenProps<'AdminC
         title: t('admin.catalogFiles.emptyTitle'),
         message: t('admin.catalogFiles.emptyMessage'),
       }}
-      formRouteName="AdminCatalogFileForm"
+      formRouteNames={['AdminCatalogFileForm']}
       createAction={{ label: t('admin.catalogFiles.new'), onPress: () => openNewCatalogFile(eventId) }}
     />
   );

@@ -12,26 +12,27 @@ interface ListScreenProps<Item> extends Pick<ComponentProps<typeof CardList>, 'p
   toolbar?: ReactNode;
   items: Item[];
   renderRow: (item: Item) => ReactElement;
-  emptyState: ComponentProps<typeof EmptyState>;
+  /** Omit it for a list that is empty only while it is filtered. */
+  emptyState?: ComponentProps<typeof EmptyState>;
   /** A search is active, so an empty list means no match instead of `emptyState`. */
   isFiltered?: boolean;
-  /** The form whose unsaved drafts are offered above the rows. */
-  formRouteName: RouteName;
+  /** The forms whose unsaved drafts are offered above the rows. */
+  formRouteNames: RouteName[];
   createAction?: ComponentProps<typeof FloatingButton>;
 }
 
 export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>) {
-  const { title, toolbar, items, renderRow, paging, emptyState, isFiltered, formRouteName, createAction } = props;
+  const { title, toolbar, items, renderRow, paging, emptyState, isFiltered, formRouteNames, createAction } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const header = (
     <View style={!toolbar && styles.withoutToolbar}>
-      <DraftNotices isCompanyData routeNames={[formRouteName]} />
+      <DraftNotices isCompanyData routeNames={formRouteNames} />
     </View>
   );
   const emptyContent = (
     <LoadedGate isCompanyData>
-      {isFiltered ? (
+      {isFiltered || !emptyState ? (
         <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
       ) : (
         <EmptyState {...emptyState} />

@@ -43,7 +43,7 @@ export function EventListScreen() {
         title: t('admin.events.emptyTitle'),
         message: t('admin.events.emptyMessage'),
       }}
-      formRouteName="AdminEventForm"
+      formRouteNames={['AdminEventForm']}
       createAction={{ label: t('admin.events.new'), onPress: openNewEvent }}
     />
   );

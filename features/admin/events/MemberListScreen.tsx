@@ -3,24 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, CardList, EmptyState, Row, SearchField, Text } from '@/components/ui';
 import { isEventMember } from '@/domain/events/members';
-import type { FairEvent } from '@/domain/events/schema';
-import { buildSearchText, foldText } from '@/domain/text/search';
-import type { User } from '@/domain/users/schema';
+import { buildUserFilter } from '@/domain/users/filters';
 import { MissingRecordScreen, Screen, SyncBadge, useSyncState } from '@/features/shell';
 import { useRecord, useRecords } from '@/hooks';
 import { spacing } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 import { MemberRow } from './MemberRow';
-
-/** Ordered by name alone, so that a row stays in position when it is toggled. */
-function listCandidates(users: User[], event: FairEvent, query: string) {
-  const words = foldText(query).split(' ');
-  return users
-    .filter((user) => user.status !== 'disabled' || event.memberIds.includes(user.id))
-    .map((user) => ({ ...user, searchText: buildSearchText(user.displayName, user.email) }))
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-    .sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
-}
 
 export function MemberListScreen({ route, navigation }: ScreenProps<'AdminEventMembers'>) {
   const { t } = useTranslation();
@@ -28,6 +16,7 @@ export function MemberListScreen({ route, navigation }: ScreenProps<'AdminEventM
   const event = useRecord('events', route.params.eventId);
   const syncState = useSyncState('events', route.params.eventId);
   const users = useRecords('users', {});
+  const matchingUsers = useRecords('users', buildUserFilter({ q: query }));
   if (!event) return <MissingRecordScreen title={t('admin.members.title')} />;
 
   const memberCount = users.filter((user) => isEventMember(user, event)).length;
@@ -53,7 +42,7 @@ export function MemberListScreen({ route, navigation }: ScreenProps<'AdminEventM
   return (
     <Screen title={t('admin.members.title')} layout="fill" toolbar={toolbar} footer={inviteButton}>
       <CardList
-        data={listCandidates(users, event, query)}
+        data={matchingUsers.filter((user) => user.status !== 'disabled' || event.memberIds.includes(user.id))}
         // The key keeps an open confirmation from moving to another account when the list recycles the row.
         renderItem={({ item }) => <MemberRow key={item.id} user={item} event={event} />}
         ListEmptyComponent={

@@ -47,7 +47,7 @@ export function ProductListScreen() {
         title: t('admin.products.emptyTitle'),
         message: t('admin.products.emptyMessage'),
       }}
-      formRouteName="AdminProductForm"
+      formRouteNames={['AdminProductForm']}
       createAction={{ label: t('admin.products.new'), onPress: openNewProduct }}
     />
   );

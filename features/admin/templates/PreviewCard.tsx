@@ -3,15 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Divider, Notice, Row, SingleChoiceChips, Text } from '@/components/ui';
-import { createDecimalField, MAX_QUANTITY } from '@/domain/numbers/decimals';
 import { formatMoney, formatNumber } from '@/domain/numbers/formatNumber';
 import { doSharesAddUp, sumShares } from '@/domain/products/quantityRules';
 import type { Product, TemplateComponent } from '@/domain/products/schema';
 import { convertFactorToPercent, previewTemplate } from '@/domain/products/templatePreview';
+import { mainQuantityField } from '@/domain/quotations/fields';
 import { NumberField, type NumberInput } from '@/features/shell';
 import { parsePreviewComponents, type TemplateForm } from './templateForm';
-
-const mainQuantityField = createDecimalField(MAX_QUANTITY, 0);
 
 /** Large enough to show how each kind of rule differs from the others. */
 const INITIAL_QUANTITIES: Record<Product['group'], number> = { implant: 8, kit: 2, single: 2 };

@@ -79,7 +79,7 @@ export function TemplateListScreen() {
         message: t('admin.templates.emptyMessage'),
         children: <Button label={t('admin.products.new')} onPress={openNewProduct} />,
       }}
-      formRouteName="AdminTemplateForm"
+      formRouteNames={['AdminTemplateForm']}
     />
   );
 }
