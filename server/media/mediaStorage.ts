@@ -28,7 +28,11 @@ export async function openMediaDirectory(directory: string): Promise<MediaStorag
         throw error;
       }
     },
-    openFile: async (fileName) => (await open(join(directory, fileName))).createReadStream(),
+    async openFile(fileName) {
+      const handle = await open(join(directory, fileName));
+      // Without `end`, the stream ends only after one more read, and a client that has every byte disconnects first.
+      return handle.createReadStream({ end: Math.max(0, (await handle.stat()).size - 1) });
+    },
     hasFile: (fileName) => existsSync(join(directory, fileName)),
     removeFile,
   };
