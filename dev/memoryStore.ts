@@ -15,6 +15,15 @@ export function createMemoryStore(): Store {
   return {
     ...reader,
 
+    countByValue(collection, field, where) {
+      const countsByValue = new Map<string, number>();
+      for (const record of tables.find(collection, { where })) {
+        const value = record[field] as string;
+        countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
+      }
+      return Promise.resolve([...countsByValue].map(([value, count]) => ({ value, count })));
+    },
+
     readFeed({ scope, afterVersion, limit, visibleEventIds }) {
       const entries = tables
         .find('feedEntries', { where: matchFields({ scope }), orderBy: { field: 'version', direction: 'asc' } })

@@ -4,19 +4,23 @@ import type { Workload } from '@/domain/users/accounts';
 import type { User } from '@/domain/users/schema';
 import type { StoredChangeSet } from '../feed/commit';
 import { findById } from '../store/reads';
-import type { StoreReader } from '../store/store';
+import type { Store, StoreReader, ValueCount } from '../store/store';
 import { addUserToEvents } from './memberships';
 
-async function findAssignedRecords(reader: StoreReader, user: User) {
-  const leads = await reader.find('leads', { where: matchFields({ ownerId: user.id }) });
-  const followUps = await reader.find('followUps', { where: matchFields({ assigneeId: user.id, status: 'open' }) });
-  const eventIds = [...new Set([...leads, ...followUps].map((record) => record.eventId))];
-  return { leads, followUps, eventIds };
-}
+const matchOwnedLeads = (user: User) => matchFields({ ownerId: user.id });
+const matchOpenFollowUps = (user: User) => matchFields({ assigneeId: user.id, status: 'open' });
+const sumCounts = (counts: ValueCount[]) => counts.reduce((sum, { count }) => sum + count, 0);
 
-export async function readWorkload(reader: StoreReader, user: User): Promise<Workload> {
-  const { leads, followUps, eventIds } = await findAssignedRecords(reader, user);
-  return { leadCount: leads.length, openFollowUpCount: followUps.length, eventIds };
+export async function readWorkload(store: Store, user: User): Promise<Workload> {
+  const [leadCounts, followUpCounts] = await Promise.all([
+    store.countByValue('leads', 'eventId', matchOwnedLeads(user)),
+    store.countByValue('followUps', 'eventId', matchOpenFollowUps(user)),
+  ]);
+  return {
+    leadCount: sumCounts(leadCounts),
+    openFollowUpCount: sumCounts(followUpCounts),
+    eventIds: [...new Set([...leadCounts, ...followUpCounts].map(({ value }) => value))],
+  };
 }
 
 /** Gives the leads and open follow-ups of `user` to the successor, who joins their events in order to reach them. */
@@ -29,7 +33,9 @@ export async function handOverWorkload(
   if (!successor || successor.id === user.id || successor.status === 'disabled')
     throw createFieldRefusal('successorId', 'invalid_successor');
 
-  const { leads, followUps, eventIds } = await findAssignedRecords(reader, user);
+  const leads = await reader.find('leads', { where: matchOwnedLeads(user) });
+  const followUps = await reader.find('followUps', { where: matchOpenFollowUps(user) });
+  const eventIds = [...new Set([...leads, ...followUps].map(({ eventId }) => eventId))];
   const updatedAt = now.toISOString();
   for (const lead of leads) changes.put('leads', { ...lead, ownerId: successorId, updatedAt });
   for (const followUp of followUps) changes.put('followUps', { ...followUp, assigneeId: successorId, updatedAt });

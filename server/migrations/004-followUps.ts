@@ -19,7 +19,7 @@ export const followUps = `
   create index on follow_ups (event_id, status, due_at, id);
   create index on follow_ups (event_id, status, completed_at, id);
   create index on follow_ups (event_id, due_at, id);
-  create index on follow_ups (assignee_id, status);
+  create index on follow_ups (assignee_id, status, event_id);
   create index on follow_ups (person_id, event_id);
   create index on follow_ups (lead_id);
   create index on follow_ups (conversation_id);

@@ -22,7 +22,7 @@ export function registerChangeRoutes(api: Api): void {
         summary: 'Read the changes of a scope; 409 means that the database was restored',
         querystring: changesQuerySchema,
       },
-      // The security headers for documents would double the size of a poll, which devices repeat all day.
+      // The security headers would double the size of a poll, and a browser cannot load this route as a document.
       helmet: false,
       config: { documentedSchema: { response: { 200: changePageSchema } } },
     },
@@ -34,7 +34,9 @@ export function registerChangeRoutes(api: Api): void {
         serverTime: api.dependencies.clock.now().getTime(),
       };
       const pageJson = await readChangePage(api.dependencies.store, caller.actor, request);
-      return reply.type('application/json').header('x-content-type-options', 'nosniff').send(pageJson);
+      // Also omits Keep-Alive. An HTTP/1.1 connection persists without either header.
+      reply.raw.removeHeader('connection');
+      return reply.type('application/json').send(pageJson);
     },
   );
 }

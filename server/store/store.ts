@@ -1,5 +1,5 @@
 import type { Change } from '@/domain/records/changeSet';
-import type { FilterOf } from '@/domain/records/query';
+import type { ConditionOf, FieldOf, FilterOf } from '@/domain/records/query';
 import type { StoredCollection, StoredTypes } from './storedTypes';
 
 /** The change counter and the commit that last advanced it. */
@@ -25,6 +25,11 @@ export interface FeedSlice {
   remainingCount: number;
 }
 
+export interface ValueCount {
+  value: string;
+  count: number;
+}
+
 export interface StoreReader {
   find<Name extends StoredCollection>(
     collection: Name,
@@ -39,6 +44,12 @@ export interface TransactionOutput<Result> {
 }
 
 export interface Store extends StoreReader {
+  /** Counts the records that satisfy `where` for each value of `field`, without loading them. */
+  countByValue<Name extends StoredCollection>(
+    collection: Name,
+    field: FieldOf<StoredTypes[Name]>,
+    where: ConditionOf<StoredTypes[Name]>[],
+  ): Promise<ValueCount[]>;
   readFeed(request: FeedRequest): Promise<FeedSlice>;
   /** Runs `work` while holding the counter lock, then stores the changes and head that it returns, atomically. */
   runTransaction<Result>(

@@ -16,6 +16,13 @@ describeContract('the change feed', (context) => {
     expect(changes.map((change) => change.collection)).toEqual(['people', 'attendances', 'conversations']);
   });
 
+  it('answers an empty poll in under 350 bytes, headers included', async () => {
+    const { cursor } = await readPage(context.staff, { scope: eventId });
+    const { headers, body } = await context.staff.get('/changes', { scope: eventId, cursor });
+    const headerLines = [...headers].map(([name, value]) => `${name}: ${value}\r\n`);
+    expect(headerLines.join('').length + JSON.stringify(body).length).toBeLessThan(350);
+  });
+
   it('is forbidden for the event of others', async () => {
     expect((await context.newcomer.get('/changes', { scope: eventId })).status).toBe(403);
   });

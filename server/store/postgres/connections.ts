@@ -25,9 +25,14 @@ function createPool(databaseUrl: string, config: PoolConfig): Pool {
   return pool;
 }
 
-/** JIT compilation takes longer than the statements that trigger it, and the default page cost assumes a hard disk. */
+/**
+ * JIT compilation and starting parallel workers take longer than the statements that trigger them, and the default
+ * page cost assumes a hard disk.
+ */
 export function createReadPool(databaseUrl: string): Pool {
-  return createPool(databaseUrl, { options: '-c jit=off -c random_page_cost=1.1' });
+  return createPool(databaseUrl, {
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1',
+  });
 }
 
 /**

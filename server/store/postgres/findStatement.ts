@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Condition, Filter } from '@/domain/records/query';
+import type { ValueCount } from '../store';
 import type { Statement } from './connections';
 import { toSnakeCase, type Table } from './tables';
 
@@ -68,4 +69,12 @@ export function buildFindStatement<Item>(table: Table, filter: Filter): Statemen
       ${compilePaging(filter)}
     ) selected`;
   return { builder, isPrepared: !hasTextSearch };
+}
+
+export function buildCountStatement(table: Table, field: string, where: Condition[]): Statement<ValueCount> {
+  const builder = sql<ValueCount>`
+    select ${sql.id(toSnakeCase(field))} as value, count(*)::int from ${sql.id(table.name)}
+    where ${compileConditions(table.name, where)}
+    group by value`;
+  return { builder, isPrepared: false };
 }

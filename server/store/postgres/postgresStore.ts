@@ -11,7 +11,7 @@ import {
   type StatementRunner,
 } from './connections';
 import { buildFeedStatement } from './feedStatement';
-import { buildFindStatement } from './findStatement';
+import { buildCountStatement, buildFindStatement } from './findStatement';
 import { loadTables, type TableLookup } from './tables';
 import { WriteQueue } from './writeQueue';
 import { buildWriteStatement } from './writeStatement';
@@ -43,6 +43,7 @@ function createStore(database: Kysely<unknown>, readPool: Pool, writePool: Pool,
   });
   return {
     ...createReader(runRead, getTable),
+    countByValue: (collection, field, where) => runRead(buildCountStatement(getTable(collection), field, where)),
     readFeed: async (request) => getOnlyRow(await runRead(buildFeedStatement(getTable, request))),
     runTransaction: (work) =>
       writeQueue.enqueueWrite(async (transaction) => {
