@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { FeedChange } from '@/domain/protocol/changeFeed';
 import { MemoryTables } from '@/domain/records/memoryTables';
-import { matchFields } from '@/domain/records/query';
+import { matchFields, type Filter } from '@/domain/records/query';
 import type { Head, Store, StoreReader } from '@/server/store/store';
 import type { StoredTypes } from '@/server/store/storedTypes';
 
@@ -9,7 +9,11 @@ import type { StoredTypes } from '@/server/store/storedTypes';
 export function createMemoryStore(): Store {
   const tables = new MemoryTables<StoredTypes>();
   const counterLock = new Mutex();
-  const reader: StoreReader = { find: (collection, filter) => Promise.resolve(tables.find(collection, filter)) };
+  const reader: StoreReader = {
+    find: (collection, filter) => Promise.resolve(tables.find(collection, filter)),
+    findAll: (requests) =>
+      Promise.resolve(requests.map(({ collection, filter }) => tables.find(collection, filter as Filter<'id'>))),
+  };
   let head: Head = { version: 0, commitId: '' };
 
   return {

@@ -22,9 +22,13 @@ export function* findPersonByBadge(eventId: string, badgeId: string): Reading<Pe
   return person?.erasedAt === null ? person : undefined;
 }
 
+export function findAccessiblePerson(id: string, actor: Actor): Reading<Person | undefined> {
+  return findRecord('people', [...matchFields({ id }), ...matchAccessiblePeople(actor)]);
+}
+
 /** A person outside the actor's events is refused like a missing one, so their existence does not leak. */
 export function* requirePerson(id: string, actor: Actor, visitedIds: string[] = []): Reading<Person> {
-  const person = yield* findRecord('people', [...matchFields({ id }), ...matchAccessiblePeople(actor)]);
+  const person = yield* findAccessiblePerson(id, actor);
   if (!person) {
     const targetId = yield* findAliasTarget(id, visitedIds);
     if (targetId === undefined) throw new Refusal(404, 'not_found');

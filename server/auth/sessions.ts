@@ -11,7 +11,7 @@ import {
 } from '@/domain/users/signIn';
 import type { ServerDependencies } from '../dependencies';
 import { commitChanges, type StoredChangeSet } from '../feed/commit';
-import { findById, findOne } from '../store/reads';
+import { findById } from '../store/reads';
 import type { Store, StoreReader } from '../store/store';
 import type { Session } from './records';
 import { revokeMailedCode } from './revocation';
@@ -85,16 +85,25 @@ export async function loadActor(reader: StoreReader, user: User): Promise<Actor>
   return { id: user.id, role: user.role, eventIds: events.map((event) => event.id) };
 }
 
+async function findSession(reader: StoreReader, token: string): Promise<{ session?: Session; user?: User }> {
+  const where = matchFields({ tokenHash: hashSecret(token) });
+  const hasSession = { field: 'id', joins: { collection: 'sessions', field: 'userId', where } };
+  const [[session], [user]] = (await reader.findAll([
+    { collection: 'sessions', filter: { where } },
+    { collection: 'users', filter: { where: [hasSession] } },
+  ])) as [Session[], User[]];
+  return { session, user };
+}
+
 export async function authenticateRequest(
   { store, clock }: ServerDependencies,
   authorizationHeader = '',
 ): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(authorizationHeader)?.[1];
   const now = clock.now();
-  const session = token && (await findOne(store, 'sessions', matchFields({ tokenHash: hashSecret(token) })));
-  if (!session || isSessionExpired(session, now)) throw new Refusal(401, 'session_expired');
-  const user = await findById(store, 'users', session.userId);
-  if (user?.status !== 'active') throw new Refusal(401, 'session_expired');
+  const { session, user } = token ? await findSession(store, token) : {};
+  if (!session || isSessionExpired(session, now) || user?.status !== 'active')
+    throw new Refusal(401, 'session_expired');
 
   if (now.getTime() - Date.parse(session.lastUsedAt) > LAST_USE_RESOLUTION_MS)
     await recordSessionUse(store, session.id, now);

@@ -12,9 +12,10 @@ import { parseInput } from '@/domain/validation/parseInput';
 import { assertMediaReferences } from '../media/mediaAccess';
 import { linkCardPhoto } from '../personalData/cardPhotos';
 import { assertNotErased, listIdentityDigests } from '../personalData/erasedIdentities';
-import { findOne, runStoreReading } from '../store/reads';
-import type { Head, Store, StoreReader } from '../store/store';
+import { runStoreReading } from '../store/reads';
+import type { FindRequest, Head, Store, StoreReader } from '../store/store';
 import { prepareCommit } from './commit';
+import { listExpectedReads } from './expectedReads';
 import { groupByScope, listPublications, type Publication, type SyncedChange } from './feedEntries';
 import { assertCommitsExist } from './history';
 import type { Commit } from './records';
@@ -79,18 +80,20 @@ export async function executeCommand(store: Store, command: Command, request: Co
   const input = parseInput(command.input, request.input);
   const identityDigests = listIdentityDigests(findNewPerson(command.name, input));
 
+  const createContext = () => ({ actor, occurredAt, createId: randomUUID, changes: new ChangeSet() });
+  const commitFilter = idempotencyKey && { where: matchFields({ userId: actor.id, idempotencyKey }) };
+  const expectedReads: FindRequest[] = listExpectedReads(command, input, createContext());
+  if (commitFilter) expectedReads.push({ collection: 'commits', filter: commitFilter });
+
   return store.runTransaction(async (reader, head) => {
     await assertCommitsExist(reader, head, [request.baseCommitId]);
-    const earlierCommit =
-      idempotencyKey && (await findOne(reader, 'commits', matchFields({ userId: actor.id, idempotencyKey })));
+    const [earlierCommit] = commitFilter ? await reader.find('commits', commitFilter) : [];
     if (earlierCommit)
       return { head, changes: [], result: await replayCommit(reader, head, command, actor, earlierCommit) };
 
-    const changes = new ChangeSet();
-    const record = await runStoreReading(
-      reader,
-      command.run(input, { actor, occurredAt, createId: randomUUID, changes }),
-    );
+    const context = createContext();
+    const { changes } = context;
+    const record = await runStoreReading(reader, command.run(input, context));
     await assertMediaReferences(reader, actor, input);
     // The last check, so that a request which is refused anyway reveals no erasure.
     await assertNotErased(reader, identityDigests, occurredAt);
@@ -105,5 +108,5 @@ export async function executeCommand(store: Store, command: Command, request: Co
     const prepared = await prepareCommit(reader, head, allChanges, idempotencyRecord);
     const commit = { commitId: prepared.head.commitId, recordId: record.id };
     return { ...prepared, result: buildResult(command, actor, commit, prepared.publications) };
-  });
+  }, expectedReads);
 }

@@ -1,5 +1,5 @@
 import type { Change } from '@/domain/records/changeSet';
-import type { ConditionOf, FieldOf, FilterOf } from '@/domain/records/query';
+import type { ConditionOf, FieldOf, Filter, FilterOf, Identified } from '@/domain/records/query';
 import type { StoredCollection, StoredTypes } from './storedTypes';
 
 /** The change counter and the commit that last advanced it. */
@@ -30,18 +30,27 @@ export interface ValueCount {
   count: number;
 }
 
+export interface FindRequest {
+  collection: StoredCollection;
+  filter: Filter;
+}
+
 export interface StoreReader {
   find<Name extends StoredCollection>(
     collection: Name,
     filter: FilterOf<StoredTypes[Name]>,
   ): Promise<StoredTypes[Name][]>;
+  /** Answers each of `requests` in one round trip. */
+  findAll(requests: FindRequest[]): Promise<Identified[][]>;
 }
 
-export interface TransactionOutput<Result> {
+interface TransactionOutput<Result> {
   changes: Change<StoredCollection>[];
   head: Head;
   result: Result;
 }
+
+export type TransactionWork<Result> = (reader: StoreReader, head: Head) => Promise<TransactionOutput<Result>>;
 
 export interface Store extends StoreReader {
   /** Counts the records that satisfy `where` for each value of `field`, without loading them. */
@@ -51,9 +60,10 @@ export interface Store extends StoreReader {
     where: ConditionOf<StoredTypes[Name]>[],
   ): Promise<ValueCount[]>;
   readFeed(request: FeedRequest): Promise<FeedSlice>;
-  /** Runs `work` while holding the counter lock, then stores the changes and head that it returns, atomically. */
-  runTransaction<Result>(
-    work: (reader: StoreReader, head: Head) => Promise<TransactionOutput<Result>>,
-  ): Promise<Result>;
+  /**
+   * Runs `work` while holding the counter lock, then stores the changes and head that it returns, atomically. `work`
+   * may run again after a rollback. `expectedReads` lets the store fetch in advance what `work` is likely to read.
+   */
+  runTransaction<Result>(work: TransactionWork<Result>, expectedReads?: FindRequest[]): Promise<Result>;
   close(): Promise<void>;
 }

@@ -87,7 +87,7 @@ describe('a database error', () => {
 
     const { body } = await admin.post('/people', buildPerson({ eventId, jobTitle: 'confidential' }));
 
-    expect(listProblems()).toMatchObject([{ err: { code, stack: expect.stringContaining('postgresStore') } }]);
+    expect(listProblems()).toMatchObject([{ err: { code, stack: expect.stringContaining('store/postgres') } }]);
     expect(readLog() + JSON.stringify(body)).not.toContain('confidential');
   });
 });

@@ -88,7 +88,7 @@ export class SoakServer {
     const store = {
       ...postgresStore,
       ...this.readCache.wrapReader(postgresStore),
-      runTransaction: (work) => this.observeTransaction(postgresStore, work),
+      runTransaction: (work, expectedReads) => this.observeTransaction(postgresStore, work, expectedReads),
     };
     this.dependencies = { store, media: this.createMediaStorage(), clock: { now: () => new Date(this.getTime()) } };
     const logStream = { write: (line) => (this.observation.errorLog += line) };
@@ -100,7 +100,7 @@ export class SoakServer {
     await this.dependencies.store.close();
   }
 
-  private async observeTransaction(postgresStore, work) {
+  private async observeTransaction(postgresStore, work, expectedReads) {
     let hasChanges = false;
     const result = await postgresStore.runTransaction(async (reader, head) => {
       const output = await work(reader, head);
@@ -108,7 +108,7 @@ export class SoakServer {
       hasChanges = output.changes.some((change) => isSyncedCollection(change.collection));
       if (hasChanges) this.crashAt('beforeCommit');
       return output;
-    });
+    }, expectedReads);
     this.observation.hasCommitted ||= hasChanges;
     if (hasChanges) this.crashAt('afterCommit');
     return result;

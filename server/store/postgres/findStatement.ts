@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Condition, Filter } from '@/domain/records/query';
-import type { ValueCount } from '../store';
+import type { Condition, Filter, Identified } from '@/domain/records/query';
+import type { FindRequest, ValueCount } from '../store';
 import type { Statement } from './connections';
-import { toSnakeCase, type Table } from './tables';
+import { toSnakeCase, type Table, type TableLookup } from './tables';
 
 type Fragment = RawBuilder<unknown>;
 
@@ -40,13 +40,14 @@ function compileConditions(tableName: string, conditions: Condition[]): Fragment
   return sql.join([sql`true`, ...conditions.map((condition) => compileCondition(tableName, condition))], sql` and `);
 }
 
-function compileOrdering(tableName: string, { orderBy }: Filter, hasTextSearch: boolean): Fragment {
+function compileOrdering(tableName: string, filter: Filter): Fragment {
+  const { orderBy } = filter;
   if (!orderBy) return sql``;
   const direction = orderBy.direction === 'desc' ? sql`desc` : sql`asc`;
   const column = sql.id(tableName, toSnakeCase(orderBy.field));
   // A search text can exceed the size of an index entry, so its prefix is indexed. The resulting order is the same.
   // The matches of a search cluster in that index, so walking it would first read every row before them.
-  const prefixKeys = orderBy.field === 'searchText' && !hasTextSearch ? [sql`left(${column}, 40)`] : [];
+  const prefixKeys = orderBy.field === 'searchText' && !hasTextSearch(filter) ? [sql`left(${column}, 40)`] : [];
   const keys = [...prefixKeys, column, sql.id(tableName, 'id')];
   return sql`order by ${sql.join(keys.map((key) => sql`${key} ${direction}`))}`;
 }
@@ -58,17 +59,37 @@ function compilePaging({ limit, offset }: Filter): Fragment {
   return sql`limit ${limit ?? null} offset ${offset ?? 0}`;
 }
 
+function hasTextSearch({ where = [] }: Filter): boolean {
+  return where.some(isTextSearch);
+}
+
+function compileSelect(table: Table, filter: Filter): Fragment {
+  return sql`
+    select ${sql.raw(table.selectList)} from ${sql.id(table.name)}
+    where ${compileConditions(table.name, filter.where ?? [])}
+    ${compileOrdering(table.name, filter)}
+    ${compilePaging(filter)}`;
+}
+
 /** PostgreSQL builds each record as JSON, which replaces per-type parsing in the driver. */
 export function buildFindStatement<Item>(table: Table, filter: Filter): Statement<{ record: Item }> {
-  const hasTextSearch = filter.where?.some(isTextSearch) ?? false;
-  const builder = sql<{ record: Item }>`
-    select row_to_json(selected) as record from (
-      select ${sql.raw(table.selectList)} from ${sql.id(table.name)}
-      where ${compileConditions(table.name, filter.where ?? [])}
-      ${compileOrdering(table.name, filter, hasTextSearch)}
-      ${compilePaging(filter)}
-    ) selected`;
-  return { builder, isPrepared: !hasTextSearch };
+  const builder = sql<{
+    record: Item;
+  }>`select row_to_json(selected) as record from (${compileSelect(table, filter)}) selected`;
+  return { builder, isPrepared: !hasTextSearch(filter) };
+}
+
+/** Returns one row with the records of each request. */
+export function buildFindAllStatement(
+  getTable: TableLookup,
+  requests: FindRequest[],
+): Statement<{ results: Identified[][] }> {
+  const subqueries = requests.map(
+    ({ collection, filter }) =>
+      sql`(select coalesce(json_agg(selected), '[]') from (${compileSelect(getTable(collection), filter)}) selected)`,
+  );
+  const builder = sql<{ results: Identified[][] }>`select json_build_array(${sql.join(subqueries)}) as results`;
+  return { builder, isPrepared: !requests.some(({ filter }) => hasTextSearch(filter)) };
 }
 
 export function buildCountStatement(table: Table, field: string, where: Condition[]): Statement<ValueCount> {

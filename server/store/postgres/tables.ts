@@ -11,6 +11,8 @@ export interface Table {
   columns: Column[];
   /** Selects every column under its field name, with timestamps formatted like `Date.toISOString`. */
   selectList: string;
+  /** Assigns every column but the id from the row that an insert proposed. */
+  upsertAssignments: string;
 }
 
 export type TableLookup = (collection: string) => Table;
@@ -31,6 +33,18 @@ function buildSelectItem({ name, field, dataType }: Column): string {
   return `${expression} as "${field}"`;
 }
 
+function buildTable(name: string, columns: Column[]): Table {
+  const assignments = columns
+    .filter((column) => column.name !== 'id')
+    .map((column) => `"${column.name}" = excluded."${column.name}"`);
+  return {
+    name,
+    columns,
+    selectList: columns.map(buildSelectItem).join(', '),
+    upsertAssignments: assignments.join(', '),
+  };
+}
+
 /** Reads the columns from the catalog, so a new collection needs a migration and no store code. */
 export async function loadTables(database: Kysely<unknown>): Promise<TableLookup> {
   const { rows } = await sql<{ name: string; columns: Omit<Column, 'field'>[] }>`
@@ -43,7 +57,7 @@ export async function loadTables(database: Kysely<unknown>): Promise<TableLookup
   const tables = new Map<string, Table>();
   for (const { name, columns: catalogColumns } of rows) {
     const columns = catalogColumns.map((column) => ({ ...column, field: toCamelCase(column.name) }));
-    tables.set(toCamelCase(name), { name, columns, selectList: columns.map(buildSelectItem).join(', ') });
+    tables.set(toCamelCase(name), buildTable(name, columns));
   }
   return (collection) => {
     const table = tables.get(collection);

@@ -1,72 +1,73 @@
 import type { Pool, PoolClient } from 'pg';
 
-/** Each write is a subtransaction, and PostgreSQL slows all readers when a transaction has more than 64. */
+/** Bounds how long the first write of a group waits for the others. */
 const MAX_GROUP_SIZE = 32;
 
-interface QueuedWrite<Transaction> {
-  run(transaction: Transaction): Promise<unknown>;
+type Outcome = PromiseSettledResult<unknown>;
+
+interface QueuedWrite<Write> {
+  write: Write;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 }
 
 /** Runs the writes of this process in order. Those that wait together share one transaction and one disk flush. */
-export class WriteQueue<Transaction> {
-  private readonly waitingWrites: QueuedWrite<Transaction>[] = [];
+export class WriteQueue<Write> {
+  private readonly waitingWrites: QueuedWrite<Write>[] = [];
   private isDraining = false;
 
-  /** `prepareTransaction` runs first in each transaction and returns what its writes receive. */
+  /** `runWrites` is called inside each transaction and returns one outcome for each write. */
   constructor(
     private readonly pool: Pool,
-    private readonly prepareTransaction: (client: PoolClient) => Promise<Transaction>,
+    private readonly runWrites: (client: PoolClient, writes: Write[]) => Promise<Outcome[]>,
   ) {}
 
-  /** Settles once the transaction that contains `run` has ended. */
-  enqueueWrite<Result>(run: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    return new Promise<Result>((resolve, reject) => {
-      this.waitingWrites.push({ run, resolve, reject });
+  /** Settles once the transaction that contains `write` has ended. */
+  enqueueWrite(write: Write): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+      this.waitingWrites.push({ write, resolve, reject });
       if (!this.isDraining) void this.drainQueue();
     });
   }
 
   private async drainQueue(): Promise<void> {
     this.isDraining = true;
-    while (this.waitingWrites.length > 0) {
-      const writes = this.waitingWrites.splice(0, MAX_GROUP_SIZE);
-      await this.commitGroup(writes).catch((error: unknown) => {
-        for (const write of writes) write.reject(error);
-      });
-    }
+    while (this.waitingWrites.length > 0) await this.commitGroup(this.waitingWrites.splice(0, MAX_GROUP_SIZE));
     this.isDraining = false;
   }
 
   /** Even a refusal is reported only after the commit, because it may rest on an earlier write of the group. */
-  private async commitGroup(writes: QueuedWrite<Transaction>[]): Promise<void> {
+  private async commitGroup(group: QueuedWrite<Write>[]): Promise<void> {
+    try {
+      const { outcomes, isCommitted } = await this.runTransaction(group.map(({ write }) => write));
+      if (!isCommitted && group.length > 1) {
+        // A failed statement aborts the whole transaction. Repeated separately, only its own write fails.
+        for (const queuedWrite of group) await this.commitGroup([queuedWrite]);
+        return;
+      }
+      for (const [index, outcome] of outcomes.entries()) {
+        if (outcome.status === 'rejected') group[index]?.reject(outcome.reason);
+        else if (isCommitted) group[index]?.resolve(outcome.value);
+        else throw new Error('PostgreSQL answered the commit with ROLLBACK');
+      }
+    } catch (error) {
+      for (const queuedWrite of group) queuedWrite.reject(error);
+    }
+  }
+
+  /** Throws when the commit itself fails. It may have taken effect, so `writes` must not be repeated then. */
+  private async runTransaction(writes: Write[]): Promise<{ outcomes: Outcome[]; isCommitted: boolean }> {
     const client = await this.pool.connect();
-    const settleCallbacks = [];
     try {
       await client.query('begin');
-      const transaction = await this.prepareTransaction(client);
-      for (const write of writes) settleCallbacks.push(await this.runInSavepoint(client, transaction, write));
+      const outcomes = await this.runWrites(client, writes);
       const { command } = await client.query('commit');
-      if (command !== 'COMMIT') throw new Error(`PostgreSQL answered the commit with ${command}`);
+      client.release();
+      return { outcomes, isCommitted: command === 'COMMIT' };
     } catch (error) {
       // Closing the connection rolls the transaction back.
       client.release(true);
       throw error;
-    }
-    client.release();
-    for (const settleWrite of settleCallbacks) settleWrite();
-  }
-
-  /** The savepoint keeps a failure of `write` from affecting its group. Returns a callback that settles it. */
-  private async runInSavepoint(client: PoolClient, transaction: Transaction, write: QueuedWrite<Transaction>) {
-    await client.query('savepoint queued_write');
-    try {
-      const result = await write.run(transaction);
-      return () => write.resolve(result);
-    } catch (error) {
-      await client.query('rollback to savepoint queued_write');
-      return () => write.reject(error);
     }
   }
 }

@@ -11,13 +11,10 @@ function toRow(table: Table, record: Identified): Record<string, unknown> {
 
 function buildUpsert(table: Table, records: Identified[]): RawBuilder<unknown> {
   const rowsJson = JSON.stringify(records.map((record) => toRow(table, record)));
-  const assignments = table.columns
-    .filter(({ name }) => name !== 'id')
-    .map(({ name }) => `"${name}" = excluded."${name}"`);
   return sql`
     insert into ${sql.id(table.name)}
     select * from json_populate_recordset(null::${sql.id(table.name)}, ${rowsJson})
-    on conflict (id) do update set ${sql.raw(assignments.join(', '))}`;
+    on conflict (id) do update set ${sql.raw(table.upsertAssignments)}`;
 }
 
 /** Writes all changes and the counter in one statement, which keeps the counter lock short. */

@@ -1,0 +1,44 @@
+import { claimId, type Command, type CommandContext } from '@/domain/commands/command';
+import { findLead } from '@/domain/leads/leadRecord';
+import { getAttendanceId } from '@/domain/people/attendees';
+import { findAccessiblePerson, findSamePerson } from '@/domain/people/lookup';
+import type { NewPerson } from '@/domain/people/schema';
+import { getRecord, type ReadRequest, type Reading } from '@/domain/records/reading';
+
+/** The fields that have the same meaning in the input of every command. */
+interface CommonInput {
+  id?: string;
+  eventId?: string;
+  standId?: string;
+  personId?: string | null;
+  person?: NewPerson;
+  leadId?: string | null;
+}
+
+/** Returns the reads that `reading` makes when it finds nothing. */
+function listReads(reading: Reading<unknown>): ReadRequest[] {
+  const requests = [];
+  for (let step = reading.next([]); !step.done; step = reading.next([])) requests.push(step.value);
+  return requests;
+}
+
+/**
+ * Predicts the reads of a command that creates a record about a visitor, so that they can share one round trip.
+ * A wrong prediction costs time but never changes a result.
+ */
+export function listExpectedReads(command: Command, input: CommonInput, context: CommandContext): ReadRequest[] {
+  const { id, eventId, standId, person, leadId } = input;
+  const personId = input.personId ?? person?.id;
+  if (!eventId || !personId) return [];
+  const readings = [
+    standId ? getRecord('stands', standId) : getRecord('events', eventId),
+    claimId(command.collection, id, context),
+    ...(person
+      ? [claimId('people', personId, context), findSamePerson(person, context.actor)]
+      : [findAccessiblePerson(personId, context.actor)]),
+    getRecord('attendances', getAttendanceId(eventId, personId)),
+    findLead({ eventId, personId }),
+    ...(leadId ? [claimId('leads', leadId, context)] : []),
+  ];
+  return readings.flatMap(listReads);
+}
