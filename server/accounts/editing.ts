@@ -10,8 +10,8 @@ import type { ServerDependencies } from '../dependencies';
 import { commitChanges } from '../feed/commit';
 import { findById, findOne, runStoreReading } from '../store/reads';
 import type { Store, StoreReader } from '../store/store';
-import { requireUser } from './access';
 import { handOverWorkload } from './handover';
+import { requireUser } from './requireUser';
 
 async function assertNotLastAdministrator(reader: StoreReader, userId: string): Promise<void> {
   if (await runStoreReading(reader, isLastAdministrator(userId))) throw new Refusal(409, 'last_administrator');

@@ -11,9 +11,9 @@ import { commitChanges } from '../feed/commit';
 import { composeInvitationMail } from '../mail/messages';
 import { findById } from '../store/reads';
 import type { Store } from '../store/store';
-import { requireUser } from './access';
 import { assertEmailAvailable } from './editing';
 import { addUserToEvents } from './memberships';
+import { requireUser } from './requireUser';
 
 const INVITATION_LIFETIME_DAYS = 7;
 const INVITATION_LIFETIME_MS = INVITATION_LIFETIME_DAYS * 24 * 60 * 60_000;

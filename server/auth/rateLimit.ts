@@ -1,6 +1,7 @@
 import { Refusal } from '@/domain/commands/refusal';
 import type { ServerDependencies } from '../dependencies';
 import { commitChanges, type StoredChangeSet } from '../feed/commit';
+import { findByIds } from '../store/reads';
 import type { StoreReader } from '../store/store';
 import { computeExpiry, isExpired, removeExpiredRecords } from './expiry';
 import { hashSecret } from './secrets';
@@ -23,7 +24,11 @@ export function listGuessLimits(action: string, email: string, ipAddress: string
 }
 
 function findCounters(reader: StoreReader, limits: RateLimit[]) {
-  return reader.find('attemptCounters', { where: [{ field: 'id', oneOf: limits.map(({ key }) => hashSecret(key)) }] });
+  return findByIds(
+    reader,
+    'attemptCounters',
+    limits.map(({ key }) => hashSecret(key)),
+  );
 }
 
 /** Returns the counters of `limits` with one more attempt, or refuses with 429. */

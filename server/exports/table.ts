@@ -1,6 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
-
-const ROWS_PER_CHUNK = 500;
+import { iterateChunks } from '../iterateChunks';
 
 /** A `note` is long text, a `date` is YYYY-MM-DD and a `timestamp` is ISO 8601 in UTC. */
 export type ColumnType = 'text' | 'note' | 'number' | 'money' | 'date' | 'timestamp';
@@ -37,10 +35,7 @@ export function createTable<Item>(name: string, items: Item[], columns: Column<I
           const value = getValue(item);
           return type === 'timestamp' && typeof value === 'string' ? convertTimestamp(value) : value;
         });
-      for (let start = 0; start < items.length; start += ROWS_PER_CHUNK) {
-        yield items.slice(start, start + ROWS_PER_CHUNK).map(buildRow);
-        await setImmediate();
-      }
+      for await (const chunk of iterateChunks(items)) yield chunk.map(buildRow);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@/domain/commands/refusal';
+import { findByIds } from '../store/reads';
 import type { Head, StoreReader } from '../store/store';
 
 /** Refuses a client that has seen a commit which this database lost in a restore. Undefined ids are skipped. */
@@ -8,7 +9,6 @@ export async function assertCommitsExist(
   commitIds: (string | undefined)[],
 ): Promise<void> {
   const earlierIds = [...new Set(commitIds)].filter((id) => id !== undefined).filter((id) => id !== head.commitId);
-  if (earlierIds.length === 0) return;
-  const commits = await reader.find('commits', { where: [{ field: 'id', oneOf: earlierIds }] });
+  const commits = await findByIds(reader, 'commits', earlierIds);
   if (commits.length < earlierIds.length) throw new Refusal(409, 'history_diverged');
 }

@@ -7,11 +7,7 @@ import { idField, lineField } from '@/domain/validation/fields';
 import { parseInput } from '@/domain/validation/parseInput';
 import { runStoreReading } from '../store/reads';
 import type { Api } from './api';
-
-export const pagingSchema = z.object({
-  page: z.coerce.number().int().min(1).max(1_000_000).default(1),
-  pageSize: z.coerce.number().int().min(1).max(200).default(50),
-});
+import { pagingSchema, readPage } from './paging';
 
 export const idParamsSchema = z.object({ id: idField });
 export const eventSearchSchema = z.object({ eventId: idField, q: lineField.optional() });
@@ -36,14 +32,13 @@ export function registerListRoute<Name extends CollectionName, Criteria extends 
   api.get(route.path, { schema: { summary: route.summary }, config: { documentedSchema } }, async (request) => {
     // `?category=&q=&page=` means the same as omitting those parameters.
     const query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
-    const { page, pageSize } = parseInput(pagingSchema, query);
+    const paging = parseInput(pagingSchema, query);
     const criteria = parseInput(route.criteria, query);
     const { actor } = request.caller;
     if (typeof criteria.eventId === 'string') assertEventAccess(actor, criteria.eventId);
 
-    const filter = { ...route.buildFilter(criteria, actor), offset: (page - 1) * pageSize, limit: pageSize + 1 };
-    const records = await api.dependencies.store.find(route.collection, filter as Filter<'id'>);
-    return { items: records.slice(0, pageSize), nextPage: records.length > pageSize ? page + 1 : null };
+    const filter = route.buildFilter(criteria, actor) as Filter<'id'>;
+    return readPage(paging, (range) => api.dependencies.store.find(route.collection, { ...filter, ...range }));
   });
 }
 

@@ -1,10 +1,10 @@
 import { createFieldRefusal, Refusal } from '@/domain/commands/refusal';
 import type { ImportOptions } from '@/domain/imports/options';
 import { MAX_IMPORT_ROWS, type ImportKind, type ImportPreview } from '@/domain/imports/schema';
-import { findMaximum } from './collections';
 import { readCsv } from './files/readCsv';
 import { isZipArchive, readWorkbook } from './files/readWorkbook';
 import { HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './files/sheet';
+import { findMaximum } from './findMaximum';
 import { countMatchedFields, matchHeadings } from './headings';
 import { truncateText } from './notes';
 import { getCellText, TableRow } from './tableRow';

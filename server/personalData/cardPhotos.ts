@@ -1,13 +1,10 @@
-import type { Actor } from '@/domain/access/permissions';
-import { Refusal } from '@/domain/commands/refusal';
 import { findMediaId, getMediaUrl } from '@/domain/media/mediaUrl';
 import type { Person, PersonFields } from '@/domain/people/schema';
 import { listIds } from '@/domain/personalData/linkedRecords';
 import type { Change } from '@/domain/records/changeSet';
-import { matchFields } from '@/domain/records/query';
 import type { ServerDependencies } from '../dependencies';
 import { commitChanges } from '../feed/commit';
-import { findOne } from '../store/reads';
+import { findByIds } from '../store/reads';
 import type { StoreReader } from '../store/store';
 import type { CardPhoto } from './records';
 
@@ -35,28 +32,10 @@ export async function findCardPhotoIds(reader: StoreReader, people: Person[]): P
 
 /** Removes the files before their records, so that repeating an interrupted call finds what is left. */
 export async function removeCardPhotos({ store, media }: ServerDependencies, mediaIds: string[]): Promise<void> {
-  const filter = { where: [{ field: 'id', oneOf: mediaIds } as const] };
-  const files = await store.find('mediaFiles', filter);
+  const files = await findByIds(store, 'mediaFiles', mediaIds);
   for (const { fileName } of files) await media.removeFile(fileName);
   await commitChanges(store, async (changes, reader) => {
     for (const file of files) changes.remove('mediaFiles', file);
-    for (const photo of await reader.find('cardPhotos', filter)) changes.remove('cardPhotos', photo);
+    for (const photo of await findByIds(reader, 'cardPhotos', mediaIds)) changes.remove('cardPhotos', photo);
   });
-}
-
-/** Removes a file that `actor` uploaded ahead of a write which was then dropped. */
-export async function removeUnusedUpload({ store, media }: ServerDependencies, actor: Actor, id: string) {
-  const url = getMediaUrl(id);
-  const fileName = await commitChanges(store, async (changes, reader) => {
-    const file = await findOne(reader, 'mediaFiles', matchFields({ id, uploadedBy: actor.id }));
-    if (!file) throw new Refusal(404, 'not_found');
-    const referrer =
-      (await findOne(reader, 'people', matchFields({ cardImageUrl: url }))) ??
-      (await findOne(reader, 'catalogFiles', matchFields({ fileUrl: url }))) ??
-      (await findOne(reader, 'companies', [{ field: 'logoHistory', hasElement: url }]));
-    if (referrer) throw new Refusal(409, 'file_in_use');
-    changes.remove('mediaFiles', file);
-    return file.fileName;
-  });
-  await media.removeFile(fileName);
 }

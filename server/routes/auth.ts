@@ -8,13 +8,8 @@ import {
 import { signInWithPassword } from '../auth/signIn';
 import { commitChanges } from '../feed/commit';
 import type { Api } from '../http/api';
-import { registerPasswordRoutes } from './passwords';
-import { registerSsoRoutes } from './sso';
 
 export function registerAuthRoutes(api: Api): void {
-  registerPasswordRoutes(api);
-  registerSsoRoutes(api);
-
   api.get(
     '/auth/options',
     {

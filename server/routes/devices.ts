@@ -1,12 +1,12 @@
 import { requireEvent } from '@/domain/access/eventRecords';
-import { assertAllowed, canManageTeam } from '@/domain/access/permissions';
 import { isEventMember } from '@/domain/events/members';
 import { deviceListSchema } from '@/domain/users/accounts';
 import { emptyResponseSchema } from '@/domain/users/signIn';
 import { idField } from '@/domain/validation/fields';
-import { requireAdministrator, requireUser } from '../accounts/access';
 import { listDevices, signOutDevice } from '../accounts/devices';
+import { requireUser } from '../accounts/requireUser';
 import type { Api } from '../http/api';
+import { requireAdministrator, requireManager } from '../http/authorization';
 import { idParamsSchema } from '../http/readRoutes';
 import { runStoreReading } from '../store/reads';
 
@@ -16,9 +16,11 @@ export function registerDeviceRoutes(api: Api): void {
 
   api.get(
     '/events/:id/devices',
-    { schema: { ...listSchema, summary: "List the signed-in devices of an event's team, latest sync first" } },
+    {
+      onRequest: requireManager,
+      schema: { ...listSchema, summary: "List the signed-in devices of an event's team, latest sync first" },
+    },
     async ({ params, caller }) => {
-      assertAllowed(canManageTeam(caller.actor));
       const event = await runStoreReading(store, requireEvent(params.id, caller.actor));
       const members = (await store.find('users', {})).filter((user) => isEventMember(user, event));
       return listDevices(api.dependencies, members, caller.session.id);

@@ -1,20 +1,15 @@
 import { z } from 'zod';
-import { assertAllowed, canManageTeam } from '@/domain/access/permissions';
 import { comparisonSchema, duplicatePageSchema, mergeRequestSchema } from '@/domain/duplicates/schema';
 import { personSchema } from '@/domain/people/schema';
 import { emptyResponseSchema } from '@/domain/users/signIn';
 import { idField } from '@/domain/validation/fields';
-import type { Caller } from '../auth/sessions';
 import type { Api } from '../http/api';
-import { idParamsSchema, pagingSchema } from '../http/readRoutes';
+import { requireManager } from '../http/authorization';
+import { pagingSchema, readPage } from '../http/paging';
+import { idParamsSchema } from '../http/readRoutes';
 import { listDuplicates, mergePeople, readComparison, setPairDistinct } from '../personalData/duplicates';
 
 const pairParamsSchema = idParamsSchema.extend({ otherId: idField });
-
-function requireManager({ caller }: { caller: Caller }, _reply: unknown, done: () => void): void {
-  assertAllowed(canManageTeam(caller.actor));
-  done();
-}
 
 export function registerDuplicateRoutes(api: Api): void {
   const { store } = api.dependencies;
@@ -30,14 +25,10 @@ export function registerDuplicateRoutes(api: Api): void {
         response: { 200: duplicatePageSchema },
       },
     },
-    async ({ caller, query: { page, pageSize } }) => {
+    async ({ caller, query }) => {
       const pairs = await listDuplicates(store, caller.actor);
-      const endIndex = page * pageSize;
-      return {
-        items: pairs.slice(endIndex - pageSize, endIndex),
-        nextPage: pairs.length > endIndex ? page + 1 : null,
-        totalCount: pairs.length,
-      };
+      const page = await readPage(query, ({ offset, limit }) => pairs.slice(offset, offset + limit));
+      return { ...page, totalCount: pairs.length };
     },
   );
 

@@ -1,10 +1,9 @@
 import { erasureCheckRequestSchema, erasureCheckResponseSchema } from '@/domain/personalData/captures';
 import { erasureReceiptSchema } from '@/domain/personalData/schema';
 import { emptyResponseSchema } from '@/domain/users/signIn';
-import { requireAdministrator } from '../accounts/access';
 import type { Api } from '../http/api';
+import { requireAdministrator } from '../http/authorization';
 import { idParamsSchema } from '../http/readRoutes';
-import { removeUnusedUpload } from '../personalData/cardPhotos';
 import { findErasedCaptureIds } from '../personalData/erasedIdentities';
 import { erasePerson, readReceipt, repeatErasure } from '../personalData/erasure';
 
@@ -59,14 +58,5 @@ export function registerErasureRoutes(api: Api): void {
     async ({ caller, body }) => ({
       erasedIds: await findErasedCaptureIds(store, caller.actor, body.captures, clock.now()),
     }),
-  );
-
-  api.delete(
-    '/media/:id',
-    { schema: { ...actionSchema, summary: 'Remove an own upload that no record refers to' } },
-    async ({ caller, params }) => {
-      await removeUnusedUpload(api.dependencies, caller.actor, params.id);
-      return {};
-    },
   );
 }

@@ -1,11 +1,12 @@
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { requireEvent } from '@/domain/access/eventRecords';
-import { assertAllowed, canManageTeam } from '@/domain/access/permissions';
 import { SPREADSHEET_FORMATS, SPREADSHEET_MEDIA_TYPES } from '@/domain/imports/schema';
 import { LANGUAGES } from '@/domain/users/schema';
 import { buildExport } from '../exports/buildExport';
 import { commitChanges } from '../feed/commit';
 import type { Api } from '../http/api';
+import { requireManager } from '../http/authorization';
 import { idParamsSchema } from '../http/readRoutes';
 import { getRequestLanguage } from '../http/translation';
 import { addAuditEntry } from '../personalData/addAuditEntry';
@@ -18,18 +19,13 @@ const exportQuerySchema = z.object({
 
 export function registerExportRoutes(api: Api): void {
   const { store, clock } = api.dependencies;
-  let previousExport: Promise<unknown> = Promise.resolve();
-
-  /** An export holds its whole event in memory, so exports run one at a time. */
-  function enqueueExport(build: () => Promise<Buffer>): Promise<Buffer> {
-    const file = previousExport.then(build);
-    previousExport = Promise.allSettled([file]).then(() => undefined);
-    return file;
-  }
+  // An export holds its whole event in memory, so exports run one at a time.
+  const exportLock = new Mutex();
 
   api.get(
     '/events/:id/export',
     {
+      onRequest: requireManager,
       // A HEAD request would be recorded as an export.
       exposeHeadRoute: false,
       schema: {
@@ -41,9 +37,8 @@ export function registerExportRoutes(api: Api): void {
     async (request, reply) => {
       const { actor } = request.caller;
       const { format, language = getRequestLanguage(request) } = request.query;
-      assertAllowed(canManageTeam(actor));
       const event = await runStoreReading(store, requireEvent(request.params.id, actor));
-      const file = await enqueueExport(() => buildExport(store, event, format, language));
+      const file = await exportLock.runExclusive(() => buildExport(store, event, format, language));
       await commitChanges(store, (changes) =>
         addAuditEntry(changes, {
           action: 'event_export',
@@ -56,7 +51,6 @@ export function registerExportRoutes(api: Api): void {
       return reply
         .type(SPREADSHEET_MEDIA_TYPES[format])
         .header('content-disposition', `attachment; filename="standbook-${event.startDate}.${format}"`)
-        .header('cache-control', 'no-store')
         .send(file);
     },
   );

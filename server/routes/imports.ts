@@ -14,8 +14,8 @@ import {
 } from '@/domain/imports/schema';
 import { BYTES_PER_MEGABYTE } from '@/domain/media/mediaTypes';
 import { idField } from '@/domain/validation/fields';
-import { requireAdministrator } from '../accounts/access';
 import type { Api } from '../http/api';
+import { requireAdministrator } from '../http/authorization';
 import { getRequestLanguage } from '../http/translation';
 import { UPLOAD_DOCUMENTATION } from '../http/uploads';
 import { readUpload } from '../imports/files/readUpload';

@@ -6,17 +6,23 @@ import { registerCatalogFileRoutes } from './catalogFiles';
 import { registerChangeRoutes } from './changes';
 import { registerCompanyRoutes } from './company';
 import { registerConversationRoutes } from './conversations';
+import { registerDeviceRoutes } from './devices';
+import { registerDuplicateRoutes } from './duplicates';
+import { registerErasureRoutes } from './erasures';
 import { registerEventRoutes } from './events';
 import { registerExportRoutes } from './exports';
 import { registerFollowUpRoutes } from './followUps';
 import { registerHealthRoutes } from './health';
 import { registerImportRoutes } from './imports';
+import { registerInvitationRoutes } from './invitations';
 import { registerLeadRoutes } from './leads';
 import { registerMediaRoutes } from './media';
+import { registerPasswordRoutes } from './passwords';
 import { registerPeopleRoutes } from './people';
 import { registerPersonalDataRoutes } from './personalData';
 import { registerProductRoutes } from './products';
 import { registerQuotationRoutes } from './quotations';
+import { registerSsoRoutes } from './sso';
 import { registerUserRoutes } from './users';
 
 export function registerRoutes(api: Api): void {
@@ -26,16 +32,22 @@ export function registerRoutes(api: Api): void {
   registerChangeRoutes(api);
   registerCompanyRoutes(api);
   registerConversationRoutes(api);
+  registerDeviceRoutes(api);
+  registerDuplicateRoutes(api);
+  registerErasureRoutes(api);
   registerEventRoutes(api);
   registerExportRoutes(api);
   registerFollowUpRoutes(api);
   registerHealthRoutes(api);
   registerImportRoutes(api);
+  registerInvitationRoutes(api);
   registerLeadRoutes(api);
   registerMediaRoutes(api);
+  registerPasswordRoutes(api);
   registerPeopleRoutes(api);
   registerPersonalDataRoutes(api);
   registerProductRoutes(api);
   registerQuotationRoutes(api);
+  registerSsoRoutes(api);
   registerUserRoutes(api);
 }

@@ -1,7 +1,8 @@
 import { invitationStateSchema, invitedUserSchema, inviteRequestSchema } from '@/domain/users/accounts';
-import { requireAdministrator, requireUser } from '../accounts/access';
 import { createInvitedUser, readInvitationState, sendInvitation } from '../accounts/invitations';
+import { requireUser } from '../accounts/requireUser';
 import type { Api } from '../http/api';
+import { requireAdministrator } from '../http/authorization';
 import { idParamsSchema } from '../http/readRoutes';
 
 export function registerInvitationRoutes(api: Api): void {

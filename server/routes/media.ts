@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Refusal } from '@/domain/commands/refusal';
 import { getMediaUrl } from '@/domain/media/mediaUrl';
 import { uploadResponseSchema } from '@/domain/protocol/http';
+import { emptyResponseSchema } from '@/domain/users/signIn';
 import { idField } from '@/domain/validation/fields';
 import { commitChanges } from '../feed/commit';
 import type { Api } from '../http/api';
@@ -11,6 +12,7 @@ import { requireUploadedFile, UPLOAD_DOCUMENTATION } from '../http/uploads';
 import { findReadableFile } from '../media/mediaAccess';
 import { receiveFile } from '../media/receiveFile';
 import type { MediaFile } from '../media/records';
+import { removeUnusedUpload } from '../media/removeUnusedUpload';
 import { findById } from '../store/reads';
 
 export function registerMediaRoutes(api: Api): void {
@@ -66,6 +68,21 @@ export function registerMediaRoutes(api: Api): void {
       if (!file || !media.hasFile(file.fileName)) throw new Refusal(404, 'not_found');
       const stream = await media.openFile(file.fileName);
       return reply.type(file.mediaType).header('content-length', file.sizeBytes).send(stream);
+    },
+  );
+
+  api.delete(
+    '/media/:id',
+    {
+      schema: {
+        summary: 'Remove an own upload that no record refers to',
+        params: idParamsSchema,
+        response: { 200: emptyResponseSchema },
+      },
+    },
+    async ({ caller, params }) => {
+      await removeUnusedUpload(api.dependencies, caller.actor, params.id);
+      return {};
     },
   );
 }

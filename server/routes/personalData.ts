@@ -6,22 +6,18 @@ import { buildPersonSearchFilter } from '@/domain/personalData/filters';
 import { personProfileListSchema } from '@/domain/personalData/schema';
 import { LANGUAGES } from '@/domain/users/schema';
 import { lineField } from '@/domain/validation/fields';
-import { requireAdministrator } from '../accounts/access';
 import type { Api } from '../http/api';
-import { idParamsSchema, pagingSchema, registerListRoute } from '../http/readRoutes';
+import { requireAdministrator } from '../http/authorization';
+import { pagingSchema, readPage } from '../http/paging';
+import { idParamsSchema, registerListRoute } from '../http/readRoutes';
 import { readAuditLog } from '../personalData/auditLog';
 import { exportPerson } from '../personalData/export/exportPerson';
 import { requireRecordsOfPerson } from '../personalData/recordsOfPerson';
 import { runStoreReading } from '../store/reads';
-import { registerDuplicateRoutes } from './duplicates';
-import { registerErasureRoutes } from './erasures';
 
 export function registerPersonalDataRoutes(api: Api): void {
   const { store } = api.dependencies;
   const onRequest = requireAdministrator;
-
-  registerDuplicateRoutes(api);
-  registerErasureRoutes(api);
 
   registerListRoute(api, {
     path: '/personal-data',
@@ -81,9 +77,6 @@ export function registerPersonalDataRoutes(api: Api): void {
         response: { 200: auditLogPageSchema },
       },
     },
-    async ({ query: { page, pageSize } }) => {
-      const items = await readAuditLog(store, (page - 1) * pageSize, pageSize + 1);
-      return { items: items.slice(0, pageSize), nextPage: items.length > pageSize ? page + 1 : null };
-    },
+    ({ query }) => readPage(query, ({ offset, limit }) => readAuditLog(store, offset, limit)),
   );
 }

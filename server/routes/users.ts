@@ -2,21 +2,17 @@ import { assertAllowed, isAdministrator } from '@/domain/access/permissions';
 import { accountFieldsSchema, disableRequestSchema, workloadSchema } from '@/domain/users/accounts';
 import { buildUserFilter, userCriteriaSchema } from '@/domain/users/filters';
 import { userSchema } from '@/domain/users/schema';
-import { requireAdministrator, requireUser } from '../accounts/access';
 import { disableUser, enableUser, updateUser } from '../accounts/editing';
 import { readWorkload } from '../accounts/handover';
+import { requireUser } from '../accounts/requireUser';
 import type { Api } from '../http/api';
+import { requireAdministrator } from '../http/authorization';
 import { idParamsSchema, registerListRoute } from '../http/readRoutes';
-import { registerDeviceRoutes } from './devices';
-import { registerInvitationRoutes } from './invitations';
 
 export function registerUserRoutes(api: Api): void {
   const { store } = api.dependencies;
   const onRequest = requireAdministrator;
   const recordSchema = { params: idParamsSchema, response: { 200: userSchema } };
-
-  registerDeviceRoutes(api);
-  registerInvitationRoutes(api);
 
   registerListRoute(api, {
     path: '/users',

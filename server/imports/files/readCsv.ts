@@ -6,7 +6,7 @@ import { detect } from 'jschardet';
 import { parse } from 'papaparse';
 import { Refusal } from '@/domain/commands/refusal';
 import { MAX_IMPORT_COLUMNS, type ImportKind } from '@/domain/imports/schema';
-import { findMaximum } from '../collections';
+import { findMaximum } from '../findMaximum';
 import { countMatchedFields } from '../headings';
 import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
 

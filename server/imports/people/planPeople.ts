@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getFullName, type Person } from '@/domain/people/schema';
 import { haveSameSpelling } from '@/domain/text/search';
+import { iterateChunks } from '../../iterateChunks';
 import type { StoreReader } from '../../store/store';
-import { iterateChunks } from '../collections';
 import { catchRowError, RowError } from '../notes';
 import type { PlannedEntry } from '../plan';
 import type { TableRow } from '../tableRow';

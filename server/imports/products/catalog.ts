@@ -1,9 +1,9 @@
 import type { Brand, Product, Template } from '@/domain/products/schema';
 import { listSpellings } from '@/domain/text/search';
+import { iterateChunks } from '../../iterateChunks';
 import { findByKeys } from '../../store/lookupDigests';
 import { findByIds } from '../../store/reads';
 import type { StoreReader } from '../../store/store';
-import { iterateChunks } from '../collections';
 import { NameIndex } from './nameIndex';
 
 interface Reference {

@@ -3,7 +3,7 @@ import type { ImportOptions } from '@/domain/imports/options';
 import { PRICE_DECIMALS, priceField, QUANTITY_DECIMALS } from '@/domain/numbers/decimals';
 import { parseNumber, type DecimalSeparator } from '@/domain/numbers/parseNumber';
 import { factorField } from '@/domain/products/schema';
-import { iterateChunks } from '../collections';
+import { iterateChunks } from '../../iterateChunks';
 import { parseRowInput, RowError } from '../notes';
 import type { FilledCell, TableRow } from '../tableRow';
 import { extractCurrency, findCurrency } from './currencies';

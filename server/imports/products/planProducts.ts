@@ -1,5 +1,5 @@
+import { iterateChunks } from '../../iterateChunks';
 import type { StoreReader } from '../../store/store';
-import { iterateChunks } from '../collections';
 import { catchRowError, RowError, type Note } from '../notes';
 import type { PlannedEntry } from '../plan';
 import type { TableRow } from '../tableRow';

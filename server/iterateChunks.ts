@@ -9,9 +9,3 @@ export async function* iterateChunks<Item>(items: readonly Item[]): AsyncGenerat
     await setImmediate();
   }
 }
-
-/** Returns the first of the items with the highest score. */
-export function findMaximum<Item>(items: readonly Item[], getScore: (item: Item) => number): Item | undefined {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
-}
