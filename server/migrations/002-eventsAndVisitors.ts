@@ -105,4 +105,6 @@ export const eventsAndVisitors = `
   );
   create index on leads (event_id, last_activity_at, id);
   create index on leads (owner_id, event_id, last_activity_at, id);
+  -- Stores each pair once, so counting a workload reads few pages.
+  create index on leads (owner_id, event_id);
 `;
