@@ -3,6 +3,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, jest, test } from '@j
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { TAB_PATHS } from '@/app/tabs';
+import * as filePicker from '@/services/files/pickFile';
 import * as writeOutcome from '@/sync/writeOutcome';
 import { goBackNatively, launchApp, openLink, openRoute, signInAsAdministrator } from './support/phone';
 import { findSampleIds } from './support/screenCases';
@@ -38,6 +39,27 @@ describe('a form with a draft', () => {
     await pressButton('Continue');
 
     expect(screen.getByLabelText(/General note/)).toHaveDisplayValue('Wants a sample');
+  });
+
+  test('deletes a file whose copy ends after going back', async () => {
+    const mediaId = randomUUID();
+    let finishCopy;
+    jest
+      .spyOn(filePicker, 'pickFile')
+      .mockResolvedValueOnce({ uri: 'file:///picked.pdf', name: 'Picked.pdf', sizeBytes: 1 });
+    jest
+      .spyOn(workspace.mediaFiles, 'add')
+      .mockImplementationOnce(() => new Promise((resolve) => (finishCopy = resolve)));
+    jest.spyOn(workspace.mediaFiles, 'detectType').mockResolvedValueOnce('application/pdf');
+    const removeFile = jest.spyOn(workspace.mediaFiles, 'remove');
+    await openRoute('AdminCatalogFileForm', { eventId: sampleIds.eventId, catalogFileId: randomUUID(), mode: 'new' });
+    await pressButton('Choose PDF');
+    await waitFor(() => expect(finishCopy).toBeDefined());
+
+    await goBackNatively();
+    await act(async () => finishCopy(mediaId));
+
+    await waitFor(() => expect(removeFile).toHaveBeenCalledWith(mediaId));
   });
 
   test('closes no other screen when its save ends after going back', async () => {
