@@ -10,7 +10,7 @@ import { startOpenIdProvider } from './openIdProvider';
 import { seedSample, type SampleSize } from './sample';
 import { terminalMailer } from './terminalMailer';
 
-export interface DevServerOptions extends ServerOptions {
+interface DevServerOptions extends ServerOptions {
   /** Without it the server runs on the in-memory store. */
   databaseUrl?: string;
   mediaDirectory: string;

@@ -4,7 +4,7 @@ import type { CollectionName, RecordTypes } from '../records/collections';
 import { requireRecord, type Reading } from '../records/reading';
 import { assertEventAccess, canAccessEvent, type Actor } from './permissions';
 
-export type EventRecordCollection = {
+type EventRecordCollection = {
   [Name in CollectionName]: RecordTypes[Name] extends { eventId: string } ? Name : never;
 }[CollectionName];
 

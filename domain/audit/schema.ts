@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const AUDIT_ACTIONS = ['event_export', 'person_export', 'merge', 'erasure'] as const;
+const AUDIT_ACTIONS = ['event_export', 'person_export', 'merge', 'erasure'] as const;
 
 /** Holds ids only, so that it can outlive an erasure. */
 export const auditEntrySchema = z.object({

@@ -7,7 +7,7 @@ export interface FieldError {
 /** Field errors by dotted input path, such as `person.email`. */
 export type FieldErrors = Record<string, FieldError>;
 
-export interface RefusalDetails {
+interface RefusalDetails {
   fields?: FieldErrors;
   /** Values interpolated into the message. */
   values?: Record<string, string | number>;

@@ -7,7 +7,7 @@ import { choosePhone, listCardPhones } from './cards/phones';
 import { buildSegments, joinTexts, type RecognizedLine } from './cards/segments';
 import { compactContact, type Contact } from './contact';
 
-export type { Frame, RecognizedLine } from './cards/segments';
+export type { RecognizedLine } from './cards/segments';
 
 export interface CardContent {
   contact: Contact;

@@ -9,8 +9,7 @@ import { findPhoneCountry } from './countries';
 import { findEmail } from './emails';
 import { splitFullName } from './names';
 
-export type CodeContent =
-  { kind: 'contact'; contact: Contact } | { kind: 'url' | 'id'; badgeId: string } | { kind: 'other' };
+type CodeContent = { kind: 'contact'; contact: Contact } | { kind: 'url' | 'id'; badgeId: string } | { kind: 'other' };
 
 /** Bounds the work for any input. A QR code holds at most 7,089 characters. */
 const MAX_PAYLOAD_LENGTH = 16_000;

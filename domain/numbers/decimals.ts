@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 export const MAX_QUANTITY = 100_000;
-export const MAX_PRICE = 10_000_000;
+const MAX_PRICE = 10_000_000;
 export const QUANTITY_DECIMALS = 4;
 export const PRICE_DECIMALS = 2;
 

@@ -1,6 +1,6 @@
 export type DecimalSeparator = '.' | ',';
 
-export interface ParsedNumber {
+interface ParsedNumber {
   value: number;
   /** The text has a second reading, as in "1.250", and `decimalSeparator` decided. */
   isAmbiguous: boolean;

@@ -2,7 +2,7 @@ import { matchFields, type FilterOf } from '../records/query';
 import { matchOwnText, matchSearch } from '../text/search';
 import type { Product } from './schema';
 
-export interface ProductCriteria {
+interface ProductCriteria {
   category?: string;
   q?: string;
   includeInactive?: boolean;

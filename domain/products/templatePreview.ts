@@ -1,9 +1,9 @@
 import Big from 'big.js';
-import { PRICE_DECIMALS } from '../numbers/decimals';
+import { computeLineTotal, computeTotals } from '../quotations/arithmetic';
 import { computeRuleQuantities } from './quantityRules';
 import type { TemplateComponent } from './schema';
 
-export interface TemplatePreview {
+interface TemplatePreview {
   /** `amount` is null for a component without a list price in the currency. */
   lines: { name: string; quantity: number; amount: number | null }[];
   /** Null when no component has a list price in the currency. */
@@ -18,10 +18,6 @@ export function convertPercentToFactor(percent: number): number {
   return Big(percent).div(100).toNumber();
 }
 
-function roundAmount(amount: Big): number {
-  return amount.round(PRICE_DECIMALS, Big.roundHalfUp).toNumber();
-}
-
 /** Returns the section that `components` give for `mainQuantity` with every line at its list price. */
 export function previewTemplate(
   components: TemplateComponent[],
@@ -29,14 +25,18 @@ export function previewTemplate(
   currency: string,
 ): TemplatePreview {
   const quantities = computeRuleQuantities(components, mainQuantity);
-  const lines = components.map(({ name, listPrices }, index) => {
-    const quantity = quantities[index] ?? 0;
-    const listPrice = listPrices[currency];
-    return { name, quantity, amount: listPrice === undefined ? null : Big(listPrice).times(quantity) };
-  });
-  const amounts = lines.flatMap(({ amount }) => amount ?? []);
+  const lines = components.map(({ name, listPrices }, index) => ({
+    name,
+    qty: quantities[index] ?? 0,
+    priced: currency in listPrices,
+    unitPrice: listPrices[currency] ?? 0,
+  }));
   return {
-    lines: lines.map((line) => ({ ...line, amount: line.amount && roundAmount(line.amount) })),
-    total: amounts.length === 0 ? null : roundAmount(amounts.reduce((sum, amount) => sum.plus(amount))),
+    lines: lines.map((line) => ({
+      name: line.name,
+      quantity: line.qty,
+      amount: line.priced ? computeLineTotal(line) : null,
+    })),
+    total: lines.some((line) => line.priced) ? computeTotals([{ discountPct: 0, lines }]).total : null,
   };
 }

@@ -5,7 +5,7 @@ import type { Quotation } from './schema';
 /** What the revisions of one quotation share. The number alone is not enough, because an API client may reuse one. */
 type QuotationKey = Pick<Quotation, 'eventId' | 'personId' | 'number'>;
 
-export function getQuotationKey({ eventId, personId, number }: QuotationKey): string {
+function getQuotationKey({ eventId, personId, number }: QuotationKey): string {
   return `${eventId}/${personId}/${number}`;
 }
 

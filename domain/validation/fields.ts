@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 10_000;
+const MAX_NOTE_LENGTH = 10_000;
 
 /** Control characters other than tab and line feed, and unpaired surrogates. PostgreSQL rejects NUL and the latter. */
 const UNSTORABLE_CHARACTERS = /[^\P{Cc}\t\n]|\p{Cs}/gu;
 /** Zero-width spaces and direction marks, which arrive with text pasted from contact and chat apps. */
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
-export function sanitizeText(text: string): string {
+function sanitizeText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
 }
 

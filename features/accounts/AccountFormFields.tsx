@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT_PROPS, FormControl, FormTextField } from '@/components/form';
 import { Field, SingleChoiceChips, Stack, Toggle } from '@/components/ui';
 import type { AccountFields } from '@/domain/users/accounts';
-import { LANGUAGES, ROLES } from '@/domain/users/schema';
-import { LANGUAGE_NAMES } from '@/features/settings';
+import { ROLES } from '@/domain/users/schema';
+import { LANGUAGE_OPTIONS } from '@/features/settings';
 import { useIsLastAdministrator } from './useIsLastAdministrator';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 /** The fields that inviting and editing share. Needs a `FormProvider` above it. */
 export function AccountFormFields({ userId }: { userId: string }) {

@@ -11,7 +11,7 @@ export const conversationFormSchema = conversationFieldsSchema.extend({
   lead: z.object({ id: z.string(), isRequested: z.boolean() }).optional(),
 });
 
-export type ConversationFormValues = z.infer<typeof conversationFormSchema>;
+type ConversationFormValues = z.infer<typeof conversationFormSchema>;
 
 export function ConversationFields({ form }: { form: SchemaForm<ConversationFormValues> }) {
   const { t } = useTranslation();

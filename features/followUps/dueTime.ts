@@ -5,7 +5,7 @@ export const DUE_PRESETS = ['today', 'tomorrow', 'afterFair'] as const;
 export type DuePreset = (typeof DUE_PRESETS)[number];
 
 /** A due time as the form holds it, in the device's time zone. */
-export interface LocalDue {
+interface LocalDue {
   dueDate: string;
   dueTime: string;
 }

@@ -2,8 +2,8 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
+import { buildStandFilter } from '@/domain/events/filters';
 import { getStandLabel } from '@/domain/events/schema';
-import { matchFields } from '@/domain/records/query';
 import { useWorkspace } from '@/hooks';
 import { subscribeToReminderTaps } from '@/services/reminders/notifications';
 import type { Reminder } from '@/services/reminders/reminder';
@@ -23,10 +23,7 @@ export function useReminderTaps(
 
   function selectEvent(eventId: string): boolean {
     const event = records.get('events', eventId);
-    const [stand] = records.find('stands', {
-      where: matchFields({ eventId }),
-      orderBy: { field: 'name', direction: 'asc' },
-    });
+    const [stand] = records.find('stands', buildStandFilter({ eventId }));
     if (!event || !stand) return false;
     // The open screens show records of the previous event.
     if (navigation.isReady()) navigation.resetRoot({ routes: [{ name: 'Home' }] });

@@ -1,9 +1,8 @@
 import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAdministrator } from '@/domain/access/permissions';
 import { IMPORT_KINDS, type ImportKind } from '@/domain/imports/schema';
-import { ForbiddenScreen, MissingRecordScreen } from '@/features/shell';
-import { CurrentStandContext, useActor } from '@/hooks';
+import { MissingRecordScreen } from '@/features/shell';
+import { CurrentStandContext } from '@/hooks';
 import { removeTemporaryFile } from '@/services/files/temporaryFiles';
 import type { PickedFile } from '@/services/files/pickFile';
 import type { ScreenProps } from '@/types/navigation';
@@ -25,9 +24,7 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { t } = useTranslation();
-  const actor = useActor();
   const { kind } = route.params;
   if (!IMPORT_KINDS.includes(kind)) return <MissingRecordScreen title={t('imports.title')} />;
-  if (!isAdministrator(actor)) return <ForbiddenScreen title={t('imports.title')} />;
   return <ImportFlow key={kind} kind={kind} />;
 }

@@ -1,4 +1,7 @@
+import { restrictToAdministrators } from '@/features/shell';
 import type { Routes } from '@/types/navigation';
 import { ImportScreen } from './ImportScreen';
 
-export const importRoutes: Routes = { Import: { component: ImportScreen, path: 'import/:kind' } };
+export const importRoutes: Routes = {
+  Import: { component: restrictToAdministrators(ImportScreen), path: 'import/:kind' },
+};

@@ -2,7 +2,7 @@ import { Avatar, ListRow, type ListRowProps } from '@/components/ui';
 import { getFullName, type Person } from '@/domain/people/schema';
 import { i18n } from '@/i18n';
 
-export type PersonSummary = Pick<Person, 'firstName' | 'lastName' | 'company'>;
+type PersonSummary = Pick<Person, 'firstName' | 'lastName' | 'company'>;
 
 /** An erased person has no name; a missing one has not been downloaded yet. */
 export function getDisplayName(person: PersonSummary | undefined): string {

@@ -1,6 +1,6 @@
 import { SingleChoiceChips } from '@/components/ui';
-import { LANGUAGES, type Language } from '@/domain/users/schema';
-import { LANGUAGE_NAMES } from '@/features/settings';
+import type { Language } from '@/domain/users/schema';
+import { LANGUAGE_OPTIONS } from '@/features/settings';
 
 const LANGUAGES_BY_COUNTRY: Record<string, Language> = { TR: 'tr', DE: 'de', AT: 'de', CH: 'de', LI: 'de' };
 
@@ -16,5 +16,5 @@ interface VisitorLanguageChipsProps {
 
 /** Chooses the language of a text for the visitor and leaves the app's own as it is. */
 export function VisitorLanguageChips(props: VisitorLanguageChipsProps) {
-  return <SingleChoiceChips options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))} {...props} />;
+  return <SingleChoiceChips options={LANGUAGE_OPTIONS} {...props} />;
 }

@@ -3,7 +3,7 @@ import type { Reminder } from './reminder';
 /** iOS keeps at most this many scheduled notifications of an app. */
 export const MAX_REMINDER_COUNT = 64;
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** Apply these first: an edited reminder appears in both lists. */
   toCancel: Reminder[];
   toSchedule: Reminder[];

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { layOutLines } from '../fixtures/freshCards';
 import { createPerson, eventId } from '../support/builders';
 import { renderCardPicture } from '../support/cardPictures';
@@ -79,14 +80,22 @@ test('an unknown badge is completed with a photographed card', async ({ openDevi
   await expect(device.getRows('person-row')).toContainText('Gül Özkaya');
 });
 
-test('a card from the gallery, saved offline, reaches a second device with its photo', async ({
+test('a card from the gallery, saved offline, reaches a second device with its photo but no EXIF data', async ({
   openDevice,
   server,
 }) => {
   const device = await openDevice('staff');
   await device.goOffline();
   await openReader(device, 'Read card');
-  await choosePicture(device, 'Gallery', await renderCardPicture(CARD_LINES, { angle: 6 }));
+  const picture = sharp(await renderCardPicture(CARD_LINES, { angle: 6 }));
+  await choosePicture(
+    device,
+    'Gallery',
+    await picture
+      .withExif({ IFD3: { GPSLatitude: '50/1 56/1 0/1' } })
+      .jpeg({ quality: 100 })
+      .toBuffer(),
+  );
   await expect(device.getField('Company')).toHaveValue('Yelken Medikal A.Ş.');
   await expect(device.getField('Phone')).toHaveValue('+90 533 555 01 22');
   await device.tap('Save and continue');
@@ -98,6 +107,8 @@ test('a card from the gallery, saved offline, reaches a second device with its p
   await expect
     .poll(() => manager.list('/people', { eventId }))
     .toMatchObject([{ source: 'card', cardImageUrl: expect.any(String) }]);
+  const [{ cardImageUrl }] = await manager.list('/people', { eventId });
+  expect((await sharp((await manager.get(cardImageUrl)).body).metadata()).exif).toBeUndefined();
 
   const secondDevice = await openDevice('manager');
   await secondDevice.tap(secondDevice.getRows('conversation-row'));

@@ -15,7 +15,7 @@ import { findMailboxIndex, matchesDomain } from './internetAddresses';
 import { getRelativeSize, isContinuation, isDirectlyBelow, joinTexts, type Segment } from './segments';
 
 /** What the unambiguous parts of a card say. */
-export interface CardEvidence {
+interface CardEvidence {
   email: string | undefined;
   domainKeys: string[];
 }

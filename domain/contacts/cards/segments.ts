@@ -51,7 +51,7 @@ function splitAtJobTitle(text: string): string[] {
 }
 
 /** Returns the parts of a line between its separators, without bullets and logo marks. */
-export function splitLine(text: string): string[] {
+function splitLine(text: string): string[] {
   return text
     .split(/[|·•●▪◆]/)
     .flatMap(splitAtJobTitle)

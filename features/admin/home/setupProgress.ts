@@ -22,7 +22,7 @@ export type SetupStep = (typeof SETUP_STEPS)[number];
 /** A company may never need these, so they do not keep the setup open. */
 const OPTIONAL_STEPS: SetupStep[] = ['template', 'catalogFile'];
 
-export interface SetupProgress {
+interface SetupProgress {
   remainingSteps: SetupStep[];
   isComplete: boolean;
   /** The event that the stand, catalog file and member steps apply to. */

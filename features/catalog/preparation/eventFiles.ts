@@ -9,7 +9,7 @@ import { selectCatalogFiles } from '../files/catalogFiles';
 const ESTIMATED_IMAGE_BYTES = 200 * 1024;
 
 /** The media files that work at one event needs. */
-export interface EventFiles {
+interface EventFiles {
   catalogFiles: CatalogFile[];
   logoUrls: string[];
   cardImageUrls: string[];
