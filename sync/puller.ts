@@ -10,9 +10,16 @@ const BACKGROUND_INTERVAL_MS = 60_000;
 /** A poll that the network dropped must not delay the next one for long. */
 const POLL_TIMEOUT_MS = 3000;
 /** Storing a page blocks taps, so pages are small unless the user is waiting for the first download. */
-const BACKGROUND_PAGE_SIZE = 200;
+const BACKGROUND_PAGE_SIZE = 150;
+const DOWNLOAD_PAGE_SIZE = 2000;
 const REPORTED_FAILURE_COUNT = 3;
 const PRUNE_INTERVAL_MS = 60 * 60_000;
+
+interface FetchedPage {
+  page: ChangePage;
+  /** The generation of the restore recovery in which the page was requested. */
+  generation: number;
+}
 
 /** Reads the change feeds into the replica. */
 export class Puller {
@@ -39,17 +46,26 @@ export class Puller {
     if (records.eventId !== null && outdatedEventIds.includes(records.eventId)) await this.pullScope(records.eventId);
     // One page per poll, so downloading other events never delays the selected one.
     const backgroundEventId = outdatedEventIds.find((eventId) => eventId !== records.eventId && this.isDue(eventId));
-    if (backgroundEventId) await this.pullPage(backgroundEventId);
+    if (!backgroundEventId) return;
+    const fetched = await this.fetchPage(backgroundEventId);
+    if (fetched) await this.storeFetchedPage(backgroundEventId, fetched);
   }
 
-  /** Reads the feed of `scope` to its end. Returns false if it was interrupted. */
-  async pullScope(scope: string): Promise<boolean> {
+  /** Reads the feed of `scope` to its end, fetching each page while the previous one is stored. False if interrupted. */
+  private async pullScope(scope: string): Promise<boolean> {
     let receivedCount = 0;
     try {
-      for (let page = await this.pullPage(scope); page; page = await this.pullPage(scope)) {
-        if (page.remainingCount === 0) return true;
-        receivedCount += page.changes.length;
-        this.progress.set(receivedCount / (receivedCount + page.remainingCount));
+      let fetched = await this.fetchPage(scope);
+      while (fetched) {
+        const { cursor, changes, remainingCount } = fetched.page;
+        if (remainingCount === 0) return await this.storeFetchedPage(scope, fetched);
+        receivedCount += changes.length;
+        this.progress.set(receivedCount / (receivedCount + remainingCount));
+        const [next, isStored] = await Promise.all([
+          this.fetchPage(scope, cursor),
+          this.storeFetchedPage(scope, fetched),
+        ]);
+        fetched = isStored ? next : undefined;
       }
       return false;
     } finally {
@@ -79,19 +95,23 @@ export class Puller {
     }
   }
 
-  /** The caller holds the storage lock. */
-  private async prepareRequest(scope: string): Promise<{ request: HttpRequest; generation: number }> {
+  /** `nextCursor` replaces the stored cursor. The caller holds the storage lock. */
+  private async prepareRequest(
+    scope: string,
+    nextCursor?: string,
+  ): Promise<{ request: HttpRequest; generation: number }> {
     await this.recovery.flagWritesWithoutCursor();
     const { cursor, isResetting, syncedAt } = this.getState(scope);
     const isAwaited = syncedAt === null && [COMPANY_SCOPE, this.context.records.eventId].includes(scope);
     const query = {
       scope,
-      limit: isAwaited ? undefined : String(BACKGROUND_PAGE_SIZE),
-      cursor: cursor ?? undefined,
+      limit: String(isAwaited ? DOWNLOAD_PAGE_SIZE : BACKGROUND_PAGE_SIZE),
+      cursor: nextCursor ?? cursor ?? undefined,
       commits: await this.context.acceptedWrites.readLastCommitId(),
     };
     // A download, or a poll that may have failed only for being slow, gets the default timeout.
-    const timeoutMs = isResetting || this.failureCountsByScope.get(scope) ? undefined : POLL_TIMEOUT_MS;
+    const isDownload = isResetting || nextCursor !== undefined;
+    const timeoutMs = isDownload || this.failureCountsByScope.get(scope) ? undefined : POLL_TIMEOUT_MS;
     return { request: { method: 'GET', path: '/changes', query, timeoutMs }, generation: this.recovery.generation };
   }
 
@@ -100,19 +120,23 @@ export class Puller {
     this.isFailing.set(Math.max(...this.failureCountsByScope.values()) >= REPORTED_FAILURE_COUNT);
   }
 
-  private async pullPage(scope: string): Promise<ChangePage | undefined> {
+  private async fetchPage(scope: string, nextCursor?: string): Promise<FetchedPage | undefined> {
     const { connection, storageLock } = this.context;
-    const { request, generation } = await storageLock.runExclusive(() => this.prepareRequest(scope));
+    const { request, generation } = await storageLock.runExclusive(() => this.prepareRequest(scope, nextCursor));
     const result = await connection.request(request, changePageSchema);
 
     this.trackFailures(scope, result.kind === 'failed' && (await connection.checkHealth()));
     if (isHistoryDiverged(result)) await this.recovery.recoverWrites(generation);
-    if (result.kind !== 'accepted') return undefined;
-    return storageLock.runExclusive(async () => {
-      if (generation !== this.recovery.generation) return undefined;
-      await this.storePage(scope, result.body);
-      await this.pruneIfDue(result.body.serverTime);
-      return result.body;
+    return result.kind === 'accepted' ? { page: result.body, generation } : undefined;
+  }
+
+  /** Returns false for a page that a restore recovery has made obsolete. */
+  private storeFetchedPage(scope: string, { page, generation }: FetchedPage): Promise<boolean> {
+    return this.context.storageLock.runExclusive(async () => {
+      if (generation !== this.recovery.generation) return false;
+      await this.storePage(scope, page);
+      await this.pruneIfDue(page.serverTime);
+      return true;
     });
   }
 
