@@ -10,4 +10,9 @@ const config = getDefaultConfig(__dirname);
 // The browser build of expo-sqlite imports its WebAssembly module as an asset.
 config.resolver.assetExts.push('wasm');
 
+// Evaluates a module on first use instead of at start.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
