@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
   getFocusedRouteNameFromRoute,
   StackActions,
@@ -14,37 +14,40 @@ import { CurrentStandContext } from '@/hooks';
 import { playHapticTap } from '@/services/haptics';
 import { useLayout } from '@/theme';
 import type { TabParams } from '@/types/navigation';
-import { ScreenContainer } from './ScreenContainer';
-import { useTabs } from './tabs';
+import { TabContainer } from './TabContainer';
+import { TabPreloader } from './TabPreloader';
+import { useTabs, type Tab } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+function BottomTabBar({ state, navigation }: BottomTabBarProps) {
+  const tabs = useTabs();
+  if (useLayout().isWide) return null;
+  function selectTab(tab: Tab) {
+    playHapticTap();
+    navigation.navigate(tab.key);
+  }
+  return <TabBar items={tabs} activeKey={state.routeNames[state.index]} onSelect={selectTab} />;
+}
+
 export function HomeNavigator() {
   const tabs = useTabs();
-  const { isWide } = useLayout();
   if (!use(CurrentStandContext)) return <FirstStandScreen />;
   return (
-    <Tabs.Navigator
-      detachInactiveScreens={false}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
-      tabBar={({ state, navigation }) =>
-        !isWide && (
-          <TabBar
-            items={tabs}
-            activeKey={state.routeNames[state.index]}
-            onSelect={(tab) => {
-              playHapticTap();
-              navigation.navigate(tab.key);
-            }}
-          />
-        )
-      }
-    >
-      {tabs.map(({ key, component }) => (
-        <Tabs.Screen key={key} name={key} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <TabPreloader tabCount={tabs.length}>
+      <Tabs.Navigator
+        detachInactiveScreens={false}
+        screenOptions={{ headerShown: false, lazy: false }}
+        screenLayout={({ route, children }) => (
+          <TabContainer index={tabs.findIndex(({ key }) => key === route.name)}>{children}</TabContainer>
+        )}
+        tabBar={(props) => <BottomTabBar {...props} />}
+      >
+        {tabs.map(({ key, component }) => (
+          <Tabs.Screen key={key} name={key} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </TabPreloader>
   );
 }
 

@@ -1,16 +1,17 @@
-import { useQuery, type Query, type QueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { startTransition, use, useState } from 'react';
 import type { Actor } from '@/domain/access/permissions';
 import type { CollectionName, RecordTypes } from '@/domain/records/collections';
 import type { TrackedResult } from '@/domain/records/memoryTables';
 import type { FilterOf } from '@/domain/records/query';
 import { getRecord, runReading } from '@/domain/records/reading';
-import type { LocalReader, LocalRecords } from '@/sync/localRecords';
+import type { LocalReader } from '@/sync/localRecords';
+import { BackgroundCheckContext, RECORDS_QUERY_KEY, type RecordQueryMeta } from './recordRefresh';
 import { shareStructure } from './shareStructure';
 import { useWorkspace } from './useWorkspace';
 
-const RECORDS_QUERY_KEY = 'records';
-const PAGE_SIZE = 50;
+/** About three screens of rows. */
+const PAGE_SIZE = 25;
 
 const selectorIds = new Map<unknown, number>();
 
@@ -29,17 +30,6 @@ function shareResult(previousData: unknown, nextData: unknown): TrackedResult {
   return isUnchanged ? previous : { ...next, result };
 }
 
-/** Runs a selector again when a collection that it has read changes. Returns the function that unsubscribes. */
-export function subscribeToRecords(queryClient: QueryClient, { changedCollections }: LocalRecords): () => void {
-  // A run that has not delivered its result yet may have read other collections than the stored one.
-  const isAffected = ({ state }: Query) =>
-    state.fetchStatus !== 'idle' ||
-    (state.data as TrackedResult).collections.some((collection) => changedCollections.get().has(collection));
-  return changedCollections.subscribe(
-    () => void queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY], predicate: isAffected }),
-  );
-}
-
 /**
  * Returns what `selector` reads from the device's records, and renders again when that changes.
  * `selector` must be a module-level function and `parameters` JSON values, because together they are the cache key.
@@ -51,8 +41,10 @@ export function useRecordSelector<Parameters extends unknown[], Result>(
   const { records } = useWorkspace().engine;
   const readResult = () => records.trackReads(() => selector(records, ...parameters));
   const queryKey = [RECORDS_QUERY_KEY, getSelectorId(selector), parameters];
+  const meta: RecordQueryMeta = { isInBackground: use(BackgroundCheckContext) };
   return useQuery({
     queryKey,
+    meta,
     queryFn: readResult,
     initialData: readResult,
     structuralSharing: shareResult,
@@ -104,5 +96,7 @@ export function usePaging(criteria: unknown, pageSize = PAGE_SIZE) {
   const criteriaKey = JSON.stringify(criteria);
   const [state, setState] = useState({ criteriaKey, limit: pageSize });
   const limit = state.criteriaKey === criteriaKey ? state.limit : pageSize;
-  return { criteriaKey, limit, loadMore: () => setState({ criteriaKey, limit: limit + pageSize }) };
+  // A transition, so that the next page does not interrupt scrolling.
+  const loadMore = () => startTransition(() => setState({ criteriaKey, limit: limit + pageSize }));
+  return { criteriaKey, limit, loadMore };
 }

@@ -23,13 +23,23 @@ interface TabBarProps<Item extends TabItem> {
   isRail?: boolean;
 }
 
-/** A component of its own, so that a switch renders only the two tabs that change. */
-function TabContent({ item, isActive, isRail }: { item: TabItem; isActive: boolean; isRail?: boolean }) {
+interface TabButtonProps<Item extends TabItem> extends Pick<TabBarProps<Item>, 'onSelect' | 'isRail'> {
+  item: Item;
+  isActive: boolean;
+}
+
+function TabButton<Item extends TabItem>({ item, isActive, onSelect, isRail }: TabButtonProps<Item>) {
   const styles = useStyles();
   const { label, icon, activeIcon, badge } = item;
   const color = isActive ? 'primary' : 'caption';
   return (
-    <>
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={badge?.count ? `${label}, ${badge.label}` : label}
+      style={isRail ? [styles.railTab, isActive && styles.activeRailTab] : styles.barTab}
+      onPress={() => onSelect(item)}
+    >
       <View style={styles.icon}>
         <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
         <CountBadge count={badge?.count ?? 0} />
@@ -37,31 +47,13 @@ function TabContent({ item, isActive, isRail }: { item: TabItem; isActive: boole
       <Text variant={isRail ? 'label' : 'tab'} color={color} numberOfLines={1} maxScale={isRail ? 1.3 : 1}>
         {label}
       </Text>
-    </>
+    </Touchable>
   );
 }
 
 export function TabBar<Item extends TabItem>({ items, activeKey, onSelect, isRail }: TabBarProps<Item>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-
-  function renderTab(item: Item) {
-    const { key, label, badge } = item;
-    const isActive = key === activeKey;
-    return (
-      <Touchable
-        key={key}
-        role="tab"
-        aria-selected={isActive}
-        aria-label={badge?.count ? `${label}, ${badge.label}` : label}
-        style={isRail ? [styles.railTab, isActive && styles.activeRailTab] : styles.barTab}
-        onPress={() => onSelect(item)}
-      >
-        <TabContent item={item} isActive={isActive} isRail={isRail} />
-      </Touchable>
-    );
-  }
-
   return (
     <View
       role="navigation"
@@ -70,7 +62,9 @@ export function TabBar<Item extends TabItem>({ items, activeKey, onSelect, isRai
       }
     >
       <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
-        {items.map(renderTab)}
+        {items.map((item) => (
+          <TabButton key={item.key} item={item} isActive={item.key === activeKey} onSelect={onSelect} isRail={isRail} />
+        ))}
       </View>
     </View>
   );

@@ -48,7 +48,10 @@ export class Device {
   }
 
   getText(text) {
-    return this.page.getByText(text).filter({ visible: true }).and(this.page.locator(':not([aria-hidden="true"] *)'));
+    return this.page
+      .getByText(text)
+      .filter({ visible: true })
+      .and(this.page.locator(':not([aria-hidden="true"], [aria-hidden="true"] *)'));
   }
 
   getRows(testId) {
