@@ -6,10 +6,12 @@ import { useCurrentDay } from './useCurrentTime';
 
 type Instant = string | number | Date;
 
+const RELATIVE_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
 /** Formats in the app's language and the device's time zone. */
 export function useDateFormatter() {
   const { t, i18n } = useTranslation();
-  const now = dayjs(useCurrentDay());
+  const today = useCurrentDay();
   const localize = (instant: Instant) => dayjs(instant).locale(i18n.language);
 
   const formatTime = (instant: Instant) => localize(instant).format('HH:mm');
@@ -18,9 +20,9 @@ export function useDateFormatter() {
   /** Returns "Today", "Yesterday", "Tomorrow", or the date, with its year only if that is not the current one. */
   function formatDay(instant: Instant): string {
     const day = localize(instant);
-    const dayOffset = day.startOf('day').diff(now.startOf('day'), 'day');
-    const relativeName = [t('dates.yesterday'), t('dates.today'), t('dates.tomorrow')][dayOffset + 1];
-    return relativeName ?? (day.isSame(now, 'year') ? day.format(t('dates.shortPattern')) : formatDate(instant));
+    const relativeDay = RELATIVE_DAYS[day.startOf('day').diff(today, 'day') + 1];
+    if (relativeDay) return t(`dates.${relativeDay}`);
+    return day.year() === dayjs(today).year() ? day.format(t('dates.shortPattern')) : formatDate(instant);
   }
 
   return {

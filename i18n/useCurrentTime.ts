@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
 
 const TICK_INTERVAL_MS = 1000;
@@ -17,7 +16,10 @@ export function subscribeToClock(onTick: () => void): () => void {
   };
 }
 
+/** Without dayjs, because every row calls this in each render and on each tick. */
+const readStartOfDay = () => new Date().setHours(0, 0, 0, 0);
+
 /** The start of the current day in epoch milliseconds. Renders again at midnight. */
 export function useCurrentDay(): number {
-  return useSyncExternalStore(subscribeToClock, () => dayjs().startOf('day').valueOf());
+  return useSyncExternalStore(subscribeToClock, readStartOfDay);
 }

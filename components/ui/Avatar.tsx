@@ -1,6 +1,7 @@
 import { createStylesHook, radii } from '@/theme';
-import { Stack } from './Stack';
 import { Text } from './Text';
+
+const SIZE = 42;
 
 function getInitials(name: string): string {
   const [firstWord = '', ...otherWords] = name.trim().split(/\s+/);
@@ -9,14 +10,27 @@ function getInitials(name: string): string {
 
 export function Avatar({ name }: { name: string }) {
   return (
-    <Stack aria-hidden align="center" justify="center" style={useStyles().avatar}>
-      <Text variant="label" color="primary" maxScale={1}>
-        {getInitials(name)}
-      </Text>
-    </Stack>
+    <Text
+      aria-hidden
+      variant="label"
+      color="primary"
+      align="center"
+      allowFontScaling={false}
+      maxScale={1}
+      style={useStyles().avatar}
+    >
+      {getInitials(name)}
+    </Text>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  avatar: { width: 42, height: 42, borderRadius: radii.pill, backgroundColor: colors.tint },
+  avatar: {
+    flexShrink: 0,
+    width: SIZE,
+    height: SIZE,
+    lineHeight: SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tint,
+  },
 }));

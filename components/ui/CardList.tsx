@@ -8,6 +8,9 @@ const MIN_DRAW_DISTANCE = 50;
 /** FlashList's default on phones. */
 const MAX_DRAW_DISTANCE = 250;
 
+/** The default mounts the first screen two rows at a time, with a layout pass for each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
+
 /** A list at its top renders few rows ahead, because each keystroke of a search replaces all of them. */
 function computeDrawDistance(scrollOffset: number): number {
   return Math.min(MAX_DRAW_DISTANCE, MIN_DRAW_DISTANCE + Math.max(0, scrollOffset) / 4);
@@ -43,6 +46,7 @@ export function CardList<Item extends { id: string }>({ paging, ...props }: Card
       drawDistance={drawDistance}
       onScroll={({ nativeEvent }) => setDrawDistance(computeDrawDistance(nativeEvent.contentOffset.y))}
       keyExtractor={(item) => item.id}
+      overrideProps={OVERRIDE_PROPS}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"

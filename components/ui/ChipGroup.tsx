@@ -40,6 +40,19 @@ interface ChoiceChipsProps<Value, Selection> extends Pick<ChipRowProps, 'label' 
   disabled?: boolean;
 }
 
+type RadioChipProps<Value> = Option<Value> & {
+  isSelected: boolean;
+  disabled?: boolean;
+  onChange: (value: Value) => void;
+};
+
+/** Owns its press handler, so that a new selection renders only the two chips that change. */
+function RadioChip<Value>({ label, value, isSelected, disabled, onChange }: RadioChipProps<Value>) {
+  return (
+    <Chip role="radio" label={label} isSelected={isSelected} disabled={disabled} onPress={() => onChange(value)} />
+  );
+}
+
 export function SingleChoiceChips<Value>({
   options,
   value,
@@ -50,13 +63,13 @@ export function SingleChoiceChips<Value>({
   return (
     <ChipRow role="radiogroup" {...props}>
       {options.map((option) => (
-        <Chip
+        <RadioChip
           key={String(option.value)}
-          role="radio"
           label={option.label}
+          value={option.value}
           isSelected={option.value === value}
           disabled={disabled}
-          onPress={() => onChange(option.value)}
+          onChange={onChange}
         />
       ))}
     </ChipRow>

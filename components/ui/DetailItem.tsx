@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -6,7 +7,7 @@ import { Text } from './Text';
 export function DetailItem({ label, children }: { label: string; children: ReactNode }) {
   if (!children) return null;
   return (
-    <Stack gap="xs" role="group" aria-label={label} style={{ maxWidth: '100%' }}>
+    <Stack gap="xs" role="group" aria-label={label} style={styles.item}>
       <Text variant="caption" color="caption">
         {label}
       </Text>
@@ -14,3 +15,5 @@ export function DetailItem({ label, children }: { label: string; children: React
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ item: { maxWidth: '100%' } });

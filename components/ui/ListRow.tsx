@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useLayout } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useLayout } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 export interface ListRowProps {
@@ -18,42 +18,73 @@ export interface ListRowProps {
   testID?: string;
 }
 
-/** The content of a `ListRow` without its card. */
-export function ListRowContent({
-  title,
-  details = [],
-  leading,
-  trailing,
-  badges,
-}: Omit<ListRowProps, 'onPress' | 'testID'>) {
+type ContentProps = Omit<ListRowProps, 'onPress' | 'testID'> & { hasChevron?: boolean };
+
+/** The children of a horizontal container. They nest only as deep as they must, because lists render many of them. */
+function RowItems({ title, details = [], leading, trailing, badges, hasChevron }: ContentProps) {
   const { hasLargeText } = useLayout();
   const subtitle = details.filter(Boolean).join(' · ');
+  const heading = (
+    <>
+      <View style={styles.texts}>
+        <Text variant="heading">{title}</Text>
+        {subtitle !== '' && (
+          <Text variant="caption" color="caption">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing ?? (hasChevron && !hasLargeText && <Icon name="arrow-right-s-line" />)}
+    </>
+  );
   return (
-    <Row gap="md" align={badges ? 'flex-start' : 'center'}>
+    <>
       {!hasLargeText && leading}
-      <Stack fill gap="sm">
-        <Row wrap={hasLargeText} justify="space-between">
-          <Stack gap="none" style={{ flexShrink: 1 }}>
-            <Text variant="heading">{title}</Text>
-            {subtitle !== '' && (
-              <Text variant="caption" color="caption">
-                {subtitle}
-              </Text>
-            )}
-          </Stack>
-          {trailing}
-        </Row>
-        {badges && <Row wrap>{badges}</Row>}
-      </Stack>
-    </Row>
+      {/* Independent of whether `badges` is empty, so that a badge that appears does not remount `trailing`. */}
+      {badges !== undefined || hasLargeText ? (
+        <View style={styles.lines}>
+          <View style={[styles.line, hasLargeText && styles.wrapped]}>{heading}</View>
+          {badges && <View style={[styles.line, styles.wrapped]}>{badges}</View>}
+        </View>
+      ) : (
+        heading
+      )}
+    </>
   );
 }
 
-export function ListRow({ onPress, testID, trailing, ...contentProps }: ListRowProps) {
-  const hasChevron = !useLayout().hasLargeText && onPress !== undefined;
+/** The content of a `ListRow` without its card. */
+export function ListRowContent(props: ContentProps) {
   return (
-    <Card onPress={onPress} testID={testID}>
-      <ListRowContent {...contentProps} trailing={trailing ?? (hasChevron && <Icon name="arrow-right-s-line" />)} />
+    <View style={props.badges ? styles.topAlignedRow : styles.row}>
+      <RowItems {...props} />
+    </View>
+  );
+}
+
+export function ListRow({ onPress, testID, ...props }: ListRowProps) {
+  return (
+    <Card onPress={onPress} testID={testID} style={props.badges ? styles.topAlignedRow : styles.row}>
+      <RowItems {...props} hasChevron={onPress !== undefined} />
     </Card>
   );
 }
+
+/** The time at the end of a row. */
+export function TimeLabel({ label }: { label: string }) {
+  return (
+    <Text variant="caption" color="caption" align="right" style={styles.time}>
+      {label}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topAlignedRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  lines: { flex: 1, gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  time: { flexShrink: 0 },
+  wrapped: { flexWrap: 'wrap' },
+});

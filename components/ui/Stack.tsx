@@ -9,13 +9,19 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Stack({ gap = 'md', align, justify, fill, style, ...props }: StackProps) {
-  const layout = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify], fill && styles.fill];
-  return <View style={[layout, style]} {...props} />;
+type RowProps = StackProps & { wrap?: boolean };
+
+function listLayoutStyles(gap: Spacing | 'none', { align, justify, fill }: StackProps) {
+  return [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify], fill && styles.fill];
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+export function Stack({ gap = 'md', align, justify, fill, style, ...props }: StackProps) {
+  return <View style={[listLayoutStyles(gap, { align, justify, fill }), style]} {...props} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', justify, fill, wrap, style, ...props }: RowProps) {
+  const layoutStyles = listLayoutStyles(gap, { align, justify, fill });
+  return <View style={[layoutStyles, styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

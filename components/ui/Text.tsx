@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { APPLIED_TEXT_SCALE, createStylesHook, typography, type ColorName, type TextVariant } from '@/theme';
+import { APPLIED_TEXT_SCALE, typography, useTextColorStyles, type ColorName, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -17,7 +17,7 @@ function limitTextSize(variant: TextVariant, maxScale = Infinity) {
 }
 
 export function Text({ variant = 'body', color = 'text', align = 'left', maxScale, style, ...props }: TextProps) {
-  const colorStyle = useColorStyles()[color];
+  const colorStyle = useTextColorStyles()[color];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
@@ -27,7 +27,6 @@ export function Text({ variant = 'body', color = 'text', align = 'left', maxScal
   );
 }
 
-// Style sheets are resolved once, whereas a style object is resolved again for every text that is rendered.
 const styles = StyleSheet.create({
   ...typography,
   text: { flexShrink: 1 },
@@ -35,7 +34,3 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });
-
-const useColorStyles = createStylesHook(({ colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);

@@ -41,7 +41,7 @@ export function TextField({
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
           style={[
             styles.input,
-            { textAlign },
+            textAlign && styles[textAlign],
             Boolean(leading) && styles.afterLeading,
             inputProps.multiline && styles.multiline,
           ]}
@@ -78,6 +78,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   afterLeading: { paddingLeft: spacing.sm },
   multiline: { minHeight: 4 * typography.body.lineHeight, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -12,7 +12,8 @@ import { StepIndicator } from './StepIndicator';
 import { useCaptureDraft, useCaptureDraftActions } from './useCaptureDraft';
 import { NEXT_ROUTES, useCaptureFlow, useCaptureRenewal } from './useCaptureFlow';
 
-const MAX_RESULT_COUNT = 10;
+/** More than fit above the keyboard. */
+const MAX_RESULT_COUNT = 6;
 
 function SearchResults({ query, onChoose }: { query: string; onChoose: (personId: string) => void }) {
   const { t } = useTranslation();

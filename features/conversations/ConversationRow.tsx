@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, GroupHeading, Text } from '@/components/ui';
+import { Badge, GroupHeading, TimeLabel } from '@/components/ui';
 import { PersonCard } from '@/features/people';
 import { SyncBadge } from '@/features/shell';
 import { useStackNavigation } from '@/hooks';
@@ -24,11 +24,6 @@ export function ConversationRow({
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const navigation = useStackNavigation();
-  const time = (
-    <Text variant="caption" color="caption" align="right" style={{ flexShrink: 0 }}>
-      {timeLabel ?? formatTime(conversation.createdAt)}
-    </Text>
-  );
   const badges = (
     <>
       <Badge label={t(`conversationTypes.${conversation.type}`)} />
@@ -40,7 +35,7 @@ export function ConversationRow({
     <PersonCard
       testID="conversation-row"
       person={person}
-      trailing={time}
+      trailing={<TimeLabel label={timeLabel ?? formatTime(conversation.createdAt)} />}
       badges={badges}
       onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
     />

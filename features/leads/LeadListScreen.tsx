@@ -34,7 +34,7 @@ export function LeadListScreen() {
   const criteria = { ...filters, eventId: event.id };
   const paging = usePaging(criteria);
   const rows = useRecordSelector(selectLeadList, criteria, paging.limit);
-  const changeFilters = (patch: Partial<LeadCriteria>) => setFilters({ ...filters, ...patch });
+  const changeFilters = (patch: Partial<LeadCriteria>) => setFilters((previous) => ({ ...previous, ...patch }));
 
   const toolbar = (
     <>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Stack, Text } from '@/components/ui';
+import { Badge, TimeLabel } from '@/components/ui';
 import { PersonCard, StageBadge } from '@/features/people';
 import { SyncBadge } from '@/features/shell';
 import { useStackNavigation } from '@/hooks';
@@ -10,13 +10,7 @@ export function LeadRow({ row: { lead, person, ownerName, needsNextStep, syncSta
   const { t } = useTranslation();
   const { formatDay, formatTime } = useDateFormatter();
   const navigation = useStackNavigation();
-  const lastActivity = (
-    <Stack>
-      <Text variant="caption" color="caption" align="right">
-        {`${formatDay(lead.lastActivityAt)}\n${formatTime(lead.lastActivityAt)}`}
-      </Text>
-    </Stack>
-  );
+  const lastActivity = <TimeLabel label={`${formatDay(lead.lastActivityAt)}\n${formatTime(lead.lastActivityAt)}`} />;
   const badges = (
     <>
       <StageBadge stage={lead.stage} />

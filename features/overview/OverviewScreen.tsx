@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconBox, ListRow, SingleChoiceChips, Text } from '@/components/ui';
+import { Deferred, EmptyState, IconBox, ListRow, SingleChoiceChips, Text } from '@/components/ui';
 import { LoadedGate, Screen } from '@/features/shell';
 import { useCurrentStand, useRecordSelector, useStackNavigation } from '@/hooks';
 import { BreakdownCard } from './charts/BreakdownCard';
@@ -47,10 +47,12 @@ function Figures() {
       )}
       <HourCard counts={counts.hour} day={day} />
       <BreakdownCard figure="stage" counts={counts.stage} day={day} />
-      {!day && <BreakdownCard figure="day" counts={counts.day} />}
-      {RANKED_FIGURES.map((figure) => (
-        <BreakdownCard key={figure} figure={figure} counts={counts[figure]} day={day} />
-      ))}
+      <Deferred>
+        {!day && <BreakdownCard figure="day" counts={counts.day} />}
+        {RANKED_FIGURES.map((figure) => (
+          <BreakdownCard key={figure} figure={figure} counts={counts[figure]} day={day} />
+        ))}
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Card, Row, Stack, Text } from '@/components/ui';
 import { getRevisionLabel, type Quotation, type QuotationStatus } from '@/domain/quotations/schema';
 import { getDisplayName } from '@/features/people';
@@ -12,7 +13,7 @@ const STATUS_TONES: Record<QuotationStatus, Tone> = { draft: 'neutral', saved: '
 export function QuotationBadges({ quotation }: { quotation: Quotation }) {
   const { t } = useTranslation();
   return (
-    <Row wrap style={{ flexShrink: 1 }}>
+    <Row wrap style={styles.badges}>
       <Badge tone="neutral" label={t('quotations.revisionLabel', { revision: getRevisionLabel(quotation) })} />
       <Badge tone={STATUS_TONES[quotation.status]} label={t(`quotationStatuses.${quotation.status}`)} />
       <SyncBadge state={useSyncState('quotations', quotation.id)} />
@@ -29,9 +30,9 @@ export function QuotationRow({ quotation, onPress }: QuotationRowProps) {
   const { formatDayAndTime } = useDateFormatter();
   const { number, buyer, total, currency, updatedAt } = quotation;
   return (
-    <Card testID="quotation-row" onPress={onPress} style={{ gap: spacing.sm }}>
+    <Card testID="quotation-row" onPress={onPress} style={styles.card}>
       <Stack gap="none">
-        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Row wrap justify="space-between" style={styles.heading}>
           <Text variant="heading">{getDisplayName(buyer)}</Text>
           <Amount amount={total} currency={currency} />
         </Row>
@@ -56,3 +57,5 @@ export function RevisionRow({ quotation, onPress }: QuotationRowProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 }, card: { gap: spacing.sm }, heading: { rowGap: 0 } });

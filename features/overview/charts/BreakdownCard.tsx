@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Section } from '@/components/ui';
+import { Button, Card, offscreenStyles, Section } from '@/components/ui';
 import { LEAD_STAGES } from '@/domain/leads/schema';
 import type { Counts } from '@/domain/overview/overview';
 import { BarRows } from './BarRows';
@@ -24,7 +24,7 @@ export function BreakdownCard({ figure, counts, day }: { figure: BreakdownFigure
   const bars = useBars(figure, groups.slice(0, limit), counts, day);
   if (Object.keys(counts).length === 0) return null;
   return (
-    <Card>
+    <Card style={offscreenStyles.item}>
       <Section title={t(`overview.breakdowns.${figure}`)}>
         <BarRows bars={bars} />
         {groups.length > limit && (

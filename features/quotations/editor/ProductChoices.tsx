@@ -10,7 +10,7 @@ import type { LocalReader } from '@/sync/localRecords';
 import { spacing } from '@/theme';
 
 /** Small, because these rows are not virtualized. */
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 15;
 
 export function joinBrandNames(records: LocalReader, product: Product): string {
   return runReading(records, listCommonBrands([product]))
