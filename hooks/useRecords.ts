@@ -55,7 +55,7 @@ export function useRecordSelector<Parameters extends unknown[], Result>(
 }
 
 /** Follows the alias of a person or lead that was joined into another. */
-export function selectRecord<Name extends CollectionName>(
+function selectRecord<Name extends CollectionName>(
   records: LocalReader,
   collection: Name,
   id: string | null | undefined,

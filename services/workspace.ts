@@ -28,7 +28,7 @@ export interface Workspace {
   drafts: DraftStore;
   mediaFiles: MediaFiles;
   /** For operations that need the server. Everything else is submitted to `engine`. */
-  callApi: CallApi;
+  requestApi: CallApi;
   syncNow: () => Promise<void>;
   /** Removes the token and the cached records. The queue, drafts and accepted writes stay for the next sign-in. */
   signOut: () => Promise<void>;
@@ -101,7 +101,7 @@ export async function openWorkspace(
     drafts: engine.drafts,
     mediaFiles,
     syncNow,
-    callApi: async (request, schema) => unwrapResult(await engine.connection.request(request, schema)),
+    requestApi: async (request, schema) => unwrapResult(await engine.connection.request(request, schema)),
     signOut() {
       void sendRequest({ method: 'POST', path: '/auth/logout', body: {} });
       return closeWorkspace('requested');

@@ -5,7 +5,7 @@ export type Spacing = keyof typeof spacing;
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
-export const MAX_CONTENT_WIDTH = 760;
+const MAX_CONTENT_WIDTH = 760;
 export const SIDE_RAIL_BREAKPOINT = 900;
 
 /** Centers content and keeps it readable on wide screens. */

@@ -15,10 +15,10 @@ export function useAccountResource<Body>(
   resource: 'devices' | 'invitation' | 'workload',
   schema: z.ZodType<Body>,
 ) {
-  const { callApi } = useWorkspace();
+  const { requestApi } = useWorkspace();
   return useQuery({
     queryKey: [ACCOUNT_QUERY_KEY, userId, resource],
-    queryFn: () => callApi({ method: 'GET', path: `/users/${userId}/${resource}` }, schema),
+    queryFn: () => requestApi({ method: 'GET', path: `/users/${userId}/${resource}` }, schema),
     refetchInterval: REFETCH_INTERVAL_MS,
     gcTime: 0,
   });

@@ -12,12 +12,12 @@ export function CompanySignInButton() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const serverUrl = useServerUrl();
-  const callApi = usePublicApi();
+  const requestApi = usePublicApi();
 
   const authorization = useMutation({
     async mutationFn() {
       const body = { returnUrl: getReturnUrl(), codeChallenge: await createCodeChallenge(serverUrl) };
-      const response = await callApi({ method: 'POST', path: '/auth/sso/start', body }, ssoStartResponseSchema);
+      const response = await requestApi({ method: 'POST', path: '/auth/sso/start', body }, ssoStartResponseSchema);
       return openAuthSession(response.authorizationUrl);
     },
     onSuccess(parameters) {

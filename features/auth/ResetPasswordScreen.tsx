@@ -13,9 +13,9 @@ import { SignedOutScreen } from './SignedOutScreen';
 import { usePublicApi } from './usePublicApi';
 
 function useRequestResetCode() {
-  const callApi = usePublicApi();
+  const requestApi = usePublicApi();
   return (body: { email: string }) =>
-    callApi({ method: 'POST', path: '/auth/password-reset', body }, emptyResponseSchema);
+    requestApi({ method: 'POST', path: '/auth/password-reset', body }, emptyResponseSchema);
 }
 
 function EmailStep({ onContinue }: { onContinue: (email: string) => void }) {

@@ -14,8 +14,8 @@ export function ServerChangeSheet({ serverUrl, onClose }: { serverUrl: string; o
   const { t, i18n } = useTranslation();
   const navigation = useStackNavigation();
   const dispatch = useDeviceDispatch();
-  const callApi = createPublicApi(serverUrl, i18n.language);
-  const healthCheck = useMutation({ mutationFn: () => callApi(HEALTH_REQUEST, healthSchema) });
+  const requestApi = createPublicApi(serverUrl, i18n.language);
+  const healthCheck = useMutation({ mutationFn: () => requestApi(HEALTH_REQUEST, healthSchema) });
 
   function switchServer() {
     dispatch(changeServer(serverUrl));

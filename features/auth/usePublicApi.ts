@@ -12,10 +12,10 @@ export function usePublicApi(): CallApi {
 
 /** Whether the server has company sign-in and mail. Undefined until it has answered. */
 export function useSignInOptions() {
-  const callApi = usePublicApi();
+  const requestApi = usePublicApi();
   return useQuery({
     queryKey: ['signInOptions', useServerUrl()],
-    queryFn: () => callApi({ method: 'GET', path: '/auth/options' }, signInOptionsSchema),
+    queryFn: () => requestApi({ method: 'GET', path: '/auth/options' }, signInOptionsSchema),
     retry: true,
     retryDelay: OPTIONS_RETRY_DELAY_MS,
   }).data;

@@ -9,10 +9,10 @@ export function useSignIn() {
   const dispatch = useDeviceDispatch();
   const serverUrl = useServerUrl();
   const chosenServerUrl = useDeviceState((state) => state.session.serverUrl);
-  const callApi = usePublicApi();
+  const requestApi = usePublicApi();
   return async (path: string, credentials: object): Promise<void> => {
     const body = { ...credentials, device: await describeDevice(serverUrl) };
-    const response = await callApi({ method: 'POST', path, body }, signInResponseSchema);
+    const response = await requestApi({ method: 'POST', path, body }, signInResponseSchema);
     await storeCredentials(serverUrl, response);
     dispatch(adoptAccountLanguage(response.user.language));
     dispatch(startSession({ serverUrl: chosenServerUrl, userId: response.user.id, email: response.user.email }));

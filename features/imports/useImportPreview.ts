@@ -9,7 +9,7 @@ const PREVIEW_TIMEOUT_MS = 10 * 60_000;
 
 /** Uploads the file again for each change of `options`, because the server keeps nothing between requests. */
 export function useImportPreview({ kind, eventId, file }: ImportSource, options: ImportOptions) {
-  const { callApi } = useWorkspace();
+  const { requestApi } = useWorkspace();
   const query = serializeImportOptions({ ...options, eventId });
 
   async function fetchPreview() {
@@ -17,7 +17,10 @@ export function useImportPreview({ kind, eventId, file }: ImportSource, options:
     body.append('file', await createFormPart(file.uri));
     const headers = { 'content-type': 'multipart/form-data' };
     const path = `/imports/${kind}/preview`;
-    return callApi({ method: 'POST', path, query, headers, body, timeoutMs: PREVIEW_TIMEOUT_MS }, importPreviewSchema);
+    return requestApi(
+      { method: 'POST', path, query, headers, body, timeoutMs: PREVIEW_TIMEOUT_MS },
+      importPreviewSchema,
+    );
   }
 
   return useQuery({

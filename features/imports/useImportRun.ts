@@ -16,7 +16,7 @@ function sumCounts(initialCounts: ImportCounts, batchCounts: ImportCounts[]): Im
 export function useImportRun({ kind, eventId }: ImportSource, preview: ImportPreview) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { callApi, syncNow } = useWorkspace();
+  const { requestApi, syncNow } = useWorkspace();
   const [batchCounts, setBatchCounts] = useState<ImportCounts[]>([]);
   const isPauseRequested = useRef(false);
 
@@ -26,7 +26,7 @@ export function useImportRun({ kind, eventId }: ImportSource, preview: ImportPre
     for (const items of preview.batches.slice(batchCounts.length)) {
       if (isPauseRequested.current) return false;
       const path = `/imports/${kind}/batches`;
-      const counts = await callApi({ method: 'POST', path, body: { eventId, items } }, importCountsSchema);
+      const counts = await requestApi({ method: 'POST', path, body: { eventId, items } }, importCountsSchema);
       setBatchCounts((earlierCounts) => [...earlierCounts, counts]);
     }
     return true;

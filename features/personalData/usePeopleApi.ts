@@ -12,21 +12,21 @@ interface Page {
 
 /** Reads from the server. Nothing stays cached after the screen closes, because the answers hold personal data. */
 export function useServerResource<Body>(path: string, schema: z.ZodType<Body>) {
-  const { callApi } = useWorkspace();
+  const { requestApi } = useWorkspace();
   return useQuery({
     queryKey: ['serverResource', path],
-    queryFn: () => callApi({ method: 'GET', path }, schema),
+    queryFn: () => requestApi({ method: 'GET', path }, schema),
     gcTime: 0,
   });
 }
 
 /** Like `useServerResource`, for a list that is read in pages. */
 export function useServerPages<Body extends Page>(path: string, schema: z.ZodType<Body>, searchText?: string) {
-  const { callApi } = useWorkspace();
+  const { requestApi } = useWorkspace();
   return useInfiniteQuery({
     queryKey: [LIST_QUERY_KEY, path, searchText],
     queryFn: ({ pageParam }) =>
-      callApi({ method: 'GET', path, query: { q: searchText, page: String(pageParam) } }, schema),
+      requestApi({ method: 'GET', path, query: { q: searchText, page: String(pageParam) } }, schema),
     initialPageParam: 1,
     getNextPageParam: (page) => page.nextPage,
     placeholderData: keepPreviousData,

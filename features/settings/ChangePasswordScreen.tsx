@@ -12,12 +12,12 @@ import { NewPasswordField } from './NewPasswordField';
 /** Keeps no draft, because a draft would write the passwords to disk. */
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
-  const { callApi } = useWorkspace();
+  const { requestApi } = useWorkspace();
   const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
   const { isDirty } = useFormState({ control: form.control });
   const request = useFormRequest(
     form,
-    (body) => callApi({ method: 'PUT', path: '/me/password', body }, emptyResponseSchema),
+    (body) => requestApi({ method: 'PUT', path: '/me/password', body }, emptyResponseSchema),
     () => {
       showToast({ message: t('password.changed') });
       navigation.goBack();

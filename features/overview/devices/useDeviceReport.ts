@@ -9,7 +9,7 @@ const REFETCH_INTERVAL_MS = 30_000;
 
 /** When the devices of the event's team last synced. The last answer is stored, for use without a connection. */
 export function useDeviceReport() {
-  const { account, callApi, engine } = useWorkspace();
+  const { account, requestApi, engine } = useWorkspace();
   const eventId = useCurrentStand().event.id;
   const isOnline = useObservable(engine.connection.state) === 'online';
   const storage = createAccountStorage(account);
@@ -23,7 +23,7 @@ export function useDeviceReport() {
   const fetched = useQuery({
     queryKey: ['eventDevices', eventId],
     async queryFn() {
-      const list = await callApi({ method: 'GET', path: `/events/${eventId}/devices` }, deviceListSchema);
+      const list = await requestApi({ method: 'GET', path: `/events/${eventId}/devices` }, deviceListSchema);
       await storage.write(storageKey, JSON.stringify(list));
       return list;
     },
