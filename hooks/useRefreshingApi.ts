@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { CallApi } from '@/services/api/publicApi';
+import type { RequestApi } from '@/services/api/publicApi';
 import { useWorkspace } from './useWorkspace';
 
 /** Like `requestApi`, for changes: a success refreshes the device's records and the queries under `queryKey`. */
-export function useRefreshingApi(queryKey: string): CallApi {
+export function useRefreshingApi(queryKey: string): RequestApi {
   const { requestApi, syncNow } = useWorkspace();
   const queryClient = useQueryClient();
   return async (request, schema) => {

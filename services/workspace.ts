@@ -3,7 +3,7 @@ import { SyncEngine } from '@/sync/engine';
 import { startScheduler } from '@/sync/scheduler';
 import { createAccountStorage, getAccountKey, type Account } from './accountStorage';
 import { createRequestSender, getAuthorizationHeaders } from './api/httpClient';
-import type { CallApi } from './api/publicApi';
+import type { RequestApi } from './api/publicApi';
 import { unwrapResult } from './api/requestError';
 import { readToken, removeToken } from './credentials';
 import { getDatabase } from './database/database';
@@ -28,7 +28,7 @@ export interface Workspace {
   drafts: DraftStore;
   mediaFiles: MediaFiles;
   /** For operations that need the server. Everything else is submitted to `engine`. */
-  requestApi: CallApi;
+  requestApi: RequestApi;
   syncNow: () => Promise<void>;
   /** Removes the token and the cached records. The queue, drafts and accepted writes stay for the next sign-in. */
   signOut: () => Promise<void>;

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { showToast } from '@/components/ui';
 import { invitedUserSchema } from '@/domain/users/accounts';
 import { useRefreshingApi, useWorkspace } from '@/hooks';
-import type { CallApi } from '@/services/api/publicApi';
+import type { RequestApi } from '@/services/api/publicApi';
 
 const ACCOUNT_QUERY_KEY = 'account';
 const REFETCH_INTERVAL_MS = 15_000;
@@ -25,7 +25,7 @@ export function useAccountResource<Body>(
 }
 
 /** For requests that change an account. */
-export function useAccountApi(): CallApi {
+export function useAccountApi(): RequestApi {
   return useRefreshingApi(ACCOUNT_QUERY_KEY);
 }
 

@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { signInOptionsSchema } from '@/domain/users/signIn';
 import { useServerUrl } from '@/hooks';
-import { createPublicApi, type CallApi } from '@/services/api/publicApi';
+import { createPublicApi, type RequestApi } from '@/services/api/publicApi';
 
 const OPTIONS_RETRY_DELAY_MS = 3000;
 
-export function usePublicApi(): CallApi {
+export function usePublicApi(): RequestApi {
   return createPublicApi(useServerUrl(), useTranslation().i18n.language);
 }
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { useRefreshingApi, useWorkspace } from '@/hooks';
-import type { CallApi } from '@/services/api/publicApi';
+import type { RequestApi } from '@/services/api/publicApi';
 
 const LIST_QUERY_KEY = 'serverList';
 
@@ -35,6 +35,6 @@ export function useServerPages<Body extends Page>(path: string, schema: z.ZodTyp
 }
 
 /** For requests that change people. */
-export function usePeopleApi(): CallApi {
+export function usePeopleApi(): RequestApi {
   return useRefreshingApi(LIST_QUERY_KEY);
 }

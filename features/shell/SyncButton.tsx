@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '@/components/layout';
 import { CountBadge, type IconName } from '@/components/ui';
@@ -46,7 +47,8 @@ export function useSyncSummary(): SyncSummary {
 export function SyncButton() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { icon, tone, label, count } = useSyncSummary();
+  // Deferred, because every tab has this button and a save must not wait for all of them.
+  const { icon, tone, label, count } = useDeferredValue(useSyncSummary());
   return (
     <HeaderButton
       icon={icon}

@@ -5,10 +5,10 @@ import { createRequestSender } from './httpClient';
 import { unwrapResult } from './requestError';
 
 /** Returns the validated body of a successful response, or throws a `RequestError`. */
-export type CallApi = <Body>(request: HttpRequest, schema: z.ZodType<Body>) => Promise<Body>;
+export type RequestApi = <Body>(request: HttpRequest, schema: z.ZodType<Body>) => Promise<Body>;
 
 /** Calls routes that need no token. Refusals arrive in `language`. */
-export function createPublicApi(serverUrl: string, language: string): CallApi {
+export function createPublicApi(serverUrl: string, language: string): RequestApi {
   const sendRequest = createRequestSender(serverUrl, { 'accept-language': language });
   return async (request, schema) => unwrapResult(classifyResponse(await sendRequest(request), schema));
 }
