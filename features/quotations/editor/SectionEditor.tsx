@@ -37,7 +37,6 @@ export function SectionEditor({ form, path, section, currency, onRemove }: Secti
       <ListRowContent title={productName} details={[brandName]} trailing={removeButton} />
       <MainQuantityField form={form} path={path} section={section} />
       <View style={offscreenStyles.container}>
-        {' '}
         {lines.slice(0, mountedLineCount).map((line, index) => (
           <View key={index} style={[styles.line, offscreenStyles.item]}>
             <LineEditor
