@@ -50,7 +50,6 @@ function LeadDetails({ lead }: { lead: Lead }) {
       <LeadTimeline leadId={lead.id} />
       {hasContactData && (
         <Deferred>
-          {' '}
           <Section title={t('leads.contact')}>
             <ContactDetails person={person} />
           </Section>
