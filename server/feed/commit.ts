@@ -32,7 +32,10 @@ export async function prepareCommit(
     .map((change, index) => ({ ...change, record: { ...change.record, version: head.version + index + 1 } }));
   if (syncedChanges.length === 0 && !idempotencyRecord) return { head, changes, publications: [] };
 
-  const publications = await listPublications(reader, syncedChanges);
+  const [publications, digestChanges] = await Promise.all([
+    listPublications(reader, syncedChanges),
+    listDigestChanges(reader, syncedChanges),
+  ]);
   const commit: Commit = {
     ...(idempotencyRecord ?? NO_IDEMPOTENCY_RECORD),
     id: randomBytes(COMMIT_ID_BYTE_COUNT).toString('base64url'),
@@ -45,7 +48,7 @@ export async function prepareCommit(
     changes: [
       ...privateChanges,
       ...syncedChanges,
-      ...(await listDigestChanges(reader, syncedChanges)),
+      ...digestChanges,
       ...publications.map(({ entry }) => ({ collection: 'feedEntries', record: entry, isRemoved: false }) as const),
       { collection: 'commits', record: commit, isRemoved: false },
     ],

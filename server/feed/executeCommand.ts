@@ -12,7 +12,7 @@ import { parseInput } from '@/domain/validation/parseInput';
 import { assertMediaReferences } from '../media/mediaAccess';
 import { linkCardPhoto } from '../personalData/cardPhotos';
 import { assertNotErased, listIdentityDigests } from '../personalData/erasedIdentities';
-import { runStoreReading } from '../store/reads';
+import { buildIdFilter, runStoreReading } from '../store/reads';
 import type { FindRequest, Head, Store, StoreReader } from '../store/store';
 import { prepareCommit } from './commit';
 import { listExpectedReads } from './expectedReads';
@@ -76,7 +76,7 @@ async function replayCommit(
 
 /** Runs `command` at most once per actor and idempotency key. */
 export async function executeCommand(store: Store, command: Command, request: CommandRequest): Promise<CommandResult> {
-  const { actor, occurredAt, idempotencyKey } = request;
+  const { actor, occurredAt, idempotencyKey, baseCommitId } = request;
   const input = parseInput(command.input, request.input);
   const identityDigests = listIdentityDigests(findNewPerson(command.name, input));
 
@@ -84,9 +84,12 @@ export async function executeCommand(store: Store, command: Command, request: Co
   const commitFilter = idempotencyKey && { where: matchFields({ userId: actor.id, idempotencyKey }) };
   const expectedReads: FindRequest[] = listExpectedReads(command, input, createContext());
   if (commitFilter) expectedReads.push({ collection: 'commits', filter: commitFilter });
+  if (baseCommitId) expectedReads.push({ collection: 'commits', filter: buildIdFilter([baseCommitId]) });
+  if (identityDigests.length > 0)
+    expectedReads.push({ collection: 'erasedIdentities', filter: buildIdFilter(identityDigests) });
 
   return store.runTransaction(async (reader, head) => {
-    await assertCommitsExist(reader, head, [request.baseCommitId]);
+    await assertCommitsExist(reader, head, [baseCommitId]);
     const [earlierCommit] = commitFilter ? await reader.find('commits', commitFilter) : [];
     if (earlierCommit)
       return { head, changes: [], result: await replayCommit(reader, head, command, actor, earlierCommit) };

@@ -28,17 +28,16 @@ function listReads(reading: Reading<unknown>): ReadRequest[] {
  */
 export function listExpectedReads(command: Command, input: CommonInput, context: CommandContext): ReadRequest[] {
   const { id, eventId, standId, person, leadId } = input;
+  if (!eventId || !(input.personId || person)) return [];
   const personId = input.personId ?? person?.id;
-  if (!eventId || !personId) return [];
-  const readings = [
+  const readings: Reading<unknown>[] = [
     standId ? getRecord('stands', standId) : getRecord('events', eventId),
     claimId(command.collection, id, context),
-    ...(person
-      ? [claimId('people', personId, context), findSamePerson(person, context.actor)]
-      : [findAccessiblePerson(personId, context.actor)]),
-    getRecord('attendances', getAttendanceId(eventId, personId)),
-    findLead({ eventId, personId }),
-    ...(leadId ? [claimId('leads', leadId, context)] : []),
   ];
+  if (input.personId) readings.push(findAccessiblePerson(input.personId, context.actor));
+  else if (person) readings.push(claimId('people', person.id, context), findSamePerson(person, context.actor));
+  if (personId)
+    readings.push(getRecord('attendances', getAttendanceId(eventId, personId)), findLead({ eventId, personId }));
+  if (leadId) readings.push(claimId('leads', leadId, context));
   return readings.flatMap(listReads);
 }

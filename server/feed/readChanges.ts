@@ -24,7 +24,7 @@ function parseCursor(cursor: string) {
 }
 
 /** Returns the next `ChangePage` of a scope, serialized. */
-export async function readChangePage(store: Store, actor: Actor, request: ChangesRequest): Promise<string> {
+export async function readChangePage(store: Store, actor: Actor, request: ChangesRequest): Promise<Buffer> {
   const { scope, limit, serverTime } = request;
   const visibleEventIds = scope === COMPANY_SCOPE && !isAdministrator(actor) ? [...actor.eventIds].sort() : undefined;
   const accessDigest = visibleEventIds ? hashSecret(visibleEventIds.join()).slice(0, ACCESS_DIGEST_LENGTH) : '';
@@ -45,5 +45,7 @@ export async function readChangePage(store: Store, actor: Actor, request: Change
     isReset,
     remainingCount,
   };
-  return `${JSON.stringify(envelope).slice(0, -1)},"changes":${slice.changesJson}}`;
+  // Joined as bytes, because a joined string would be one more copy of the page on the heap.
+  const parts = [JSON.stringify(envelope).slice(0, -1), ',"changes":', slice.changesJson, '}'];
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
 }

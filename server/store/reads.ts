@@ -22,10 +22,14 @@ export function findById<Name extends StoredCollection>(reader: StoreReader, col
   return findOne(reader, collection, matchFields({ id }));
 }
 
+export function buildIdFilter(ids: string[]): Filter<'id'> {
+  return { where: [{ field: 'id', oneOf: ids }] };
+}
+
 export async function findByIds<Name extends StoredCollection>(
   reader: StoreReader,
   collection: Name,
   ids: string[],
 ): Promise<StoredTypes[Name][]> {
-  return ids.length === 0 ? [] : reader.find(collection, { where: [{ field: 'id', oneOf: ids }] });
+  return ids.length === 0 ? [] : reader.find(collection, buildIdFilter(ids));
 }

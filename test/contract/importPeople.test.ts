@@ -73,6 +73,12 @@ describeContract('people import', (context) => {
     expect((await previewRows(buildRow({ Email: '', Phone: '905329998877' }))).counts.unchanged).toBe(1);
   });
 
+  it('matches a person by the name of a duplicate that was merged into them', async () => {
+    const [kept, duplicate] = [await createAttendee({ lastName: 'Kaya' }), await createAttendee()];
+    await context.admin.create(`/people/${kept.id}/merge`, { duplicateId: duplicate.id });
+    expect((await previewRows(buildRow())).counts.unchanged).toBe(1);
+  });
+
   it('keeps two people with a shared address apart', async () => {
     await importRows(buildRow(), buildRow({ Name: 'Kerem Aydın' }));
     expect(await readPeople()).toMatchObject([{ firstName: 'Elif' }, { firstName: 'Kerem' }]);
