@@ -43,8 +43,6 @@ interface DraftBinding {
 export function useSave(form?: DraftBinding): Saver {
   const { engine, drafts } = useWorkspace();
   const [status, setStatus] = useState<Saver['status']>('idle');
-  // A save that does not wait for the server closes its form before a transition is rendered.
-  const showStatus = (nextStatus: Saver['status']) => startTransition(() => setStatus(nextStatus));
   const [error, setError] = useState<RefusalBody | null>(null);
   const activeSave = useRef<AbortController | null>(null);
   // Not an abort reason, because React Native's AbortController drops reasons.
@@ -83,15 +81,16 @@ export function useSave(form?: DraftBinding): Saver {
   const save: RunCommand<SaveOptions> = (command, input, options) => {
     if (activeSave.current) return Promise.resolve(null);
     activeSave.current = new AbortController();
-    showStatus('saving');
+    setStatus('saving');
     setError(null);
-    const slowTimer = setTimeout(() => showStatus('slow'), SLOW_SAVE_THRESHOLD_MS);
+    const slowTimer = setTimeout(() => setStatus('slow'), SLOW_SAVE_THRESHOLD_MS);
     return submitAndWait(command, input, options, activeSave.current.signal)
       .catch(showFailure)
       .finally(() => {
         clearTimeout(slowTimer);
         activeSave.current = null;
-        showStatus('idle');
+        // A transition, so that a form that is about to close is not rendered once more.
+        startTransition(() => setStatus('idle'));
       });
   };
 

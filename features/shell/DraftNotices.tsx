@@ -2,12 +2,20 @@ import { StackActions } from '@react-navigation/native';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice, Stack } from '@/components/ui';
-import { CurrentStandContext, reportDraftError, useObservable, useStackNavigation, useWorkspace } from '@/hooks';
+import {
+  CurrentStandContext,
+  reportDraftError,
+  useObservableSelector,
+  useStackNavigation,
+  useWorkspace,
+} from '@/hooks';
 import type { Draft } from '@/sync/drafts';
 import { spacing } from '@/theme';
 import type { RouteName } from '@/types/navigation';
 
-function DraftNotice({ draft }: { draft: Draft }) {
+type DraftSummary = Pick<Draft, 'key' | 'route' | 'subject'>;
+
+function DraftNotice({ draft }: { draft: DraftSummary }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { drafts } = useWorkspace();
@@ -52,12 +60,13 @@ interface DraftNoticesProps {
 /** Offers to continue or discard the forms of `routeNames` that the user left without saving. */
 export function DraftNotices({ routeNames, isCompanyData }: DraftNoticesProps) {
   const eventId = use(CurrentStandContext)?.event.id;
-  const drafts = useObservable(useWorkspace().drafts.all).filter(
-    (draft) =>
-      !draft.isOpen &&
-      routeNames.includes(draft.route.name as RouteName) &&
-      (isCompanyData || draft.eventId === eventId),
+  const isOffered = (draft: Draft) =>
+    !draft.isOpen && routeNames.includes(draft.route.name as RouteName) && (isCompanyData || draft.eventId === eventId);
+  // As text, so that a keystroke in an open form, which changes its draft, does not render the notices of every tab.
+  const draftsJson = useObservableSelector(useWorkspace().drafts.all, (allDrafts) =>
+    JSON.stringify(allDrafts.filter(isOffered).map(({ key, route, subject }) => ({ key, route, subject }))),
   );
+  const drafts = JSON.parse(draftsJson) as DraftSummary[];
   if (drafts.length === 0) return null;
   return (
     <Stack gap="sm" style={{ marginBottom: spacing.sm }}>
