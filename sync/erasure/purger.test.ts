@@ -10,9 +10,7 @@ import { buildFollowUp } from '@/test/support/followUps';
 import { buildMarkedVisitor, erasePerson, searchDevice, searchServer } from '@/test/support/personalData';
 import { createQuotation } from '@/test/support/quotations';
 import { startRestorableServer } from '@/test/support/restorableServer';
-import { openTestDevice } from '@/test/support/testDevice';
-
-const FORBIDDEN = { status: 403, body: { code: 'forbidden', message: 'Refused' } };
+import { FORBIDDEN_RESPONSE, openTestDevice } from '@/test/support/testDevice';
 
 let server;
 let admin;
@@ -150,7 +148,7 @@ describe('a device that captured the person under another id', () => {
 
   it('drops a capture that waits under "Needs attention" for another reason', async () => {
     await captureVisitor();
-    device.network = (request, forward) => (request.path === '/conversations' ? FORBIDDEN : forward(request));
+    device.network = (request, forward) => (request.path === '/conversations' ? FORBIDDEN_RESPONSE : forward(request));
     await device.sync();
     await eraseUnderAnotherId();
     await device.sync();

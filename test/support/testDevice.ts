@@ -7,6 +7,8 @@ import { createMemoryAcceptedWriteLog, createMemoryKeyValueStorage, createMemory
 
 const LONGER_THAN_ANY_BACKOFF_MS = 60_000;
 
+export const FORBIDDEN_RESPONSE = { status: 403, body: { code: 'forbidden', message: 'Refused' } };
+
 export function formatRequestUrl({ path, query = {} }) {
   return `${path}?${new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined))}`;
 }
