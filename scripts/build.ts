@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { buildSync } from 'esbuild';
+import { compressWebApp } from './compressWebApp';
 
 function runExpoExport(exportArguments: string[], variables: Record<string, string> = {}): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...exportArguments], {
@@ -29,7 +30,10 @@ const BUILD_STEPS: Record<string, () => void> = {
       sourcemap: true,
     });
   },
-  web: () => runExpoExport(['--platform', 'web', '--output-dir', 'dist/web'], { WEB_BASE_PATH: '/app' }),
+  web() {
+    runExpoExport(['--platform', 'web', '--output-dir', 'dist/web'], { WEB_BASE_PATH: '/app' });
+    compressWebApp('dist/web');
+  },
   // Hermes' compiler has no build for Linux on Arm, and bundling alone catches imports that only the web accepts.
   phones: () =>
     runExpoExport([

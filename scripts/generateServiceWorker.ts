@@ -1,4 +1,5 @@
 import { generateSW } from 'workbox-build';
+import { COMPRESSED_COPIES_GLOB } from './compressWebApp';
 
 /** Above the size of the card reader's largest file, which must work offline too. */
 const MAX_CACHED_FILE_BYTES = 32 * 1024 * 1024;
@@ -9,7 +10,7 @@ async function generateServiceWorker(): Promise<void> {
     globDirectory: 'dist/web',
     globPatterns: ['**/*'],
     // The default would skip the fonts and WebAssembly modules, which are exported under assets/node_modules.
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', COMPRESSED_COPIES_GLOB],
     swDest: 'dist/web/service-worker.js',
     navigateFallback: 'index.html',
     maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,

@@ -23,7 +23,7 @@ export const CONTENT_SECURITY_POLICY = {
 };
 
 export async function registerWebApp(api: Api, directory: string): Promise<void> {
-  await api.register(serveStatic, { root: directory, serve: false });
+  await api.register(serveStatic, { root: directory, serve: false, preCompressed: true });
   const config = { isPublic: true };
 
   for (const path of ['/', '/app'])
@@ -31,6 +31,7 @@ export async function registerWebApp(api: Api, directory: string): Promise<void>
 
   api.get('/app/*', { config, schema: { hide: true, params: z.object({ '*': lineField }) } }, ({ params }, reply) => {
     const isScreenPath = extname(params['*']) === '';
-    return reply.sendFile(isScreenPath ? 'index.html' : params['*']);
+    // The plugin picks a file's gzipped copy by this request header, but does not tell caches so.
+    return reply.header('vary', 'accept-encoding').sendFile(isScreenPath ? 'index.html' : params['*']);
   });
 }

@@ -21,6 +21,13 @@ describe('the production build', () => {
     expect(DEV_MARKERS.filter((marker) => texts.some((text) => text.includes(marker)))).toEqual([]);
   });
 
+  it('does not precache the gzipped copies of scripts', () => {
+    const serviceWorker = readFileSync('dist/web/service-worker.js', 'utf8');
+    const copies = readdirSync('dist/web', { recursive: true }).filter((path) => path.endsWith('.js.gz'));
+    expect(copies).not.toEqual([]);
+    expect(copies.filter((path) => serviceWorker.includes(path))).toEqual([]);
+  });
+
   it('bundles the server from domain/, server/ and the locale files only', () => {
     const sourcePaths = readFiles('dist/server', /\.map$/).flatMap((sourceMap) => JSON.parse(sourceMap).sources);
     const directories = new Set(sourcePaths.map((path) => path.replaceAll('../', '').split('/')[0]));
