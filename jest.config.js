@@ -30,6 +30,7 @@ function defineProject(platform) {
       '@testing-library/react-native/dont-cleanup-after-each',
       '<rootDir>/test/phones/support/phoneGlobals.ts',
       '<rootDir>/test/phones/support/nativeModules.ts',
+      '<rootDir>/test/phones/support/queryTimers.ts',
     ],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
@@ -46,7 +47,5 @@ module.exports = {
   globalSetup: '<rootDir>/test/phones/support/startServer.mjs',
   globalTeardown: '<rootDir>/test/phones/support/stopServer.mjs',
   maxWorkers: 2,
-  // TanStack Query's cache timers run for five minutes after the app unmounts.
-  forceExit: true,
   testTimeout: 120_000,
 };
