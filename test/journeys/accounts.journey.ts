@@ -10,7 +10,7 @@ const STAFF_EMAIL = DEV_USERS.staff.email;
 const NEW_PASSWORD = 'a different password';
 
 /** Signs in and opens a screen by its link, with no stand selected. */
-async function openLink(device, userName, path) {
+async function signInAndOpen(device, userName, path) {
   await device.signIn(userName);
   await device.getButton(/Hall 4, C-20/).waitFor();
   await device.page.goto(`${device.serverUrl}/app/${path}`);
@@ -18,7 +18,7 @@ async function openLink(device, userName, path) {
 }
 
 test('an invitation whose mail failed is sent again and accepted', async ({ openDevice, server }) => {
-  const admin = await openLink(await openDevice(), 'admin', 'admin/accounts');
+  const admin = await signInAndOpen(await openDevice(), 'admin', 'admin/accounts');
   server.mailbox.isRejecting = true;
   await sendInvitation(admin, COLLEAGUE, [/Dental Expo/]);
   await expect(admin.getText('Account created, email not sent')).toBeVisible();
@@ -58,11 +58,10 @@ test('a password is changed in Settings', async ({ openDevice, server }) => {
 
 test('an administrator signs a lost phone out', async ({ openDevice, server }) => {
   const phone = await signInAs(server, { email: STAFF_EMAIL, password: DEV_PASSWORD, device: { name: 'Pixel 9' } });
-  const admin = await openLink(await openDevice(), 'admin', 'admin/accounts');
+  const admin = await signInAndOpen(await openDevice(), 'admin', 'admin/accounts');
   await admin.tap(/Deniz Kaya/);
   await expect(admin.getRows('device-row')).toContainText(/Pixel 9.*Last sync/);
-  await admin.tap('Sign out');
-  await admin.tap(admin.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }));
+  await admin.tapAndConfirm('Sign out');
 
   await expect(admin.getText('Not signed in on any device.')).toBeVisible();
   expect((await phone.get('/me')).status).toBe(401);
@@ -70,7 +69,7 @@ test('an administrator signs a lost phone out', async ({ openDevice, server }) =
 
 test('disabling an account hands its leads to a colleague', async ({ openDevice, server }) => {
   const lead = await createLead(await server.signIn('staff'));
-  const admin = await openLink(await openDevice(), 'admin', `admin/accounts/${DEV_USERS.staff.id}`);
+  const admin = await signInAndOpen(await openDevice(), 'admin', `admin/accounts/${DEV_USERS.staff.id}`);
   await admin.tap('Disable account');
   await admin.tap(/^Hand over to/);
   await admin.tap(admin.getByRole('radio', 'Miriam Vogt'));
@@ -82,7 +81,7 @@ test('disabling an account hands its leads to a colleague', async ({ openDevice,
 });
 
 test("a device takes another server from Admin's QR code", async ({ openDevice, camera, server }) => {
-  const admin = await openLink(await openDevice(), 'admin', 'admin/server-code');
+  const admin = await signInAndOpen(await openDevice(), 'admin', 'admin/server-code');
   await camera.showImage(
     await admin
       .getByRole('img', /QR code/)

@@ -6,7 +6,6 @@ import {
   BRAND_NAME,
   buildPdfFile,
   CATALOG_TITLE,
-  chooseFile,
   createBrand,
   createEvent,
   createProduct,
@@ -111,9 +110,9 @@ test('a catalog file is replaced only by a real PDF', async ({ server, openDevic
   await openRow(device, CATALOG_TITLE);
 
   const secondEdition = await buildPdfFile('Second edition');
-  await chooseFile(device, 'Replace PDF', { ...secondEdition, buffer: Buffer.from('<html>Renamed page</html>') });
+  await device.chooseFile('Replace PDF', { ...secondEdition, buffer: Buffer.from('<html>Renamed page</html>') });
   await expect(device.getText('This file is not a PDF.')).toBeVisible();
-  await chooseFile(device, 'Replace PDF', secondEdition);
+  await device.chooseFile('Replace PDF', secondEdition);
   await expect(device.getText(secondEdition.name)).toBeVisible();
   await saveForm(device);
   await device.tap('Back');
@@ -131,7 +130,7 @@ test('a letterhead draft keeps its scaled-down logo across a restart', async ({ 
   const buffer = await sharp({ create: { width: 1600, height: 400, channels: 3, background: 'navy' } })
     .jpeg()
     .toBuffer();
-  await chooseFile(device, 'Choose logo', { name: 'logo.jpg', mimeType: 'image/jpeg', buffer });
+  await device.chooseFile('Choose logo', { name: 'logo.jpg', mimeType: 'image/jpeg', buffer });
   await expect(device.getButton('Replace logo')).toBeEnabled();
 
   await device.page.reload();

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { layOutLines } from '../fixtures/freshCards';
 import { createPerson, eventId } from '../support/builders';
 import { renderCardPicture } from '../support/cardPictures';
+import { listStoredUrls } from './support/browserStorage';
 import { choosePicture, openReader } from './support/capture';
 import { VISITOR_FIELDS, VISITOR_VCARD } from './support/conversations';
 import { expect, test } from './support/fixtures';
@@ -15,14 +16,6 @@ const CARD_LINES = layOutLines([
   'Cep +90 533 555 01 22 @28',
   'gul@yelken.example @28',
 ]);
-
-function countStoredFiles(device) {
-  return device.page.evaluate(async () => {
-    const getResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await getResult(indexedDB.open('standbook-files'));
-    return getResult(database.transaction('files').objectStore('files').count());
-  });
-}
 
 test('a MECARD fills in the form, which opens on the first gap', async ({ openDevice, camera }) => {
   await camera.showQrCode('MECARD:N:Özkaya,Gül;TEL:+905335550122;;');
@@ -146,11 +139,10 @@ test('discarding a draft deletes its photo', async ({ openDevice }) => {
   await openReader(device, 'Read card');
   await choosePicture(device, 'Gallery', await renderCardPicture([]));
   await device.getButton('Enlarge the business card').waitFor();
-  const fileCount = await countStoredFiles(device);
+  const fileCount = (await listStoredUrls(device)).length;
   await device.tap('Back');
   await device.tap('Back');
-  await device.tap('Discard');
-  await device.tap(device.page.getByRole('dialog').getByRole('button', { name: 'Discard' }));
+  await device.tapAndConfirm('Discard');
 
-  await expect.poll(() => countStoredFiles(device)).toBe(fileCount - 1);
+  await expect.poll(() => listStoredUrls(device)).toHaveLength(fileCount - 1);
 });

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createPerson } from '../support/builders';
 import { buildPdf, createCatalogFile, uploadPdf } from '../support/catalogFiles';
-import { expectPdfText, getViewer, listStoredUrls, openCatalogFile, stallNextDownload } from './support/catalog';
+import { listStoredUrls } from './support/browserStorage';
+import { expectPdfText, getViewer, openCatalogFile, stallNextDownload } from './support/catalog';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 11: with no products configured, Catalog shows the empty state', async ({ openDevice }) => {
@@ -45,8 +46,7 @@ test('a PDF is paged, zoomed and shared', async ({ openDevice, server }) => {
   await device.tap('Zoom in');
   await expect.poll(async () => (await measurePageWidth()) / initialWidth).toBeCloseTo(1.5, 1);
 
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.tap('Share')]);
-  expect(await readFile(await download.path())).toEqual(bytes);
+  expect(await device.downloadFile('Share')).toEqual(bytes);
 });
 
 test('a PDF opened once opens after a restart with the API unreachable', async ({ openDevice, server }) => {

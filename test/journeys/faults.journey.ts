@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { eventId } from '../support/builders';
 import { renderCardPicture } from '../support/cardPictures';
@@ -13,8 +12,7 @@ async function listServerNotes(server) {
 
 async function signOut(device) {
   await device.tap('Settings');
-  await device.tap('Sign out');
-  await device.tap(device.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }));
+  await device.tapAndConfirm('Sign out');
   await device.getButton('Sign in').waitFor();
 }
 
@@ -123,12 +121,9 @@ test('unsent work shared as a file can be sent from elsewhere and still arrives 
   await device.goOffline();
   await logConversation(device, VISITOR_FIELDS, { 'General note': 'From the file' });
   await device.tap(/^Sync:/);
-  const [download] = await Promise.all([
-    device.page.waitForEvent('download'),
-    device.tap('Share unsent work as a file'),
-  ]);
+  const file = await device.downloadFile('Share unsent work as a file');
 
-  const [{ request }] = JSON.parse(await readFile(await download.path(), 'utf8')).writes;
+  const [{ request }] = JSON.parse(file.toString()).writes;
   const response = await (
     await server.signIn('staff')
   ).sendRequest(request.method, request.path, request.body, request.headers);

@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { createFair } from '../support/builders';
 import { buildCsv, buildWorkbook, PRODUCT_ROWS, readAttendees, readProduct } from '../support/imports';
 import { expect, test } from './support/fixtures';
 
-async function chooseFile(device, name, content) {
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.tap('Choose file');
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+function chooseImportFile(device, name, content) {
+  return device.chooseFile('Choose file', { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 test('an administrator matches a column, checks the preview and resumes an interrupted import', async ({
@@ -25,7 +22,7 @@ test('an administrator matches a column, checks the preview and resumes an inter
     ['İpek Işık', 'Boğaziçi Diş', 'ipek@bogazici.example', '100231'],
     ['Kerem Er', 'Ege Diş', 'kerem@', '100232'],
   ];
-  await chooseFile(device, 'ziyaretçiler.csv', buildCsv(rows, { delimiter: ';' }));
+  await chooseImportFile(device, 'ziyaretçiler.csv', buildCsv(rows, { delimiter: ';' }));
 
   await device.tap(/Not imported: Çalıştığı yer/);
   await device.tap('Çalıştığı yer: Do not import');
@@ -49,18 +46,17 @@ test('an administrator downloads the sample file and imports a price list twice'
   const device = await openDevice('admin');
   await device.openTab('Admin');
   await device.tap(/^Import products/);
-  const download = device.page.waitForEvent('download');
-  await device.tap('Download the sample file as CSV');
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(PRODUCT_ROWS[0].join(','));
+  const sampleFile = await device.downloadFile('Download the sample file as CSV');
+  expect(sampleFile.toString()).toContain(PRODUCT_ROWS[0].join(','));
 
   const workbook = await buildWorkbook({ Prices: PRODUCT_ROWS });
-  await chooseFile(device, 'prices.xlsx', workbook);
+  await chooseImportFile(device, 'prices.xlsx', workbook);
   await device.tap(/^Columns/);
   await device.tap('Back');
   await device.tap('Import 2 entries');
   await device.tap('Next file');
   expect((await readProduct(server.store, 'Oral Scanner')).components.Lumiscan[0].listPrices).toEqual({ EUR: 12_500 });
 
-  await chooseFile(device, 'prices.xlsx', workbook);
+  await chooseImportFile(device, 'prices.xlsx', workbook);
   await expect(device.getText('Nothing to import: everything in this file is already here.')).toBeVisible();
 });

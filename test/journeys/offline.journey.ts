@@ -153,8 +153,7 @@ test('a refused queued write can be retried', async ({ openDevice }) => {
 test('a refused queued write can be discarded', async ({ openDevice }) => {
   const device = await openDevice('staff');
   await queueRefusedConversation(device);
-  await device.tap('Discard');
-  await device.tap(device.page.getByRole('dialog').getByRole('button', { name: 'Discard' }));
+  await device.tapAndConfirm('Discard');
   await device.tap('Back');
   await expect(device.getText('No conversations yet')).toBeVisible();
 });

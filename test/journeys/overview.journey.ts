@@ -1,14 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { readCode } from '@/domain/contacts/readCode';
 import { buildPerson, createConversation, createFair, createLead } from '../support/builders';
 import { readCsvRows, readSheets } from '../support/exports';
 import { createQuotation } from '../support/quotations';
 import { expect, test } from './support/fixtures';
-
-async function downloadFile(device, buttonName) {
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.tap(buttonName)]);
-  return readFile(await download.path());
-}
 
 test("a manager reads the overview in the event's time zone, also offline", async ({ openDevice, server }) => {
   const staff = await server.signIn('staff');
@@ -48,7 +42,7 @@ test('staff have no overview, but share a person as a vCard', async ({ openDevic
   await expect(device.getText('You cannot open this')).toBeVisible();
 
   await device.page.goto(`${server.url}/app/people/${personId}`);
-  const vCard = await downloadFile(device, 'Share contact');
+  const vCard = await device.downloadFile('Share contact');
   expect(readCode(vCard.toString()).contact).toMatchObject(person);
 });
 
@@ -62,10 +56,10 @@ test('an event is exported from its overview, and an archived one from Admin', a
   const device = await openDevice('admin');
   await device.tap('Event overview');
   await device.tap('Export');
-  const sheets = await readSheets(await downloadFile(device, 'Export Excel file'));
+  const sheets = await readSheets(await device.downloadFile('Export Excel file'));
   expect(sheets.Leads).toMatchObject([{ 'Last name': 'Aydın', Phone: '+905321234567' }]);
 
   await device.page.goto(`${server.url}/app/admin/events/${eventId}`);
   await device.tap(/^Export/);
-  expect(readCsvRows(await downloadFile(device, 'Export CSV file'))).toMatchObject([{ Company: 'Boğaziçi Diş' }]);
+  expect(readCsvRows(await device.downloadFile('Export CSV file'))).toMatchObject([{ Company: 'Boğaziçi Diş' }]);
 });

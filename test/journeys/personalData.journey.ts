@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import { DEV_USERS } from '@/dev/accounts';
 import { createMarkedVisitor, searchServer } from '../support/personalData';
@@ -58,8 +57,7 @@ test('an administrator exports and erases a person, who then leaves an offline p
   await openRow(laptop, 'Personal data');
   await laptop.fillFields({ 'Name, company, email or phone': fields.email });
   await laptop.tap(laptop.getRows('person-row'));
-  const [download] = await Promise.all([laptop.page.waitForEvent('download'), laptop.tap('Export data')]);
-  const archive = unzipSync(await readFile(await download.path()));
+  const archive = unzipSync(await laptop.downloadFile('Export data'));
   expect(strFromU8(archive['report.txt'])).toContain(`General note: ${marker} came back`);
 
   await laptop.tap('Erase this person');

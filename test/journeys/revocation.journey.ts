@@ -2,8 +2,7 @@ import { DEV_USERS } from '@/dev/accounts';
 import { buildPerson, createConversation, eventId } from '../support/builders';
 import { uploadCardPhoto } from '../support/cardPhotos';
 import { createCatalogFile } from '../support/catalogFiles';
-import { searchBrowserStorage } from './support/browserStorage';
-import { listStoredUrls } from './support/catalog';
+import { listStoredUrls, searchBrowserStorage } from './support/browserStorage';
 import { expect, test } from './support/fixtures';
 
 const NOTE = 'Confidential budget';

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
 import { createPerson } from '../support/builders';
+import { installAxe, listAxeViolations } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { listClippedTexts, listScreenLinks, openLink, SIGNED_OUT_LINKS } from './support/screens';
 
@@ -22,16 +22,11 @@ async function checkScreens(device, links, layoutName) {
   for (const [routeName, link] of Object.entries(links)) {
     await openLink(device, link);
     await expect(page.locator('[role="progressbar"]:not([aria-valuenow])').filter({ visible: true })).toHaveCount(0);
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
+    const axeViolations = await listAxeViolations(device);
     // The event chip shortens a long name on purpose; its label has the whole of it.
     const clippedTexts = (await listClippedTexts(device)).filter((text) => !text.startsWith('Dental Expo'));
 
-    expect
-      .soft([...violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), ...clippedTexts], routeName)
-      .toEqual([]);
+    expect.soft([...axeViolations, ...clippedTexts], routeName).toEqual([]);
     if (SCREENSHOT_DIRECTORY) await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${layoutName}/${routeName}.png` });
   }
 }
@@ -47,6 +42,7 @@ for (const { name, width, height, language, colorScheme, fontSize = 16 } of LAYO
     const device = await openDevice(undefined, { viewport: { width, height }, colorScheme });
     const session = await device.page.context().newCDPSession(device.page);
     await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+    await installAxe(device);
     await device.page.reload();
     await device.tap(device.getByRole('radio', language.toUpperCase()));
 

@@ -27,7 +27,7 @@ const DELIVERY_FAULTS = [
   'beforeCommit',
   'afterCommit',
 ];
-export const REQUEST_FAULTS = [...Object.keys(INTERCEPTED_RESPONSES), ...DELIVERY_FAULTS];
+const REQUEST_FAULTS = [...Object.keys(INTERCEPTED_RESPONSES), ...DELIVERY_FAULTS];
 
 /** The device handles these itself, so none of them may end under "Needs attention". */
 const PROTOCOL_CODES = ['session_expired', 'history_diverged', 'lead_exists'];

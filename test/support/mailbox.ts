@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 const DELIVERY_TIMEOUT_MS = 20_000;
 
-export function extractCode(message) {
+function extractCode(message) {
   return /^[A-Z\d]{4}-[A-Z\d]{4}$/m.exec(message.text)[0];
 }
 

@@ -19,9 +19,10 @@ export async function startTestServer({
   hasOpenIdProvider = false,
   overrides = {},
   databaseSql = undefined,
+  templateName = undefined,
   ...serverOptions
 } = {}) {
-  const database = storeKind === 'postgres' ? await createTestDatabase() : undefined;
+  const database = storeKind === 'postgres' ? await createTestDatabase(templateName) : undefined;
   if (databaseSql) await runSql(database.url, databaseSql);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'standbook-media-'));
   const clock = createAdjustableClock();

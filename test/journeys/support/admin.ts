@@ -2,13 +2,13 @@ import { expect } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 
 export const EVENT = { name: 'IDS Cologne', startDate: '2099-03-16', endDate: '2099-03-20' };
-export const STAND = { name: 'B-12', hall: 'Hall 10' };
+const STAND = { name: 'B-12', hall: 'Hall 10' };
 export const BRAND_NAME = 'Novadent';
 export const PRODUCT = { name: 'Two Stage Implant', category: 'Implants', group: 'Implant', brandName: BRAND_NAME };
 export const CATALOG_TITLE = 'Implant catalog';
 
 /** `fields` are by label. */
-export const TEMPLATE_COMPONENTS = [
+const TEMPLATE_COMPONENTS = [
   { rule: 'Per implant', fields: { Name: 'Implant', Quantity: '1', 'Price in EUR': '89,90' } },
   { rule: 'Share', fields: { Name: 'Straight abutment', 'Share in %': '75', 'Price in EUR': '24.50' } },
   { rule: 'Share', fields: { Name: 'Angled abutment', 'Share in %': '25' } },
@@ -23,11 +23,6 @@ export async function openRow(device, title) {
 export async function saveForm(device) {
   await device.tap('Save');
   await expect(device.getButton('Save')).toHaveCount(0);
-}
-
-export async function chooseFile(device, buttonName, file) {
-  const [fileChooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.tap(buttonName)]);
-  await fileChooser.setFiles(file);
 }
 
 export async function buildPdfFile(title) {
@@ -112,7 +107,7 @@ export async function createTemplate(device, { name, brandName } = PRODUCT, comp
 export async function uploadCatalog(device, title = CATALOG_TITLE) {
   await openRow(device, 'Catalog files');
   await device.tap('New catalog file');
-  await chooseFile(device, 'Choose PDF', await buildPdfFile(title));
+  await device.chooseFile('Choose PDF', await buildPdfFile(title));
   await expect(device.getField('Title')).toHaveValue(title);
   await saveForm(device);
   await goBack(device, 1);

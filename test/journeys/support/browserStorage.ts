@@ -23,3 +23,14 @@ export async function searchBrowserStorage(device, pattern) {
   const textsByStore = await device.page.evaluate(dumpStorage);
   return Object.keys(textsByStore).filter((name) => pattern.test(textsByStore[name]));
 }
+
+/** Returns the media URLs of the files in the browser's file storage. */
+export function listStoredUrls(device) {
+  return device.page.evaluate(async () => {
+    const readResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await readResult(indexedDB.open('standbook-files'));
+    const paths = await readResult(database.transaction('files').objectStore('files').getAllKeys());
+    database.close();
+    return paths.map((path) => `/media/${path.split('/').at(-1)}`).sort();
+  });
+}

@@ -16,17 +16,6 @@ export function expectPdfText(device, text) {
   return expect(getViewer(device).getByText(text, { exact: true })).toBeInViewport();
 }
 
-/** Returns the media URLs of the files in the browser's file storage. */
-export function listStoredUrls(device) {
-  return device.page.evaluate(async () => {
-    const readResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await readResult(indexedDB.open('standbook-files'));
-    const paths = await readResult(database.transaction('files').objectStore('files').getAllKeys());
-    database.close();
-    return paths.map((path) => `/media/${path.split('/').at(-1)}`).sort();
-  });
-}
-
 /** Makes the server send half of the next file and stall. Returns a function that drops that connection. */
 export function stallNextDownload(server) {
   const { media } = server.api.dependencies;

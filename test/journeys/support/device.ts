@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
 
@@ -73,6 +74,24 @@ export class Device {
     await (typeof target === 'string' || target instanceof RegExp ? this.getButton(target) : target).click();
   }
 
+  /** `file` has a `name`, a `mimeType` and a `buffer`. */
+  async chooseFile(buttonName, file) {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(buttonName)]);
+    await fileChooser.setFiles(file);
+  }
+
+  /** Returns the bytes of the file that the button downloads. */
+  async downloadFile(buttonName) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(buttonName)]);
+    return readFile(await download.path());
+  }
+
+  /** Taps the button, and then the one of the same name in the dialog that opens. */
+  async tapAndConfirm(buttonName) {
+    await this.tap(buttonName);
+    await this.tap(this.page.getByRole('dialog').getByRole('button', { name: buttonName }));
+  }
+
   async fillFields(valuesByLabel) {
     for (const [label, value] of Object.entries(valuesByLabel)) await this.getField(label).fill(value);
   }
@@ -86,9 +105,12 @@ export class Device {
     await this.tap('Sign in');
   }
 
-  /** Returns once the event has been downloaded. */
   async chooseStand(label = /Hall 4, C-20/) {
     await this.tap(label);
+    await this.waitForEventRecords();
+  }
+
+  async waitForEventRecords() {
     await expect(this.getRows('conversation-row').or(this.getText('No conversations yet')).first()).toBeVisible();
   }
 

@@ -2,10 +2,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
+import { openPostgresStore } from '@/server/store/postgres/postgresStore';
 import { CHROMIUM_ARGUMENTS, findChromium } from '../../support/chromium';
+import { createTestDatabase } from '../../support/database';
 import { startTestServer } from '../../support/testServer';
 import { createCamera } from './camera';
 import { Device } from './device';
+import { installSession } from './session';
 
 export { expect };
 
@@ -16,6 +19,13 @@ const PHONE_OPTIONS = {
   permissions: ['camera'],
   serviceWorkers: 'block',
 };
+
+/** Playwright's `only-on-failure` option would also capture, and then discard, each device of a passing journey. */
+async function saveScreenshots(devices, testInfo) {
+  await Promise.allSettled(
+    devices.map(({ page }, index) => page.screenshot({ path: testInfo.outputPath(`device-${index + 1}.png`) })),
+  );
+}
 
 export const test = baseTest.extend({
   /** Passed to `startTestServer`; override with `test.use`. */
@@ -45,28 +55,38 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
+  /** Copying a migrated database takes a third of the time of migrating an empty one. */
+  templateName: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
+    async ({}, provide) => {
+      const template = await createTestDatabase();
+      await (await openPostgresStore(template.url)).close();
+      await provide(template.name);
+      await template.drop();
+    },
+    { scope: 'worker' },
+  ],
+
   /** The real server on its own PostgreSQL database, serving the exported web app. */
-  async server({ serverOptions }, provide) {
-    const server = await startTestServer({ ...serverOptions, webAppDirectory: resolve('dist/web') });
+  async server({ serverOptions, templateName }, provide) {
+    const server = await startTestServer({ ...serverOptions, templateName, webAppDirectory: resolve('dist/web') });
     await provide(server);
     await server.stop();
   },
 
-  /** Opens the app on a new device. With a `userName`, signs in and chooses the first stand of the sample fair. */
-  async openDevice({ browser, server }, provide) {
+  /** Opens the app on a new device. With a `userName`, it starts signed in at the first stand of the sample fair. */
+  async openDevice({ browser, server }, provide, testInfo) {
     const devices = [];
     await provide(async (userName = undefined, { allowedOrigins, ...contextOptions } = {}) => {
       const context = await browser.newContext({ ...PHONE_OPTIONS, ...contextOptions });
       const device = new Device(await context.newPage(), server.url, allowedOrigins);
       devices.push(device);
+      if (userName) await installSession(device.page, server, userName);
       await device.page.goto(`${server.url}/app/`);
-      if (userName) {
-        await device.signIn(userName);
-        await device.chooseStand();
-      }
-      device.tapCount = 0;
+      if (userName) await device.waitForEventRecords();
       return device;
     });
+    if (testInfo.status !== testInfo.expectedStatus) await saveScreenshots(devices, testInfo);
     for (const device of devices) await device.page.context().close();
     expect(devices.flatMap((device) => device.violations)).toEqual([]);
   },
