@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '@/theme';
 import type { IconName } from './Icon';
@@ -29,6 +30,14 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
       )}
       {children}
     </Stack>
+  );
+}
+
+/** The empty state of a list that a search or a filter has emptied. */
+export function NoMatchesState({ message }: Pick<EmptyStateProps, 'message'>) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="search-line" title={t('common.noMatches')} message={message ?? t('common.noMatchesMessage')} />
   );
 }
 

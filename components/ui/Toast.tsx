@@ -9,7 +9,9 @@ import { TONE_ICONS } from './Notice';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-const DEFAULT_DURATION_MS = 3000;
+const MESSAGE_DURATION_MS = 3000;
+/** The default duration of a toast with an action, which is usually Undo. */
+export const UNDO_DURATION_MS = 5000;
 /** Clears the tab bar and a form's footer, so that a toast never covers the next action. */
 const BOTTOM_OFFSET = 82;
 
@@ -19,11 +21,9 @@ interface ToastContent {
   action?: { label: string; onPress: () => unknown };
 }
 
-export function showToast({
-  durationMs = DEFAULT_DURATION_MS,
-  ...content
-}: ToastContent & { durationMs?: number }): void {
-  Toast.show({ type: 'message', props: content, visibilityTime: durationMs });
+export function showToast({ durationMs, ...content }: ToastContent & { durationMs?: number }): void {
+  const visibilityTime = durationMs ?? (content.action ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
+  Toast.show({ type: 'message', props: content, visibilityTime });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 

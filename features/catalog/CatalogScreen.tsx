@@ -5,6 +5,7 @@ import {
   CardList,
   EmptyState,
   GroupHeading,
+  NoMatchesState,
   SearchField,
   SingleChoiceChips,
   type Option,
@@ -50,10 +51,9 @@ function EmptySection({ section }: { section: CatalogSection }) {
 }
 
 function NoMatches() {
-  const { t } = useTranslation();
   return (
     <LoadedGate isCompanyData>
-      <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
+      <NoMatchesState />
     </LoadedGate>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, EmptyState, FloatingButton, SearchField, SingleChoiceChips } from '@/components/ui';
+import { CardList, EmptyState, FloatingButton, NoMatchesState, SearchField, SingleChoiceChips } from '@/components/ui';
 import { CONVERSATION_TYPES, type ConversationType } from '@/domain/conversations/schema';
 import { useStartCapture } from '@/features/capture';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
@@ -13,7 +13,7 @@ function EmptyList({ isFiltered }: { isFiltered: boolean }) {
   return (
     <LoadedGate>
       {isFiltered ? (
-        <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
+        <NoMatchesState />
       ) : (
         <EmptyState
           icon="chat-3-line"

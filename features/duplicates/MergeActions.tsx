@@ -10,8 +10,6 @@ import { usePeopleApi } from '@/features/personalData';
 import { RequestErrorNotice } from '@/features/shell';
 import { showErrorToast, useStackNavigation } from '@/hooks';
 
-const UNDO_DURATION_MS = 5000;
-
 interface MergeActionsProps {
   kept: Person;
   request: MergeRequest;
@@ -38,7 +36,7 @@ export function MergeActions({ kept, request, onMergeError }: MergeActionsProps)
     mutationFn: () => setDistinct(true),
     onSuccess() {
       const action = { label: t('duplicates.undo'), onPress: () => setDistinct(false).catch(showErrorToast) };
-      showToast({ message: t('duplicates.dismissed'), action, durationMs: UNDO_DURATION_MS });
+      showToast({ message: t('duplicates.dismissed'), action });
       closeScreen();
     },
   });

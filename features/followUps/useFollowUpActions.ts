@@ -1,12 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, type Option } from '@/components/ui';
+import { showToast, UNDO_DURATION_MS, type Option } from '@/components/ui';
 import { completeFollowUp, reopenFollowUp, updateFollowUp } from '@/domain/followUps/commands';
 import type { FollowUp } from '@/domain/followUps/schema';
 import { showErrorToast, useQueueCommand, useWorkspace } from '@/hooks';
 import { playHapticTap } from '@/services/haptics';
-
-const UNDO_DURATION_MS = 5000;
 
 /** Each follow-up gets a write of its own, so the server's refusal of one does not affect the others. */
 export function useFollowUpActions() {
@@ -29,7 +27,6 @@ export function useFollowUpActions() {
     if (!write) return;
     showToast({
       message: t('followUps.completed'),
-      durationMs: UNDO_DURATION_MS,
       action: { label: t('followUps.undo'), onPress: () => undoCompletion(write.id).catch(showErrorToast) },
     });
   }

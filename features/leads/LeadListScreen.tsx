@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, ChipRow, EmptyState, FloatingButton, SearchField, Stack } from '@/components/ui';
+import { CardList, ChipRow, EmptyState, FloatingButton, NoMatchesState, SearchField, Stack } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import type { LeadCriteria } from '@/domain/leads/filters';
 import { useStartCapture } from '@/features/capture';
@@ -13,9 +13,7 @@ import { LeadRow } from './LeadRow';
 
 function EmptyList({ criteria: { q, stage, ownerId }, isManager }: { criteria: LeadCriteria; isManager: boolean }) {
   const { t } = useTranslation();
-  if (q || stage || ownerId) {
-    return <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />;
-  }
+  if (q || stage || ownerId) return <NoMatchesState />;
   return (
     <EmptyState
       icon="user-star-line"

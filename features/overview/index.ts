@@ -1,8 +1,8 @@
+import { restrictToManagers } from '@/features/shell';
 import type { Routes } from '@/types/navigation';
 import { DeviceListScreen } from './devices/DeviceListScreen';
 import { FigureListScreen } from './FigureListScreen';
 import { OverviewScreen } from './OverviewScreen';
-import { restrictToManagers } from './restrictToManagers';
 
 export { ExportRow } from './ExportControls';
 

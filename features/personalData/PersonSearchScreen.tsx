@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { EmptyState, GroupHeading, SearchField } from '@/components/ui';
+import { EmptyState, GroupHeading, NoMatchesState, SearchField } from '@/components/ui';
 import { personSchema } from '@/domain/people/schema';
 import { PersonCard } from '@/features/people';
 import { Screen } from '@/features/shell';
@@ -29,9 +29,7 @@ function SearchResults({ searchText }: { searchText: string }) {
           onPress={() => navigation.navigate('PersonalData', { personId: person.id })}
         />
       )}
-      emptyState={
-        <EmptyState icon="search-line" title={t('common.noMatches')} message={t('personalData.search.noMatches')} />
-      }
+      emptyState={<NoMatchesState message={t('personalData.search.noMatches')} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardList, EmptyState, FloatingButton, SearchField } from '@/components/ui';
+import { CardList, EmptyState, FloatingButton, NoMatchesState, SearchField } from '@/components/ui';
 import { useStartCapture } from '@/features/capture';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
 import { useCurrentStand, usePaging, useRecordSelector, useStackNavigation } from '@/hooks';
@@ -33,7 +33,7 @@ export function QuotationListScreen() {
     query === '' ? (
       <EmptyState icon="file-list-3-line" title={t('quotations.emptyTitle')} message={t('quotations.emptyMessage')} />
     ) : (
-      <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
+      <NoMatchesState />
     );
   return (
     <TabScreen

@@ -2,7 +2,7 @@ export * from './DraftNotices';
 export * from './FallbackScreens';
 export * from './LoadedGate';
 export * from './RequestBar';
-export * from './restrictToAdministrators';
+export * from './roleRestrictions';
 export * from './SaveBar';
 export * from './Screen';
 export * from './SyncBadge';

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CardList, EmptyState, FloatingButton, Stack } from '@/components/ui';
+import { CardList, EmptyState, FloatingButton, NoMatchesState, Stack } from '@/components/ui';
 import { DraftNotices, LoadedGate, Screen } from '@/features/shell';
 import { spacing } from '@/theme';
 import type { RouteName } from '@/types/navigation';
@@ -32,11 +32,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
   );
   const emptyContent = (
     <LoadedGate isCompanyData>
-      {isFiltered || !emptyState ? (
-        <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
-      ) : (
-        <EmptyState {...emptyState} />
-      )}
+      {isFiltered || !emptyState ? <NoMatchesState /> : <EmptyState {...emptyState} />}
     </LoadedGate>
   );
   return (

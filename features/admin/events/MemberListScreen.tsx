@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, CardList, EmptyState, Row, SearchField, Text } from '@/components/ui';
+import { Button, CardList, NoMatchesState, Row, SearchField, Text } from '@/components/ui';
 import { isEventMember } from '@/domain/events/members';
 import { buildUserFilter } from '@/domain/users/filters';
 import { MissingRecordScreen, Screen, SyncBadge, useSyncState } from '@/features/shell';
@@ -45,9 +45,7 @@ export function MemberListScreen({ route, navigation }: ScreenProps<'AdminEventM
         data={matchingUsers.filter((user) => user.status !== 'disabled' || event.memberIds.includes(user.id))}
         // The key keeps an open confirmation from moving to another account when the list recycles the row.
         renderItem={({ item }) => <MemberRow key={item.id} user={item} event={event} />}
-        ListEmptyComponent={
-          <EmptyState icon="search-line" title={t('common.noMatches')} message={t('admin.members.noMatches')} />
-        }
+        ListEmptyComponent={<NoMatchesState message={t('admin.members.noMatches')} />}
       />
     </Screen>
   );

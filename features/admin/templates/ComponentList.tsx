@@ -5,8 +5,6 @@ import { MAX_COMPONENT_COUNT, type Product } from '@/domain/products/schema';
 import { ComponentCard } from './ComponentCard';
 import { createComponentValues, fillListPrices, type ComponentValues, type TemplateForm } from './templateForm';
 
-const UNDO_DURATION_MS = 5000;
-
 export function ComponentList({ form, group }: { form: TemplateForm; group: Product['group'] }) {
   const { t } = useTranslation();
   const { fields, append, insert, move, remove } = useFieldArray({ control: form.control, name: 'components' });
@@ -23,7 +21,6 @@ export function ComponentList({ form, group }: { form: TemplateForm; group: Prod
       tone: 'neutral',
       message: t('admin.templates.componentRemoved'),
       action: { label: t('admin.undo'), onPress: () => restoreComponent(index, component) },
-      durationMs: UNDO_DURATION_MS,
     });
   }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Toggle } from '@/components/ui';
+import { Button, Card, EmptyState, NoMatchesState, Toggle } from '@/components/ui';
 import { buildProductFilter } from '@/domain/products/filters';
 import type { Product } from '@/domain/products/schema';
 import { listCommonBrands } from '@/domain/quotations/sections';
@@ -46,7 +46,7 @@ export function ProductChoices({ query, productIds, onChange }: ProductChoicesPr
             message={t('quotations.noProductsMessage')}
           />
         ) : (
-          <EmptyState icon="search-line" title={t('common.noMatches')} message={t('common.noMatchesMessage')} />
+          <NoMatchesState />
         )}
       </LoadedGate>
     );

@@ -17,7 +17,6 @@ import { SnapshotToggle } from './SnapshotToggle';
 import { useCatalogSection } from './useCatalogSection';
 import { useQuotationForm, type QuotationEditorProps } from './useQuotationForm';
 
-const UNDO_DURATION_MS = 6000;
 const WITHOUT_FOCUS = { shouldFocus: false };
 
 function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotationForm>) {
@@ -54,7 +53,6 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
     showToast({
       message: t('quotations.removed', { name: section.productName }),
       action: { label: t('quotations.undo'), onPress: restoreSection },
-      durationMs: UNDO_DURATION_MS,
     });
   }
 

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAdministrator } from '@/domain/access/permissions';
-import { useRecord, useWorkspace } from '@/hooks';
+import { canManageTeam, isAdministrator } from '@/domain/access/permissions';
+import { useActor, useRecord, useWorkspace } from '@/hooks';
 import { ForbiddenScreen, MissingRecordScreen } from './FallbackScreens';
 
 function AdministratorGate({ children }: { children: ReactNode }) {
@@ -20,5 +20,12 @@ export function restrictToAdministrators<Props extends object>(Component: Compon
         <Component {...props} />
       </AdministratorGate>
     );
+  };
+}
+
+export function restrictToManagers<Props extends object>(Component: ComponentType<Props>): ComponentType<Props> {
+  return function RestrictedScreen(props: Props) {
+    const { t } = useTranslation();
+    return canManageTeam(useActor()) ? <Component {...props} /> : <ForbiddenScreen title={t('overview.title')} />;
   };
 }
