@@ -34,6 +34,7 @@ export function ScreenFrame({ children, layout = 'scroll', toolbar, footer, ...h
           <View style={styles.fill}>{children}</View>
         ) : (
           <KeyboardScrollView
+            aria-disabled={isInputLocked}
             bottomOffset={footerHeight + spacing.xl}
             contentContainerStyle={[styles.scrollContent, scrollPadding, isInputLocked && styles.locked]}
           >

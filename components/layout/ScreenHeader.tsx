@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { Row, Text } from '../ui';
 import { HeaderButton } from './HeaderButton';
-import { useKeyboardHeight } from './keyboard';
-
-/** With less height than this the chip is hidden, so the focused field and the footer both fit. */
-const MIN_HEIGHT_FOR_CHIP = 420;
+import { useIsViewportShort } from './useIsViewportShort';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,7 +19,7 @@ export function ScreenHeader({ title, onBack, actions, chip }: ScreenHeaderProps
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const availableHeight = useWindowDimensions().height - useKeyboardHeight();
+  const isViewportShort = useIsViewportShort();
   return (
     <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.content}>
@@ -41,7 +38,7 @@ export function ScreenHeader({ title, onBack, actions, chip }: ScreenHeaderProps
           </Text>
           {actions}
         </Row>
-        {availableHeight >= MIN_HEIGHT_FOR_CHIP && chip}
+        {!isViewportShort && chip}
       </View>
     </View>
   );

@@ -14,13 +14,14 @@ export interface TileAction {
 
 export function ActionTiles({ actions }: { actions: TileAction[] }) {
   const { hasLargeText } = useLayout();
-  const Container = hasLargeText ? Stack : Row;
+  const isStacked = hasLargeText || actions.length === 1;
+  const Container = isStacked ? Stack : Row;
   return (
     <Container gap="sm" align="stretch">
       {actions.map(({ icon, label, onPress }) => (
-        <Card key={label} onPress={onPress} style={hasLargeText ? styles.wideTile : styles.tile}>
+        <Card key={label} onPress={onPress} style={isStacked ? styles.wideTile : styles.tile}>
           <IconBox icon={icon} />
-          <Text variant="label" align={hasLargeText ? 'left' : 'center'}>
+          <Text variant="label" align={isStacked ? 'left' : 'center'}>
             {label}
           </Text>
         </Card>

@@ -1,5 +1,14 @@
-import { ActivityIndicator } from 'react-native';
-import { CONTROL_HEIGHT, createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useTheme, type ColorName } from '@/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  CONTROL_HEIGHT,
+  createStylesHook,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useLayout,
+  useTheme,
+  type ColorName,
+} from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -24,6 +33,8 @@ export interface ButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled'
 export function Button({ label, variant = 'primary', icon, isBusy, fill, disabled, ...props }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Large text wraps the label, which would leave the icon alone at the edge.
+  const { hasLargeText } = useLayout();
   const color = LABEL_COLORS[variant];
   const isLink = variant === 'link' || variant === 'dangerLink';
   return (
@@ -33,14 +44,15 @@ export function Button({ label, variant = 'primary', icon, isBusy, fill, disable
       style={[styles.base, !isLink && [styles.box, styles[variant]], fill && styles.fill]}
       {...props}
     >
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[color]} />
-      ) : (
-        icon && <Icon name={icon} size={18} color={color} />
+      {icon && !hasLargeText && (
+        <View style={isBusy && styles.hidden}>
+          <Icon name={icon} size={18} color={color} />
+        </View>
       )}
-      <Text variant={isLink ? 'label' : 'heading'} color={color} align="center">
+      <Text variant={isLink ? 'label' : 'heading'} color={color} align="center" style={isBusy && styles.hidden}>
         {label}
       </Text>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -66,4 +78,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   secondary: { backgroundColor: colors.tint, borderColor: colors.primary },
   danger: { backgroundColor: colors.errorBackground, borderColor: colors.error },
   fill: { flexGrow: 1 },
+  // Keeps its space, because a button that grew while busy could wrap onto another row.
+  hidden: { opacity: 0 },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '@/theme';
+import { useIsViewportShort } from '../layout/useIsViewportShort';
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { Stack } from './Stack';
@@ -17,9 +18,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  const isCompact = useIsViewportShort();
   return (
-    <Stack align="center" style={styles.container}>
-      <IconBox icon={icon} tone={tone} size={56} />
+    <Stack align="center" style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && <IconBox icon={icon} tone={tone} size={56} />}
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>
@@ -43,4 +45,5 @@ export function NoMatchesState({ message }: Pick<EmptyStateProps, 'message'>) {
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg, paddingVertical: 1.5 * spacing.xl },
+  compact: { paddingVertical: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -13,12 +14,14 @@ interface SearchFieldProps {
 
 export function SearchField({ label, placeholder, value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  // An input cannot wrap its placeholder, so large text would cut it off.
+  const visiblePlaceholder = useLayout().hasLargeText ? t('common.search') : placeholder;
   return (
     <TextField
       role="searchbox"
       label={label ?? placeholder}
       isLabelHidden={!label}
-      placeholder={placeholder}
+      placeholder={visiblePlaceholder}
       value={value}
       onChangeText={onChange}
       autoCapitalize="none"

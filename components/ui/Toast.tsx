@@ -34,11 +34,13 @@ function ToastBody({ message, tone = 'success', action }: ToastContent) {
     action?.onPress();
   }
   return (
-    <Row role="status" style={[styles.toast, !action && styles.passive]}>
-      <Icon name={TONE_ICONS[tone]} color={TONE_COLORS[tone].foreground} />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
+    <Row wrap role="status" justify="flex-end" style={[styles.toast, !action && styles.passive]}>
+      <Row style={styles.content}>
+        <Icon name={TONE_ICONS[tone]} color={TONE_COLORS[tone].foreground} />
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+      </Row>
       {action && <Button variant="link" label={action.label} onPress={runAction} />}
     </Row>
   );
@@ -65,7 +67,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   toast: {
     marginLeft: spacing.lg,
     marginRight: FLOATING_BUTTON_CLEARANCE,
-    minHeight: CONTROL_HEIGHT,
+    rowGap: 0,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
@@ -73,6 +75,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
   },
+  content: { flexGrow: 1, flexShrink: 1, minHeight: CONTROL_HEIGHT },
   passive: { pointerEvents: 'none' },
   message: { paddingVertical: spacing.sm },
 }));

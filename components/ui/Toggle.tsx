@@ -55,6 +55,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   texts: { flexShrink: 1 },
   track: {
     width: 38,
+    marginRight: spacing.xs,
     padding: 3,
     alignItems: 'flex-start',
     borderRadius: radii.pill,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HiddenDuringSearch } from '@/components/layout';
 import { SearchField, SingleChoiceChips } from '@/components/ui';
 import { buildUserFilter } from '@/domain/users/filters';
 import { ACCOUNT_STATUSES, type User } from '@/domain/users/schema';
@@ -21,13 +22,15 @@ export function AccountListScreen({ navigation }: ScreenProps<'Accounts'>) {
   const toolbar = (
     <>
       <SearchField placeholder={t('accounts.searchPlaceholder')} value={query} onChange={setQuery} />
-      <SingleChoiceChips
-        isScrollable
-        label={t('accounts.status')}
-        options={[{ value: undefined, label: t('common.all') }, ...statusOptions]}
-        value={status}
-        onChange={setStatus}
-      />
+      <HiddenDuringSearch query={query}>
+        <SingleChoiceChips
+          isScrollable
+          label={t('accounts.status')}
+          options={[{ value: undefined, label: t('common.all') }, ...statusOptions]}
+          value={status}
+          onChange={setStatus}
+        />
+      </HiddenDuringSearch>
     </>
   );
   return (

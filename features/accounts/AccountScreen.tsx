@@ -40,7 +40,7 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>) {
 
   const editButton = (
     <HeaderButton
-      icon="pencil-line"
+      icon="edit-line"
       label={t('common.edit')}
       onPress={() => navigation.navigate('EditAccount', { userId })}
     />

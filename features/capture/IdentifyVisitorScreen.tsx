@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HiddenDuringSearch } from '@/components/layout';
 import { ActionTiles, Button, Notice, SearchField, Text } from '@/components/ui';
 import { buildPeopleFilter } from '@/domain/people/filters';
 import { KnownPersonCard } from '@/features/people';
@@ -54,21 +55,23 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
   const openPersonForm = () => navigation.navigate('NewPerson', capture);
   return (
     <Screen title={t('capture.title')} actions={<StepIndicator purpose={capture.purpose} step={1} />}>
-      <ActionTiles
-        actions={[
-          {
-            icon: 'qr-scan-2-line',
-            label: t('capture.scanCode'),
-            onPress: () => navigation.navigate('ScanCode', capture),
-          },
-          {
-            icon: 'id-card-line',
-            label: t('capture.readCard'),
-            onPress: () => navigation.navigate('ReadCard', capture),
-          },
-          { icon: 'edit-line', label: t('capture.typeIn'), onPress: openPersonForm },
-        ]}
-      />
+      <HiddenDuringSearch query={query}>
+        <ActionTiles
+          actions={[
+            {
+              icon: 'qr-scan-2-line',
+              label: t('capture.scanCode'),
+              onPress: () => navigation.navigate('ScanCode', capture),
+            },
+            {
+              icon: 'id-card-line',
+              label: t('capture.readCard'),
+              onPress: () => navigation.navigate('ReadCard', capture),
+            },
+            { icon: 'edit-line', label: t('capture.typeIn'), onPress: openPersonForm },
+          ]}
+        />
+      </HiddenDuringSearch>
       <PendingBadgeNotice capture={capture} />
       <SearchField
         label={t('capture.searchLabel')}

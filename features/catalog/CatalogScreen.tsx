@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HiddenDuringSearch } from '@/components/layout';
 import {
   Button,
   CardList,
@@ -97,13 +98,15 @@ export function CatalogScreen() {
   const toolbar = (
     <>
       <SearchField placeholder={t('catalog.searchPlaceholder')} value={query} onChange={setQuery} />
-      <SingleChoiceChips<ChipValue>
-        isScrollable
-        label={t('catalog.category')}
-        options={chipOptions}
-        value={chip}
-        onChange={setSelectedChip}
-      />
+      <HiddenDuringSearch query={query}>
+        <SingleChoiceChips<ChipValue>
+          isScrollable
+          label={t('catalog.category')}
+          options={chipOptions}
+          value={chip}
+          onChange={setSelectedChip}
+        />
+      </HiddenDuringSearch>
     </>
   );
   return (

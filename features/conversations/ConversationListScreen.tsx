@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HiddenDuringSearch } from '@/components/layout';
 import { CardList, EmptyState, FloatingButton, NoMatchesState, SearchField, SingleChoiceChips } from '@/components/ui';
 import { CONVERSATION_TYPES, type ConversationType } from '@/domain/conversations/schema';
 import { useStartCapture } from '@/features/capture';
@@ -39,13 +40,15 @@ export function ConversationListScreen() {
   const toolbar = (
     <>
       <SearchField placeholder={t('conversations.searchPlaceholder')} value={query} onChange={setQuery} />
-      <SingleChoiceChips
-        isScrollable
-        label={t('conversations.type')}
-        options={[{ value: undefined, label: t('common.all') }, ...typeOptions]}
-        value={type}
-        onChange={setType}
-      />
+      <HiddenDuringSearch query={query}>
+        <SingleChoiceChips
+          isScrollable
+          label={t('conversations.type')}
+          options={[{ value: undefined, label: t('common.all') }, ...typeOptions]}
+          value={type}
+          onChange={setType}
+        />
+      </HiddenDuringSearch>
     </>
   );
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HiddenDuringSearch } from '@/components/layout';
 import { CardList, ChipRow, EmptyState, FloatingButton, NoMatchesState, SearchField, Stack } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import type { LeadCriteria } from '@/domain/leads/filters';
@@ -41,15 +42,22 @@ export function LeadListScreen() {
         value={filters.q ?? ''}
         onChange={(q) => changeFilters({ q })}
       />
-      <StageFilter criteria={criteria} onChange={changeFilters} />
+      <HiddenDuringSearch query={filters.q}>
+        <StageFilter criteria={criteria} onChange={changeFilters} />
+      </HiddenDuringSearch>
     </>
   );
+  const hasListOptions = rows.length > 0 || filters.ownerId !== undefined;
   const listHeader = (
     <Stack gap="sm" style={{ marginBottom: spacing.sm }}>
-      <ChipRow isScrollable label={t('leads.listOptions')}>
-        {isManager && <OwnerFilter criteria={criteria} onChange={changeFilters} />}
-        <OrderToggle criteria={criteria} onChange={changeFilters} />
-      </ChipRow>
+      {hasListOptions && (
+        <HiddenDuringSearch query={filters.q}>
+          <ChipRow isScrollable label={t('leads.listOptions')}>
+            {isManager && <OwnerFilter criteria={criteria} onChange={changeFilters} />}
+            <OrderToggle criteria={criteria} onChange={changeFilters} />
+          </ChipRow>
+        </HiddenDuringSearch>
+      )}
       <DraftNotices routeNames={['NewLead']} />
     </Stack>
   );

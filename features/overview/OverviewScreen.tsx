@@ -74,7 +74,7 @@ export function OverviewScreen() {
         onPress={() => navigation.navigate('Duplicates')}
       />
       <Text variant="caption" color="caption" align="center">
-        {t('overview.timeZoneNote', { timeZone: event.timeZone.replaceAll('_', ' ') })}
+        {t('overview.timeZoneNote', { timeZone: event.timeZone.split('/').at(-1)?.replaceAll('_', ' ') })}
       </Text>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { getRevisionLabel, type Quotation, type QuotationStatus } from '@/domain
 import { getDisplayName } from '@/features/people';
 import { SyncBadge, useSyncState } from '@/features/shell';
 import { useDateFormatter } from '@/i18n/dates';
-import { spacing, type Tone } from '@/theme';
+import { spacing, useLayout, type Tone } from '@/theme';
 import { Amount } from './Amount';
 
 const STATUS_TONES: Record<QuotationStatus, Tone> = { draft: 'neutral', saved: 'primary', sent: 'success' };
@@ -28,11 +28,12 @@ interface QuotationRowProps {
 
 export function QuotationRow({ quotation, onPress }: QuotationRowProps) {
   const { formatDayAndTime } = useDateFormatter();
+  const { hasLargeText } = useLayout();
   const { number, buyer, total, currency, updatedAt } = quotation;
   return (
     <Card testID="quotation-row" onPress={onPress} style={styles.card}>
       <Stack gap="none">
-        <Row wrap justify="space-between" style={styles.heading}>
+        <Row wrap={hasLargeText} align="flex-start" justify="space-between" style={styles.heading}>
           <Text variant="heading">{getDisplayName(buyer)}</Text>
           <Amount amount={total} currency={currency} />
         </Row>

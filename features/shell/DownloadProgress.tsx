@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ProgressBar } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { ProgressBar, Row, Stack, Text } from '@/components/ui';
 import { useObservable, useWorkspace } from '@/hooks';
 import { spacing } from '@/theme';
 
@@ -10,8 +10,15 @@ export function DownloadProgress() {
   const progress = useObservable(useWorkspace().engine.downloadProgress);
   if (progress === null) return null;
   return (
-    <View style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }}>
-      <ProgressBar label={t('loading.label')} fraction={progress} />
-    </View>
+    <Row gap="md" style={styles.row}>
+      <Text aria-hidden variant="caption" color="caption">
+        {t('loading.label')}
+      </Text>
+      <Stack fill>
+        <ProgressBar label={t('loading.label')} fraction={progress} />
+      </Stack>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });

@@ -94,7 +94,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'AdminEvent'>) {
 
   const editButton = (
     <HeaderButton
-      icon="pencil-line"
+      icon="edit-line"
       label={t('admin.events.edit')}
       onPress={() => navigation.navigate('AdminEventForm', { eventId, mode: 'edit' })}
     />

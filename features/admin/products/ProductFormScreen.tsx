@@ -22,9 +22,9 @@ const productFormSchema = productFieldsSchema.refine(({ active, brandIds }) => !
   error: 'brand_required',
 });
 
-/** Chips take no focus, so Save cannot scroll to this error, which is below the fold on a small phone. */
-function announceBrandError({ brandIds }: FieldErrors<z.input<typeof productFormSchema>>): void {
-  if (brandIds?.message) showToast({ tone: 'error', message: brandIds.message });
+/** Chips take no focus, so Save cannot scroll to their error. The toast would cover a focused text field. */
+function announceBrandError({ brandIds, name, category }: FieldErrors<z.input<typeof productFormSchema>>): void {
+  if (brandIds?.message && !name && !category) showToast({ tone: 'error', message: brandIds.message });
 }
 
 function selectCategorySuggestions(records: RecordReader): string[] {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '@/components/form';
 import { Badge, Button, Row, showToast, Stack, Text } from '@/components/ui';
 import { getRevisionLabel, type Section } from '@/domain/quotations/schema';
 import { getDisplayName } from '@/features/people';
 import { useRecord, useWorkspace } from '@/hooks';
-import { useLayout } from '@/theme';
 import { CurrencyField, repriceSection } from './CurrencyField';
 import { EditorFrame } from './EditorFrame';
 import { LiveRounding } from './LiveTotals';
@@ -23,7 +23,6 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
   const { quotationId, parent, buyer, form, saver, submitForm } = props;
   const { t } = useTranslation();
   const { records } = useWorkspace().engine;
-  const { hasLargeText } = useLayout();
   const stored = useRecord('quotations', quotationId);
   const currency = useWatch({ control: form.control, name: 'currency' });
   const sections = useFieldArray({ control: form.control, name: 'sections' });
@@ -34,7 +33,6 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
   );
   const [isFirstSelection, setIsFirstSelection] = useState(sections.fields.length === 0 && !hasCatalogSection);
   const [selectedProductIds, setSelectedProductIds] = useState<string[] | null>(null);
-  const buyerLabel = `${getDisplayName(buyer)} · ${buyer.company}`;
 
   function addSections(newSections: Section[]) {
     sections.append(newSections, WITHOUT_FOCUS);
@@ -58,7 +56,7 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
 
   const selectionProps = { productIds: selectedProductIds ?? [], onChange: setSelectedProductIds, onAdd: addSections };
   if (isFirstSelection) {
-    return <ProductSelectionScreen {...selectionProps} buyerLabel={buyerLabel} />;
+    return <ProductSelectionScreen {...selectionProps} buyerLabel={`${getDisplayName(buyer)} · ${buyer.company}`} />;
   }
 
   return (
@@ -69,11 +67,16 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
       number={(stored ?? parent)?.number}
       currency={currency}
     >
-      <Row wrap justify="space-between">
-        <Stack gap="xs" align="flex-start" style={{ flexGrow: 1, flexBasis: hasLargeText ? '100%' : 120 }}>
-          <Text variant="label">{buyerLabel}</Text>
-          {stored && <Badge label={t('quotations.revisionLabel', { revision: getRevisionLabel(stored) })} />}
-          {!stored && parent && <Badge label={t('quotations.newRevision')} />}
+      <Row wrap justify="space-between" style={styles.heading}>
+        <Stack gap="none" style={styles.buyer}>
+          <Row wrap style={styles.heading}>
+            <Text variant="heading">{getDisplayName(buyer)}</Text>
+            {stored && <Badge label={t('quotations.revisionLabel', { revision: getRevisionLabel(stored) })} />}
+            {!stored && parent && <Badge label={t('quotations.newRevision')} />}
+          </Row>
+          <Text variant="caption" color="caption">
+            {buyer.company}
+          </Text>
         </Stack>
         <QuotationLanguageSwitch form={form} />
       </Row>
@@ -110,3 +113,5 @@ export function QuotationEditor(props: QuotationEditorProps) {
     </QuotationLanguageProvider>
   );
 }
+
+const styles = StyleSheet.create({ heading: { rowGap: 0 }, buyer: { flexShrink: 1 } });
