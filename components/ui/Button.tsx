@@ -66,6 +66,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
   },
   box: {
     minHeight: CONTROL_HEIGHT,

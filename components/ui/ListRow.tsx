@@ -11,8 +11,10 @@ export interface ListRowProps {
   details?: (string | null | undefined | false)[];
   /** An `Avatar` or an `IconBox`. */
   leading?: ReactNode;
-  /** Defaults to a chevron on a row that can be pressed. Such a row must not contain another control. */
+  /** Text or a badge, which moves below large text. A row that can be pressed must not contain another control. */
   trailing?: ReactNode;
+  /** An `Icon` or an `IconButton`, which stays beside large text. Defaults to a chevron on a row that can be pressed. */
+  trailingIcon?: ReactNode;
   badges?: ReactNode;
   onPress?: () => unknown;
   testID?: string;
@@ -21,7 +23,7 @@ export interface ListRowProps {
 type ContentProps = Omit<ListRowProps, 'onPress' | 'testID'> & { hasChevron?: boolean };
 
 /** The children of a horizontal container. They nest only as deep as they must, because lists render many of them. */
-function RowItems({ title, details = [], leading, trailing, badges, hasChevron }: ContentProps) {
+function RowItems({ title, details = [], leading, trailing, trailingIcon, badges, hasChevron }: ContentProps) {
   const { hasLargeText } = useLayout();
   const subtitle = details.filter(Boolean).join(' · ');
   const heading = (
@@ -34,7 +36,7 @@ function RowItems({ title, details = [], leading, trailing, badges, hasChevron }
           </Text>
         )}
       </View>
-      {trailing ?? (hasChevron && !hasLargeText && <Icon name="arrow-right-s-line" />)}
+      {trailing ?? trailingIcon ?? (hasChevron && !hasLargeText && <Icon name="arrow-right-s-line" />)}
     </>
   );
   return (
@@ -43,7 +45,7 @@ function RowItems({ title, details = [], leading, trailing, badges, hasChevron }
       {/* Independent of whether `badges` is empty, so that a badge that appears does not remount `trailing`. */}
       {badges !== undefined || hasLargeText ? (
         <View style={styles.lines}>
-          <View style={[styles.line, hasLargeText && styles.wrapped]}>{heading}</View>
+          <View style={[styles.line, hasLargeText && !trailingIcon && styles.wrapped]}>{heading}</View>
           {badges && <View style={[styles.line, styles.wrapped]}>{badges}</View>}
         </View>
       ) : (

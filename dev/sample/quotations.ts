@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { saveQuotation } from '@/domain/quotations/commands';
+import { formatQuotationNumber } from '@/domain/quotations/numbers';
 import type { Section } from '@/domain/quotations/schema';
 import { createSection, findListPrice, listCommonBrands } from '@/domain/quotations/sections';
 import { matchFields } from '@/domain/records/query';
@@ -7,6 +8,8 @@ import { findRecord, type Reading } from '@/domain/records/reading';
 import { runStoreReading } from '@/server/store/reads';
 import { SAMPLE_FAIR } from './fair';
 import type { Seeder } from './seeder';
+
+const INSTALLATION_CODE = 'K7M4';
 
 type SampleSection = Pick<Section, 'productName' | 'mainQty' | 'discountPct'>;
 
@@ -32,11 +35,18 @@ function* buildQuotation(email: string, currency: string, samples: SampleSection
 export async function seedQuotations(seeder: Seeder): Promise<void> {
   const loadQuotation = (email: string, currency: string, samples: SampleSection[]) =>
     runStoreReading(seeder.dependencies.store, buildQuotation(email, currency, samples));
+  const today = seeder.dependencies.clock.now().toISOString();
+  const formatNumber = (counter: number) => formatQuotationNumber(today, INSTALLATION_CODE, counter);
 
   const original = await loadQuotation('j.mueller@praxisamdom.example', 'EUR', [
     { productName: 'Two Stage Implant', mainQty: 20, discountPct: 5 },
   ]);
-  const parent = await seeder.run('staff', saveQuotation, { ...original, language: 'de', status: 'sent' }, 26);
+  const parent = await seeder.run(
+    'staff',
+    saveQuotation,
+    { ...original, number: formatNumber(11), language: 'de', status: 'sent' },
+    26,
+  );
 
   const revision = await loadQuotation('j.mueller@praxisamdom.example', 'EUR', [
     { productName: 'Two Stage Implant', mainQty: 40, discountPct: 10 },
@@ -48,5 +58,5 @@ export async function seedQuotations(seeder: Seeder): Promise<void> {
   const scannerQuotation = await loadQuotation('ipek@bogazicidis.example', 'TRY', [
     { productName: 'Intraoral Scanner', mainQty: 1, discountPct: 8 },
   ]);
-  await seeder.run('staff', saveQuotation, { ...scannerQuotation, language: 'tr' }, 4);
+  await seeder.run('staff', saveQuotation, { ...scannerQuotation, number: formatNumber(12), language: 'tr' }, 4);
 }

@@ -11,7 +11,7 @@ export function SourceCard({ source, onDiscardFile }: { source: ImportSource; on
       title={source.file.name}
       details={[event?.name]}
       leading={<IconBox icon="file-excel-2-line" />}
-      trailing={<IconButton icon="close-line" label={t('imports.removeFile')} onPress={onDiscardFile} />}
+      trailingIcon={<IconButton icon="close-line" label={t('imports.removeFile')} onPress={onDiscardFile} />}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text, type TextProps } from '@/components/ui';
 import { formatMoney } from '@/domain/numbers/formatNumber';
-import { spacing } from '@/theme';
 
 interface AmountProps {
   /** Undefined while the amount cannot be computed. */
@@ -24,7 +23,7 @@ export function RoundingRow({ amount, currency }: AmountProps) {
   const { t } = useTranslation();
   if (!amount) return null;
   return (
-    <Row testID="quotation-rounding" justify="flex-end" style={styles.rounding}>
+    <Row testID="quotation-rounding" justify="flex-end">
       <Text variant="small" color="caption">
         {t('quotations.rounding')}
       </Text>
@@ -47,7 +46,6 @@ export function FooterTotal(props: AmountProps) {
 
 const styles = StyleSheet.create({
   amount: { flexShrink: 0, maxWidth: '100%' },
-  rounding: { paddingHorizontal: spacing.lg },
   // Takes most of the spare width, while buttons that wrap onto a row of their own still fill it.
   total: { flexGrow: 10 },
 });

@@ -24,7 +24,7 @@ export function QuotationHeading({ quotation }: { quotation: Quotation }) {
         title={name}
         details={[buyer.company]}
         leading={<Avatar name={name} />}
-        trailing={<Icon name="arrow-right-s-line" />}
+        trailingIcon={<Icon name="arrow-right-s-line" />}
       />
       <QuotationBadges quotation={quotation} />
       <Text variant="caption" color="caption">

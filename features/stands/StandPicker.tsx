@@ -39,7 +39,7 @@ function StandList({ eventId, onChosen }: { eventId: string; onChosen?: (stand: 
           title={getStandLabel(stand)}
           details={[stand.id === currentStandId && t('stand.current')]}
           leading={<IconBox icon="map-pin-line" />}
-          trailing={stand.id === currentStandId ? <Icon name="check-line" color="primary" /> : undefined}
+          trailingIcon={stand.id === currentStandId ? <Icon name="check-line" color="primary" /> : undefined}
           onPress={() => chooseStand(stand)}
         />
       ))}

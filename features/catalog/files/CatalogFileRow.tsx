@@ -6,7 +6,7 @@ import { useStackNavigation } from '@/hooks';
 import { useFileStatus } from './useFileStatus';
 
 /** The title, size and download state of a file. */
-export function CatalogFileSummary({ file, trailing }: { file: CatalogFile; trailing: ReactNode }) {
+export function CatalogFileSummary({ file, trailingIcon }: { file: CatalogFile; trailingIcon: ReactNode }) {
   const { t } = useTranslation();
   const { isStored, progress, sizeLabel } = useFileStatus(file);
   const isSettled = progress === null && isStored !== undefined;
@@ -16,7 +16,7 @@ export function CatalogFileSummary({ file, trailing }: { file: CatalogFile; trai
         title={file.title}
         details={[sizeLabel, isSettled && t(isStored ? 'catalog.file.stored' : 'catalog.file.notStored')]}
         leading={<IconBox icon="file-pdf-2-line" tone={isStored ? 'success' : 'primary'} />}
-        trailing={trailing}
+        trailingIcon={trailingIcon}
       />
       {progress !== null && <ProgressBar label={t('catalog.file.downloading')} fraction={progress} />}
     </>
@@ -27,7 +27,7 @@ export function CatalogFileRow({ file }: { file: CatalogFile }) {
   const navigation = useStackNavigation();
   return (
     <Card testID="catalog-file-row" onPress={() => navigation.navigate('CatalogFile', { catalogFileId: file.id })}>
-      <CatalogFileSummary file={file} trailing={<Icon name="arrow-right-s-line" />} />
+      <CatalogFileSummary file={file} trailingIcon={<Icon name="arrow-right-s-line" />} />
     </Card>
   );
 }

@@ -110,7 +110,7 @@ export function DocumentRow({ file }: { file: CatalogFile }) {
   return (
     <>
       <Card testID="preparation-row">
-        <CatalogFileSummary file={file} trailing={action} />
+        <CatalogFileSummary file={file} trailingIcon={action} />
       </Card>
       {isConfirming && (
         <ConfirmSheet

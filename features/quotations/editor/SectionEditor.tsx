@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Divider, IconButton, offscreenStyles, Row, Stack, Text } from '@/components/ui';
+import { Card, Divider, IconButton, ListRowContent, offscreenStyles } from '@/components/ui';
 import { createStylesHook, spacing } from '@/theme';
 import { LineEditor } from './LineEditor';
 import { MainQuantityField } from './MainQuantityField';
@@ -29,17 +29,12 @@ export function SectionEditor({ form, path, section, currency, onRemove }: Secti
   const mainQuantity = useDeferredValue(useWatch({ control: form.control, name: `${path}.mainQty` }));
   const quantities = deriveQuantities(lines, mainQuantity);
   const mountedLineCount = useDeferredValue(lines.length, FIRST_SCREEN_LINE_COUNT);
+  const removeButton = (
+    <IconButton icon="delete-bin-line" label={t('quotations.remove', { name: productName })} onPress={onRemove} />
+  );
   return (
     <Card testID="quotation-section" style={styles.card}>
-      <Row align="flex-start">
-        <Stack fill gap="none">
-          <Text variant="heading">{productName}</Text>
-          <Text variant="caption" color="caption">
-            {brandName}
-          </Text>
-        </Stack>
-        <IconButton icon="delete-bin-line" label={t('quotations.remove', { name: productName })} onPress={onRemove} />
-      </Row>
+      <ListRowContent title={productName} details={[brandName]} trailingIcon={removeButton} />
       <MainQuantityField form={form} path={path} section={section} />
       <View style={offscreenStyles.container}>
         {lines.slice(0, mountedLineCount).map((line, index) => (
