@@ -63,7 +63,9 @@ export function ConversationListScreen() {
         }
         ListEmptyComponent={<EmptyList isFiltered={query !== '' || type !== undefined} />}
       />
-      <FloatingButton label={t('conversations.new')} onPress={startCapture} />
+      <HiddenDuringSearch query={query}>
+        <FloatingButton label={t('conversations.new')} onPress={startCapture} />
+      </HiddenDuringSearch>
     </TabScreen>
   );
 }

@@ -74,7 +74,9 @@ export function LeadListScreen() {
           </LoadedGate>
         }
       />
-      <FloatingButton label={t('leads.new')} onPress={startCapture} />
+      <HiddenDuringSearch query={filters.q}>
+        <FloatingButton label={t('leads.new')} onPress={startCapture} />
+      </HiddenDuringSearch>
     </TabScreen>
   );
 }

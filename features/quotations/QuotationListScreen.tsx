@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HiddenDuringSearch } from '@/components/layout';
 import { CardList, EmptyState, FloatingButton, NoMatchesState, SearchField } from '@/components/ui';
 import { useStartCapture } from '@/features/capture';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
@@ -49,7 +50,9 @@ export function QuotationListScreen() {
         ListHeaderComponent={<DraftNotices routeNames={['NewQuotation', 'EditQuotation', 'ReviseQuotation']} />}
         ListEmptyComponent={<LoadedGate>{emptyState}</LoadedGate>}
       />
-      <FloatingButton label={t('quotations.new')} onPress={startCapture} />
+      <HiddenDuringSearch query={query}>
+        <FloatingButton label={t('quotations.new')} onPress={startCapture} />
+      </HiddenDuringSearch>
     </TabScreen>
   );
 }

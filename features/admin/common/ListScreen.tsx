@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardList, EmptyState, FloatingButton, NoMatchesState, Stack } from '@/components/ui';
@@ -23,7 +22,6 @@ interface ListScreenProps<Item> extends Pick<ComponentProps<typeof CardList>, 'p
 
 export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>) {
   const { title, toolbar, items, renderRow, paging, emptyState, isFiltered, formRouteNames, createAction } = props;
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const header = (
     <View style={!toolbar && styles.withoutToolbar}>
