@@ -7,6 +7,7 @@ export * from './Card';
 export * from './CardList';
 export * from './Chip';
 export * from './ChipGroup';
+export * from './ChoiceSheet';
 export * from './ConfirmSheet';
 export * from './CountBadge';
 export * from './DateTimeField';

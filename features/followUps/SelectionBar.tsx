@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Toggle } from '@/components/ui';
+import { Button, ChoiceSheet, Row, Toggle } from '@/components/ui';
 import { buildFollowUpFilter, type FollowUpCriteria } from '@/domain/followUps/filters';
-import { MemberSheet, useMemberOptions } from '@/features/members';
+import { useMemberOptions } from '@/features/members';
 import { useRecords } from '@/hooks';
 import { createStylesHook, spacing } from '@/theme';
 import { useFollowUpActions } from './useFollowUpActions';
@@ -41,7 +41,7 @@ export function SelectionBar({ criteria, selectedIds, onSelect, onDone }: Select
         onPress={() => (action === 'reopen' ? reopenAll(selection).then(onDone) : setIsChoosingMember(true))}
       />
       {isChoosingMember && (
-        <MemberSheet
+        <ChoiceSheet
           title={t('followUps.reassignTitle')}
           options={memberOptions}
           onChoose={(member) => reassignAll(selection, member).then(onDone)}

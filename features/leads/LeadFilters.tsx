@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, SingleChoiceChips, type Option } from '@/components/ui';
+import { Chip, ChoiceSheet, SingleChoiceChips, type Option } from '@/components/ui';
 import type { LeadCriteria } from '@/domain/leads/filters';
 import { LEAD_STAGES } from '@/domain/leads/schema';
 import { matchFields } from '@/domain/records/query';
-import { MemberSheet } from '@/features/members';
 import { useRecord, useRecords, useRecordSelector } from '@/hooks';
 import { selectLeadCounts } from './leadList';
 
@@ -63,7 +62,7 @@ function OwnerSheet({ criteria, onChange, onClose }: FilterProps & { onClose: ()
     ...owners.map((owner) => ({ value: owner.id, label: owner.displayName })),
   ]);
   return (
-    <MemberSheet
+    <ChoiceSheet
       title={t('leads.owner')}
       options={options}
       value={criteria.ownerId}

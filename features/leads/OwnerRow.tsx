@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, showToast, Text, type Option } from '@/components/ui';
+import { Button, ChoiceSheet, Row, showToast, Text, type Option } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import { changeLeadOwner } from '@/domain/leads/commands';
 import type { Lead } from '@/domain/leads/schema';
-import { MemberSheet, useMemberOptions } from '@/features/members';
+import { useMemberOptions } from '@/features/members';
 import { useActor, useQueueCommand, useRecord } from '@/hooks';
 
 export function OwnerRow({ lead, personName }: { lead: Lead; personName: string }) {
@@ -34,7 +34,7 @@ export function OwnerRow({ lead, personName }: { lead: Lead; personName: string 
         />
       )}
       {isChoosing && (
-        <MemberSheet
+        <ChoiceSheet
           title={t('leads.changeOwner')}
           options={memberOptions}
           value={lead.ownerId}

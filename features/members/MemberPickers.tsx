@@ -1,4 +1,4 @@
-import { BottomSheet, SelectField, Stack, Toggle, type Option, type SelectFieldProps } from '@/components/ui';
+import { SelectField, type Option, type SelectFieldProps } from '@/components/ui';
 import { isEventMember } from '@/domain/events/members';
 import { foldText } from '@/domain/text/search';
 import { useCurrentStand, useRecordSelector } from '@/hooks';
@@ -21,36 +21,4 @@ export function useMemberOptions(selectedId?: string | null): Option[] {
 /** Picks a member of the current event in a form. */
 export function MemberField(props: Omit<SelectFieldProps<string>, 'options'>) {
   return <SelectField options={useMemberOptions(props.value)} {...props} />;
-}
-
-interface MemberSheetProps<Value> {
-  title: string;
-  options: Option<Value>[];
-  value?: Value;
-  onChoose: (option: Option<Value>) => unknown;
-  onClose: () => void;
-}
-
-/** Picks a member with one tap and closes. */
-export function MemberSheet<Value>({ title, options, value, onChoose, onClose }: MemberSheetProps<Value>) {
-  function chooseOption(option: Option<Value>) {
-    onClose();
-    if (option.value !== value) onChoose(option);
-  }
-
-  return (
-    <BottomSheet title={title} onClose={onClose}>
-      <Stack gap="none" role="radiogroup" aria-label={title}>
-        {options.map((option) => (
-          <Toggle
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            value={option.value === value}
-            onChange={() => chooseOption(option)}
-          />
-        ))}
-      </Stack>
-    </BottomSheet>
-  );
 }

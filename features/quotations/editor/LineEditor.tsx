@@ -89,7 +89,7 @@ export function LineEditor({ form, path, section, line, ruleQuantity, currency }
           />
         </View>
         {isPriced && (
-          <View style={{ flexGrow: 1, flexBasis: 1.25 * fieldWidth, maxWidth: 2.5 * fieldWidth }}>
+          <View style={{ flexGrow: 1, flexBasis: 1.25 * fieldWidth, maxWidth: 3 * fieldWidth }}>
             <NumberField
               {...priceProps}
               label={`${t('quotations.unitPrice')}: ${name}`}
