@@ -98,3 +98,17 @@ test('a lead with a new owner leaves the list and the counts of the previous own
   await expect(device.getByRole('radio', 'New 0')).toBeChecked();
   await expect(device.getRows('lead-row')).toHaveCount(0);
 });
+
+test('a search shows the name of its first lead above the keyboard of a small phone', async ({
+  openDevice,
+  server,
+}) => {
+  await createLead(await server.signIn('staff'));
+  const device = await openDevice('staff');
+  await device.openTab('Leads');
+  await device.page.setViewportSize({ width: 320, height: 310 });
+
+  await device.fillFields({ 'Name, company or email': 'elif' });
+
+  await expect(device.getRows('lead-row').getByText('Elif Aydın')).toBeInViewport({ ratio: 1 });
+});
