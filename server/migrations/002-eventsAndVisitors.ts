@@ -46,8 +46,6 @@ export const eventsAndVisitors = `
     erased_at timestamptz
   );
   create index on people (name_key);
-  create index on people (email);
-  create index on people (phone);
   create index on people using gin (search_text gin_trgm_ops);
   create index on people (left(search_text, 40));
 

@@ -26,7 +26,8 @@ export async function launchApp() {
     linkListeners.add(listener);
     return { remove: () => linkListeners.delete(listener) };
   });
-  render(<App />);
+  // A phone throws for a string outside of a Text, which a browser shows.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
   await screen.findByText('Standbook');
   await act(async () => store.dispatch(changeServer(process.env.TEST_SERVER_URL)));
 }
