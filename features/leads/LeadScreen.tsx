@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Deferred, Notice, Row, Section } from '@/components/ui';
+import { Button, Notice, Row, Section } from '@/components/ui';
 import type { Lead } from '@/domain/leads/schema';
 import { ContactActions, ContactDetails, getDisplayName, PersonCard } from '@/features/people';
 import { MissingRecordScreen, Screen, SyncBadge } from '@/features/shell';
@@ -49,11 +49,9 @@ function LeadDetails({ lead }: { lead: Lead }) {
       {needsNextStep && <Notice tone="warning" message={t('leads.noNextStepMessage')} />}
       <LeadTimeline leadId={lead.id} />
       {hasContactData && (
-        <Deferred>
-          <Section title={t('leads.contact')}>
-            <ContactDetails person={person} />
-          </Section>
-        </Deferred>
+        <Section title={t('leads.contact')}>
+          <ContactDetails person={person} />
+        </Section>
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconBox, ListRow, Section, Text } from '@/components/ui';
 import type { Conversation } from '@/domain/conversations/schema';
@@ -12,8 +11,6 @@ import { usePaging, useRecord, useRecordSelector, useStackNavigation } from '@/h
 import { useDateFormatter } from '@/i18n/dates';
 import { selectTimeline, type TimelineEntry } from './timeline';
 
-/** The others start below the viewport, so they are mounted after the screen is drawn. */
-const FIRST_SCREEN_ENTRY_COUNT = 3;
 const ENTRY_TEST_ID = 'timeline-entry';
 
 function ConversationEntry({ conversation: { id, type, createdAt, userId, standId } }: { conversation: Conversation }) {
@@ -87,10 +84,9 @@ export function LeadTimeline({ leadId }: { leadId: string }) {
   const { t } = useTranslation();
   const entries = useRecordSelector(selectTimeline, leadId);
   const { limit, loadMore } = usePaging(leadId);
-  const mountedCount = useDeferredValue(limit, FIRST_SCREEN_ENTRY_COUNT);
   return (
     <Section title={t('leads.activity')}>
-      {entries.slice(0, mountedCount).map((entry) => (
+      {entries.slice(0, limit).map((entry) => (
         <TimelineRow key={entry.id} entry={entry} />
       ))}
       {entries.length > limit && <Button variant="link" label={t('leads.showEarlier')} onPress={loadMore} />}
