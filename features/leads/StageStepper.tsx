@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { LEAD_STAGES, type LeadStage } from '@/domain/leads/schema';
-import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useLayout } from '@/theme';
 
 const DOT_SIZE = 28;
 /** `lost` is not a step towards `won`, so it has a button of its own. */
@@ -17,6 +17,7 @@ interface StageStepperProps {
 export function StageStepper({ stage, onSelect }: StageStepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const currentIndex = STEPS.indexOf(stage);
 
   function renderStep(step: LeadStage, index: number) {
@@ -64,7 +65,7 @@ export function StageStepper({ stage, onSelect }: StageStepperProps) {
   }
 
   return (
-    <Row wrap gap="none" style={styles.row}>
+    <Row wrap gap={hasLargeText ? 'md' : 'none'} style={!hasLargeText && styles.row}>
       {STEPS.map(renderStep)}
     </Row>
   );

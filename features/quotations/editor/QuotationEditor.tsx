@@ -7,6 +7,7 @@ import { Badge, Button, Row, showToast, Stack, Text } from '@/components/ui';
 import { getRevisionLabel, type Section } from '@/domain/quotations/schema';
 import { getDisplayName } from '@/features/people';
 import { useRecord, useWorkspace } from '@/hooks';
+import { spacing } from '@/theme';
 import { CurrencyField, repriceSection } from './CurrencyField';
 import { EditorFrame } from './EditorFrame';
 import { LiveRounding } from './LiveTotals';
@@ -114,4 +115,4 @@ export function QuotationEditor(props: QuotationEditorProps) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { rowGap: 0 }, buyer: { flexShrink: 1 } });
+const styles = StyleSheet.create({ heading: { rowGap: spacing.xs }, buyer: { flexShrink: 1 } });
