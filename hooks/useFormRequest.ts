@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { describeError } from './describeError';
 import { showFieldErrors, type SchemaForm } from './useSchemaForm';
 
@@ -16,12 +18,17 @@ export function useFormRequest<Values extends FieldValues, Output, Result>(
   sendRequest: (values: Output) => Promise<Result>,
   onSuccess?: (result: Result, values: Output) => void,
 ): FormRequest {
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error, reset } = useMutation({
     mutationFn: sendRequest,
     onError: (cause) => showFieldErrors(form, describeError(cause)),
     // The values can hold a password, which must not stay in the cache.
     gcTime: 0,
   });
+  // The server has translated its message, which would stay in the previous language.
+  const { language } = useTranslation().i18n;
+  const clearError = useEffectEvent(() => error && reset());
+  useEffect(() => void clearError(), [language]);
+
   return {
     isPending,
     error: error && !describeError(error).fields ? error : null,

@@ -9,12 +9,15 @@ test('acceptance check 1: an account with no events sees "No event assigned"', a
   await expect(device.getText('No event assigned — contact your administrator')).toBeVisible();
 });
 
-test('a wrong password shows a message and keeps the email', async ({ openDevice }) => {
+test('a wrong password shows a message until the language changes, and keeps the email', async ({ openDevice }) => {
   const device = await openDevice();
   await device.fillFields({ Email: DEV_USERS.staff.email, Password: 'incorrect password' });
   await device.tap('Sign in');
   await expect(device.getText('The email or password is wrong.')).toBeVisible();
   await expect(device.getField('Email')).toHaveValue(DEV_USERS.staff.email);
+
+  await device.tap(device.getByRole('radio', 'DE'));
+  await expect(device.getText('The email or password is wrong.')).toHaveCount(0);
 });
 
 test('the header chip switches to another event and its own list', async ({ openDevice, server }) => {
