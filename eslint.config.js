@@ -58,6 +58,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXElement[openingElement.name.name!='Text'], JSXFragment) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A phone throws for a string outside of a Text, although a browser shows it.',
+        },
+      ],
+    },
+  },
+  {
     files: ['domain/**', 'sync/**'],
     ignores: TEST_FILES,
     rules: restrictImports('^(node:|react|@react|expo)', 'domain/ and sync/ run unchanged on phones and in Node.'),

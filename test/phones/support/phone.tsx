@@ -26,8 +26,7 @@ export async function launchApp() {
     linkListeners.add(listener);
     return { remove: () => linkListeners.delete(listener) };
   });
-  // A phone throws for a string outside of a Text, which a browser shows.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
   await screen.findByText('Standbook');
   await act(async () => store.dispatch(changeServer(process.env.TEST_SERVER_URL)));
 }
