@@ -55,6 +55,8 @@ async function discardQueue(world, device) {
   const { queue, connection } = device.app.engine;
   connection.markOffline();
   for (const { id } of queue.writes.get().toReversed()) await discardSave(world, device, world.savesById.get(id));
+  // The engine refuses to discard a waiting write that the server may have, but the check needs an empty queue.
+  for (const write of queue.writes.get()) await queue.remove(write);
 }
 
 async function checkPromises(world) {
