@@ -7,6 +7,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { TabBar } from '@/components/layout';
 import { Row, Stack } from '@/components/ui';
 import { FirstStandScreen } from '@/features/stands';
@@ -36,7 +37,8 @@ export function HomeNavigator() {
   return (
     <TabPreloader tabCount={tabs.length}>
       <Tabs.Navigator
-        detachInactiveScreens={false}
+        // A browser would detach with `display: none`, in which FlashList cannot measure its rows.
+        detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={{ headerShown: false, lazy: false }}
         screenLayout={({ route, children }) => (
           <TabContainer index={tabs.findIndex(({ key }) => key === route.name)}>{children}</TabContainer>
