@@ -49,6 +49,8 @@ export function CardList<Item extends { id: string }>({ paging, ...props }: Card
       overrideProps={OVERRIDE_PROPS}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}
+      // Focusable in a browser, so that a list without controls can be scrolled from the keyboard.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       // The keyboard covers the last search results. A browser would blur the input on any scroll event.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -121,7 +121,7 @@ test('a slow save locks the form and lets the user continue', async ({ openDevic
   await startConversation(device);
   await device.tap('Save');
   await expect(device.getButton('Save')).toBeDisabled();
-  await device.fillFields({ 'General note': 'Typed too late' });
+  await device.getField('General note').pressSequentially('Typed too late');
   await expect(device.getField('General note')).toHaveValue('');
 
   await device.tap('Continue without waiting');
