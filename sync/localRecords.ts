@@ -11,7 +11,7 @@ import {
   type RecordTypes,
 } from '@/domain/records/collections';
 import { MemoryTables, type TrackedResult } from '@/domain/records/memoryTables';
-import { runReading } from '@/domain/records/reading';
+import { getRecord, runReading } from '@/domain/records/reading';
 import { Observable } from './observable';
 import { Overlay, type SyncState } from './overlay';
 import type { ScopeUpdate } from './ports';
@@ -74,7 +74,12 @@ export class LocalRecords implements LocalReader {
   }
 
   /** Computes the result of a command without applying it. Throws its `Refusal`. */
-  evaluateCommand(command: Command, input: Record<string, unknown>, queuedAt: number) {
+  evaluateCommand(
+    command: Command,
+    input: Record<string, unknown>,
+    queuedAt: number,
+    reader: RecordReader = this.tables,
+  ) {
     const changes = new ChangeSet();
     const context = {
       actor: this.getActor(),
@@ -82,7 +87,7 @@ export class LocalRecords implements LocalReader {
       createId: rejectGeneratedId,
       changes,
     };
-    const record = runReading(this.tables, command.run(input, context));
+    const record = runReading(reader, command.run(input, context));
     return { record, changes: changes.listChanges() };
   }
 
@@ -151,14 +156,31 @@ export class LocalRecords implements LocalReader {
     this.changedCollections.set(this.tables.takeChangedCollections());
   }
 
-  private runQueuedWrite(write: QueuedWrite): Change<CollectionName>[] {
+  /**
+   * A feed page can end inside the commit of a write whose answer was lost, so that the write finds its own ids in use.
+   * Returns the records that it creates and the feed has yet to deliver.
+   */
+  private listUndeliveredChanges(write: QueuedWrite): Change<CollectionName>[] {
+    if (runReading(this.tables, getRecord(commands[write.command].collection, write.recordId))) return [];
+    const isCreated = (id: string) => write.createdIds.includes(id);
+    const earlierRecords: RecordReader = {
+      get: (collection, id) => (isCreated(id) ? undefined : this.get(collection, id)),
+      find: (collection, filter) => this.find(collection, filter).filter(({ id }) => !isCreated(id)),
+    };
+    return this.runQueuedWrite(write, earlierRecords).filter(
+      ({ collection, record: { id } }) => isCreated(id) && !this.get(collection, id) && !this.get('aliases', id),
+    );
+  }
+
+  private runQueuedWrite(write: QueuedWrite, reader: RecordReader = this.tables): Change<CollectionName>[] {
     try {
-      return this.evaluateCommand(commands[write.command], write.input, write.queuedAt).changes;
+      return this.evaluateCommand(commands[write.command], write.input, write.queuedAt, reader).changes;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
+      if (error.code === 'id_in_use' && reader === this.tables) return this.listUndeliveredChanges(write);
       const input = joinExistingLead(write.input, error.details);
       // The server decides whether the write is refused; locally it only has no effect for now.
-      return input ? this.runQueuedWrite({ ...write, input }) : [];
+      return input ? this.runQueuedWrite({ ...write, input }, reader) : [];
     }
   }
 }

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
-import { buildPerson, createPerson, eventId } from '@/test/support/builders';
+import { createConversation } from '@/domain/conversations/commands';
+import { buildPerson, createPerson, eventId, standId } from '@/test/support/builders';
 import { openTestDevice } from '@/test/support/testDevice';
 import { startTestServer } from '@/test/support/testServer';
 
@@ -44,4 +46,24 @@ it('does not skip a page that could not be stored', async () => {
   await expect(device.engine.pullChanges()).rejects.toThrow('Disk full');
   await device.engine.pullChanges();
   expect(listStoredPeople()).toEqual(people);
+});
+
+it('keeps showing a write whose answer was lost while the feed has delivered only a part of it', async () => {
+  const { device } = await openOutdatedDevice();
+  await device.sync();
+  const [id, personId] = [randomUUID(), randomUUID()];
+  const person = buildPerson({ id: personId, lastName: 'Demir' });
+  await device.submit(createConversation, { id, eventId, standId, type: 'sales', person });
+  const { records } = device.engine;
+  const forwardInPages = device.network;
+  device.network = async (request, forward) => {
+    const response = await forwardInPages(request, forward);
+    return request.method === 'POST' || response.body.changes?.[0]?.id === id ? null : response;
+  };
+
+  await device.engine.sendWrites();
+  await device.engine.pullChanges();
+
+  expect(records.getSyncState('people', personId)).toBe('synced');
+  expect(records.get('conversations', id)).toMatchObject({ personId, version: 0 });
 });
