@@ -14,7 +14,7 @@ import { buildSearchText } from '../text/search';
 import { applyQuantityRules, computeTotals } from './arithmetic';
 import { appendEdit, findRecordWithEdit, followEdit, isBasedOn } from './editHistory';
 import { quotationInputSchema, type QuotationInput } from './fields';
-import { createIdentity, resolveInstallationCode, type QuotationIdentity } from './identity';
+import { claimDivergedRevision, createIdentity, resolveInstallationCode, type QuotationIdentity } from './identity';
 import { documentSchema, type Quotation, type QuotationDocument } from './schema';
 import { isSameDocument, takeSnapshot } from './snapshot';
 
@@ -49,7 +49,7 @@ function isRepeatedRequest({ editId, personId, status }: QuotationInput, stored:
   return editId === undefined && personId === stored.personId && status === stored.status;
 }
 
-/** An edit that diverged from `stored` gets a record of its own, with the number and revision that it was printed with. */
+/** An edit that diverged from `stored` gets a record of its own under the same number. */
 function* resolveEditIdentity(
   input: QuotationInput,
   document: QuotationDocument,
@@ -62,7 +62,8 @@ function* resolveEditIdentity(
     return stored;
   }
   const id = yield* claimId('quotations', input.editId, context);
-  return { ...stored, id, editIds: [], createdBy: context.actor.id, createdAt: context.occurredAt };
+  const revision = yield* claimDivergedRevision(input, stored, context);
+  return { ...stored, id, revision, editIds: [], createdBy: context.actor.id, createdAt: context.occurredAt };
 }
 
 export const saveQuotation = defineCommand({

@@ -51,6 +51,23 @@ export function* createIdentity(
   };
 }
 
+/**
+ * Returns the revision of the record that `input` gets by diverging from `stored`. It keeps the label that it may have
+ * been printed with, and a record that has this label becomes the next revision. Only a sent record never gives way.
+ */
+export function* claimDivergedRevision(
+  { installationCode = null }: QuotationInput,
+  stored: Quotation,
+  { changes }: CommandContext,
+): Reading<number> {
+  const label = getRevisionLabel({ ...stored, installationCode });
+  const revisions = yield* listRevisions(stored);
+  const labelOwner = revisions.find((other) => getRevisionLabel(other) === label);
+  if (labelOwner?.status === 'sent') return getNextRevision(revisions);
+  if (labelOwner) changes.put('quotations', { ...labelOwner, revision: getNextRevision(revisions) });
+  return stored.revision;
+}
+
 /** A changed document gets the code of the saving installation, unless a parallel revision already has that label. */
 export function* resolveInstallationCode(
   { installationCode = null }: QuotationInput,

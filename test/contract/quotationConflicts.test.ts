@@ -6,7 +6,7 @@ import { getRevisionLabel } from '@/domain/quotations/schema';
 import { createPerson, eventId } from '../support/builders';
 import { describeContract } from '../support/contract';
 import { buildQuotation, createQuotation, putQuotation } from '../support/quotations';
-import { openTestDevice } from '../support/testDevice';
+import { buildEditDraft, FORBIDDEN_RESPONSE, openTestDevice } from '../support/testDevice';
 
 const FROM_FIRST_DEVICE = { number: 'Q27-AAAA-001', installationCode: 'AAAA' };
 
@@ -107,6 +107,29 @@ describeContract('quotations on devices that are apart', (context) => {
     await queueSave(second, buildEdit(quotation, { status: 'sent' }));
     await syncInOrder();
     expect(await listSummaries(quotation)).toEqual(['1 sent original', '1-BBBB saved first']);
+  });
+
+  it.each(['edit', 'sending'])('keeps the label of a sent document when the %s arrives first', async (firstSave) => {
+    const quotation = await createQuotation(context.staff, { ...FROM_FIRST_DEVICE, generalNote: 'original' });
+    const saves = [buildEdit(quotation, { generalNote: 'edited' }), buildEdit(quotation, { status: 'sent' })];
+    for (const save of firstSave === 'edit' ? saves : saves.toReversed()) await putQuotation(context.staff, save);
+    expect(await listSummaries(quotation)).toEqual(['1 sent original', '2 saved edited']);
+  });
+
+  it('makes the correction of a refused save the next revision when later saves are queued', async () => {
+    const creation = await buildCreation();
+    const device = await openTestDevice(context, 'staff');
+    const edited = await queueSave(device, buildEdit(await queueSave(device, creation), { generalNote: 'edited' }));
+    await queueSave(device, buildEdit(edited, { status: 'sent' }));
+    device.network = (request, forward) => (request.method === 'PUT' ? FORBIDDEN_RESPONSE : forward(request));
+    await device.sync();
+
+    const correction = { ...creation, editId: randomUUID(), generalNote: 'corrected' };
+    await device.submit(saveQuotation, correction, { draft: buildEditDraft(device.listWrites()[0].id) });
+    device.goOnline();
+    await device.sync();
+
+    expect(await listSummaries(creation)).toEqual(['1 sent edited', '2 saved corrected']);
   });
 
   it('keeps one record when both mark the same document as sent', async () => {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { getRevisionLabel } from '@/domain/quotations/schema';
 import { recordSchemas } from '@/domain/records/collections';
 import { OPERATOR, USERS } from '../fixture';
 import { isMember } from '../model';
@@ -107,6 +108,8 @@ function checkTables(world, tables) {
   }
   const leadKeys = tables.leads.map((lead) => `${lead.eventId}/${findRecord(tables, 'people', lead.personId).id}`);
   if (new Set(leadKeys).size < leadKeys.length) world.reportViolation('duplicate_lead', { name: 'leads' });
+  const labels = tables.quotations.map((quotation) => `${quotation.number}/${getRevisionLabel(quotation)}`);
+  if (new Set(labels).size < labels.length) world.reportViolation('duplicate_label', { name: 'quotations' });
   for (const { id, memberIds } of tables.events) {
     const expectedIds = USERS.map((user) => user.id).filter((userId) => isMember(world.model, id, userId));
     if (!isDeepStrictEqual(memberIds.toSorted(), expectedIds.sort()))
