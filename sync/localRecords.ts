@@ -24,6 +24,11 @@ export interface LocalReader extends RecordReader {
   getSyncState(collection: CollectionName, id: string): SyncState;
 }
 
+interface WriteEvaluation {
+  changes: Change<CollectionName>[];
+  refusal?: Refusal;
+}
+
 function rejectGeneratedId(): never {
   throw new Error('The input of a queued command must contain the id of every record that it creates');
 }
@@ -156,6 +161,11 @@ export class LocalRecords implements LocalReader {
     this.changedCollections.set(this.tables.takeChangedCollections());
   }
 
+  private runQueuedWrite(write: QueuedWrite): Change<CollectionName>[] {
+    const { changes, refusal } = this.evaluateWrite(write, this.tables);
+    return refusal?.code === 'id_in_use' ? this.listUndeliveredChanges(write) : changes;
+  }
+
   /**
    * A feed page can end inside the commit of a write whose answer was lost, so that the write finds its own ids in use.
    * Returns the records that it creates and the feed has yet to deliver.
@@ -167,20 +177,19 @@ export class LocalRecords implements LocalReader {
       get: (collection, id) => (isCreated(id) ? undefined : this.get(collection, id)),
       find: (collection, filter) => this.find(collection, filter).filter(({ id }) => !isCreated(id)),
     };
-    return this.runQueuedWrite(write, earlierRecords).filter(
+    return this.evaluateWrite(write, earlierRecords).changes.filter(
       ({ collection, record: { id } }) => isCreated(id) && !this.get(collection, id) && !this.get('aliases', id),
     );
   }
 
-  private runQueuedWrite(write: QueuedWrite, reader: RecordReader = this.tables): Change<CollectionName>[] {
+  /** A refused write has no changes for now; the server decides whether it is refused. */
+  private evaluateWrite(write: QueuedWrite, reader: RecordReader): WriteEvaluation {
     try {
-      return this.evaluateCommand(commands[write.command], write.input, write.queuedAt, reader).changes;
+      return this.evaluateCommand(commands[write.command], write.input, write.queuedAt, reader);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      if (error.code === 'id_in_use' && reader === this.tables) return this.listUndeliveredChanges(write);
       const input = joinExistingLead(write.input, error.details);
-      // The server decides whether the write is refused; locally it only has no effect for now.
-      return input ? this.runQueuedWrite({ ...write, input }, reader) : [];
+      return input ? this.evaluateWrite({ ...write, input }, reader) : { changes: [], refusal: error };
     }
   }
 }
