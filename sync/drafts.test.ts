@@ -37,3 +37,18 @@ describe('a draft', () => {
     expect(drafts.find('capture').standId).toBe('second');
   });
 });
+
+describe('the list of closed drafts', () => {
+  it('holds a draft whose form was left', async () => {
+    await typeAtStand('first');
+    await drafts.close('capture');
+    expect(drafts.closed.get()).toMatchObject([{ key: 'capture' }]);
+  });
+
+  it('notifies no listener of input in an open form', async () => {
+    const listener = vi.fn();
+    drafts.closed.subscribe(listener);
+    await typeAtStand('first');
+    expect(listener).not.toHaveBeenCalled();
+  });
+});

@@ -43,17 +43,23 @@ function hasInput(draft: Draft): boolean {
   );
 }
 
+function haveSameItems(left: readonly Draft[], right: readonly Draft[]): boolean {
+  return left.length === right.length && left.every((draft, index) => draft === right[index]);
+}
+
 /** Unsaved form input. Memory changes at once, so a form can read its draft while rendering. */
 export class DraftStore {
   /** Most recently updated first. */
   readonly all = new Observable<readonly Draft[]>([]);
+  /** The drafts whose form the user has left. Unlike `all`, this does not change with each keystroke in an open form. */
+  readonly closed = new Observable<readonly Draft[]>([]);
   private readonly storageLock = new Mutex();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   async load(): Promise<void> {
     const { documents: drafts } = await readDocuments(this.storage, KEY_PREFIX, draftSchema);
-    this.all.set(drafts.sort((left, right) => right.updatedAt - left.updatedAt));
+    this.setDrafts(drafts.sort((left, right) => right.updatedAt - left.updatedAt));
   }
 
   find(key: string): Draft | undefined {
@@ -63,7 +69,7 @@ export class DraftStore {
   save(draft: Omit<Draft, 'updatedAt'>): Promise<void> {
     // Copied, because the form library mutates its values in place.
     const copy = JSON.parse(JSON.stringify({ ...draft, updatedAt: Date.now() })) as Draft;
-    this.all.set([copy, ...this.listOthers(draft.key)]);
+    this.setDrafts([copy, ...this.listOthers(draft.key)]);
     return this.persist(draft.key);
   }
 
@@ -103,8 +109,14 @@ export class DraftStore {
   }
 
   remove(key: string): Promise<void> {
-    this.all.set(this.listOthers(key));
+    this.setDrafts(this.listOthers(key));
     return this.persist(key);
+  }
+
+  private setDrafts(drafts: Draft[]): void {
+    this.all.set(drafts);
+    const closedDrafts = drafts.filter((draft) => !draft.isOpen);
+    if (!haveSameItems(closedDrafts, this.closed.get())) this.closed.set(closedDrafts);
   }
 
   private listOthers(key: string): Draft[] {

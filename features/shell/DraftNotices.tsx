@@ -2,20 +2,12 @@ import { StackActions } from '@react-navigation/native';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice, Stack } from '@/components/ui';
-import {
-  CurrentStandContext,
-  reportDraftError,
-  useObservableSelector,
-  useStackNavigation,
-  useWorkspace,
-} from '@/hooks';
+import { CurrentStandContext, reportDraftError, useObservable, useStackNavigation, useWorkspace } from '@/hooks';
 import type { Draft } from '@/sync/drafts';
 import { spacing } from '@/theme';
 import type { RouteName } from '@/types/navigation';
 
-type DraftSummary = Pick<Draft, 'key' | 'route' | 'subject'>;
-
-function DraftNotice({ draft }: { draft: DraftSummary }) {
+function DraftNotice({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { drafts } = useWorkspace();
@@ -61,12 +53,8 @@ interface DraftNoticesProps {
 export function DraftNotices({ routeNames, isCompanyData }: DraftNoticesProps) {
   const eventId = use(CurrentStandContext)?.event.id;
   const isOffered = (draft: Draft) =>
-    !draft.isOpen && routeNames.includes(draft.route.name as RouteName) && (isCompanyData || draft.eventId === eventId);
-  // As text, so that a keystroke in an open form, which changes its draft, does not render the notices of every tab.
-  const draftsJson = useObservableSelector(useWorkspace().drafts.all, (allDrafts) =>
-    JSON.stringify(allDrafts.filter(isOffered).map(({ key, route, subject }) => ({ key, route, subject }))),
-  );
-  const drafts = JSON.parse(draftsJson) as DraftSummary[];
+    routeNames.includes(draft.route.name as RouteName) && (isCompanyData || draft.eventId === eventId);
+  const drafts = useObservable(useWorkspace().drafts.closed).filter(isOffered);
   if (drafts.length === 0) return null;
   return (
     <Stack gap="sm" style={{ marginBottom: spacing.sm }}>
