@@ -7,7 +7,7 @@ import { validateInput } from '@/domain/validation/parseInput';
 import { createFirstAdministrator, resetAdministratorPassword } from './accounts/firstAdministrator';
 import { readPassword } from './accounts/readPassword';
 import { getTranslator } from './http/translation';
-import { exitWithError, OperatorError } from './operatorError';
+import { awaitStartupStep, exitWithError, OperatorError } from './operatorError';
 import { readSettings } from './settings';
 import { openPostgresStore } from './store/postgres/postgresStore';
 import type { Store } from './store/store';
@@ -58,7 +58,7 @@ async function runAction(store: Store, flags: ReturnType<typeof readFlags>): Pro
 
 async function runCommandLine(): Promise<void> {
   const flags = readFlags();
-  const store = await openPostgresStore(readSettings(process.env).DATABASE_URL);
+  const store = await awaitStartupStep('DATABASE_URL', openPostgresStore(readSettings(process.env).DATABASE_URL));
   try {
     console.log(await runAction(store, flags));
   } finally {

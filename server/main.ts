@@ -6,7 +6,7 @@ import { systemClock } from './dependencies';
 import { closeServer } from './http/shutdown';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { openMediaDirectory } from './media/mediaStorage';
-import { exitWithError } from './operatorError';
+import { awaitStartupStep, exitWithError } from './operatorError';
 import { readSettings } from './settings';
 import { openPostgresStore } from './store/postgres/postgresStore';
 
@@ -17,11 +17,11 @@ const SHUTDOWN_TIMEOUT_MS = 8000;
 
 async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
-  const store = await openPostgresStore(settings.DATABASE_URL);
+  const store = await awaitStartupStep('DATABASE_URL', openPostgresStore(settings.DATABASE_URL));
   const api = await buildServer(
     {
       store,
-      media: await openMediaDirectory(settings.MEDIA_DIRECTORY),
+      media: await awaitStartupStep('MEDIA_DIRECTORY', openMediaDirectory(settings.MEDIA_DIRECTORY)),
       clock: systemClock,
       mail: settings.mail && createSmtpMailer(settings.mail),
       sso: settings.sso && createSingleSignOn(settings.sso),
@@ -36,7 +36,8 @@ async function startServer(): Promise<void> {
   api.addHook('onClose', () => store.close());
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void closeServer(api, SHUTDOWN_TIMEOUT_MS).catch(exitWithError));
-  await api.listen({ host: settings.HOST, port: settings.PORT });
+  await api.ready();
+  await awaitStartupStep('HOST and PORT', api.listen({ host: settings.HOST, port: settings.PORT }));
 }
 
 startServer().catch(exitWithError);

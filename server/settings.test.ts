@@ -15,6 +15,21 @@ describe('readSettings', () => {
     expect(() => readSettings({ PORT: 'http' })).toThrow(/^DATABASE_URL is missing\. .*\nPORT is invalid\. /);
   });
 
+  it('names the faults of the server, mail and company sign-in settings together', () => {
+    expect(() => readSettings({ ...SSO_VARIABLES, PORT: 'http', SMTP_HOST: 'mail', OIDC_CLIENT_ID: '' })).toThrow(
+      /^PORT is invalid\. .*\nMAIL_FROM is missing\. .*\nOIDC_CLIENT_ID is missing\. .*$/,
+    );
+  });
+
+  it('reads the trusted proxies as a list', () => {
+    const { TRUST_PROXY } = readSettings({ DATABASE_URL, TRUST_PROXY: '127.0.0.1, ::1,10.0.0.0/8' });
+    expect(TRUST_PROXY).toEqual(['127.0.0.1', '::1', '10.0.0.0/8']);
+  });
+
+  it.each(['true', '1', 'proxy.company.example'])('refuses the trusted proxy %s', (proxy) => {
+    expect(() => readSettings({ DATABASE_URL, TRUST_PROXY: proxy })).toThrow(/^TRUST_PROXY is invalid/);
+  });
+
   it('treats an empty value as unset', () => {
     expect(readSettings({ DATABASE_URL, PORT: '' }).PORT).toBe(4000);
   });

@@ -8,7 +8,13 @@ const secureUrlField = z
   .url({ protocol: /^https?$/, abort: true })
   .refine((url) => url.startsWith('https:') || LOOPBACK_HOSTS.includes(new URL(url).hostname));
 const publicUrlField = secureUrlField.transform((url) => new URL(url).origin);
-const PUBLIC_URL_DESCRIPTION = 'the address at which users reach this server, such as https://leads.company.example';
+const ipRangeField = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const ipRangeListField = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .pipe(z.array(ipRangeField));
+const PUBLIC_URL_DESCRIPTION =
+  'the https:// address at which users reach this server, such as https://leads.company.example';
 
 /** In these schemas, each description completes the sentence "Set it to …". */
 const serverSettingsSchema = z.object({
@@ -20,7 +26,9 @@ const serverSettingsSchema = z.object({
   HOST: z.string().default('127.0.0.1').describe('the IP address to listen on'),
   PORT: portField.default(4000).describe('a TCP port from 0 to 65535'),
   PUBLIC_URL: publicUrlField.optional().describe(PUBLIC_URL_DESCRIPTION),
-  TRUST_PROXY: z.string().optional().describe('the comma-separated IP addresses or CIDR ranges of the reverse proxy'),
+  TRUST_PROXY: ipRangeListField
+    .optional()
+    .describe('the comma-separated IP addresses or CIDR ranges of the reverse proxy'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info').describe('debug, info, warn or error'),
 });
 
@@ -42,33 +50,37 @@ const ssoSettingsSchema = z.object({
 
 export type MailSettings = z.output<typeof mailSettingsSchema>;
 export type SsoSettings = z.output<typeof ssoSettingsSchema>;
-export type Settings = z.output<typeof serverSettingsSchema> & { mail?: MailSettings; sso?: SsoSettings };
+type Settings = z.output<typeof serverSettingsSchema> & { mail?: MailSettings; sso?: SsoSettings };
 
 type Variables = Record<string, string | undefined>;
 
-export class SettingsError extends OperatorError {}
-
-function parseVariables<Shape extends Record<string, z.ZodType>>(schema: z.ZodObject<Shape>, variables: Variables) {
-  const result = schema.safeParse(variables);
-  if (result.success) return result.data;
-
-  const names = new Set(result.error.issues.map((issue) => String(issue.path[0])));
-  const lines = [...names].map(
-    (name) => `${name} is ${name in variables ? 'invalid' : 'missing'}. Set it to ${schema.shape[name]?.description}.`,
-  );
-  throw new SettingsError(lines.join('\n'));
+function listErrorLines(schema: z.ZodObject<Record<string, z.ZodType>>, variables: Variables): string[] {
+  const issues = schema.safeParse(variables).error?.issues ?? [];
+  return issues
+    .map((issue) => String(issue.path[0]))
+    .map(
+      (name) =>
+        `${name} is ${name in variables ? 'invalid' : 'missing'}. Set it to ${schema.shape[name]?.description}.`,
+    );
 }
 
 /**
- * Throws a `SettingsError` with one line per missing or invalid variable. An empty value counts as unset. Any
+ * Throws an `OperatorError` with one line per missing or invalid variable. An empty value counts as unset. Any
  * SMTP_ variable enables mail, and any OIDC_ variable enables company sign-in.
  */
 export function readSettings(environment: Variables): Settings {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const hasPrefix = (prefix: string) => Object.keys(variables).some((name) => name.startsWith(prefix));
+  const mailSchema = hasPrefix('SMTP_') ? mailSettingsSchema : undefined;
+  const ssoSchema = hasPrefix('OIDC_') ? ssoSettingsSchema : undefined;
+
+  const schemas = [serverSettingsSchema, mailSchema, ssoSchema].filter((schema) => schema !== undefined);
+  const errorLines = new Set(schemas.flatMap((schema) => listErrorLines(schema, variables)));
+  if (errorLines.size > 0) throw new OperatorError([...errorLines].join('\n'));
+
   return {
-    ...parseVariables(serverSettingsSchema, variables),
-    mail: hasPrefix('SMTP_') ? parseVariables(mailSettingsSchema, variables) : undefined,
-    sso: hasPrefix('OIDC_') ? parseVariables(ssoSettingsSchema, variables) : undefined,
+    ...serverSettingsSchema.parse(variables),
+    mail: mailSchema?.parse(variables),
+    sso: ssoSchema?.parse(variables),
   };
 }
