@@ -9,7 +9,7 @@ import { CONTACT_FIELDS, type NewPerson, type Person, type PersonFields } from '
 type Authorship = Pick<CommandContext, 'actor' | 'occurredAt'>;
 
 /** Turns empty optional fields into null and recomputes the derived fields. */
-export function normalizePerson(person: Person): Person {
+function normalizePerson(person: Person): Person {
   const alternateValues = person.alternateValues.filter(({ field, value }) => person[field] !== value);
   const alternateTexts = alternateValues.map(({ value }) => value);
   return {

@@ -5,7 +5,7 @@ import { syncedRecordSchema } from '../records/syncedRecord';
 import { emailField, idField, lineField, requiredLineField, sanitizeLine } from '../validation/fields';
 import { hasEnoughDigits } from './phone';
 
-export const PERSON_SOURCES = ['manual', 'qr', 'card', 'search'] as const;
+const PERSON_SOURCES = ['manual', 'qr', 'card', 'search'] as const;
 export const CONTACT_FIELDS = ['firstName', 'lastName', 'company', 'jobTitle', 'email', 'phone', 'country'] as const;
 export const MAX_BADGE_ID_LENGTH = 500;
 
