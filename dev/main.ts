@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { SSO_RETURN_PATH } from '@/domain/users/companySignIn';
+import { exitWithError } from '@/server/operatorError';
 import { findById } from '@/server/store/reads';
 import { DEV_PASSWORD, DEV_USERS } from './accounts';
 import { attachOpenIdProvider, buildDevServer } from './devServer';
@@ -44,7 +45,7 @@ async function startDevelopment(): Promise<void> {
     Logins: hasTestLogins ? emails.join(', ') : 'those in the database; no test login was added',
     ...(hasTestLogins && {
       Password: DEV_PASSWORD,
-      'Sign-on': 'Company sign-in takes any login, on this computer only',
+      OpenID: 'company sign-in takes these logins without a password, on this computer only',
     }),
     Mail: 'printed in this terminal',
     ...(flags.app && { Browser: browserUrl, Phone: phoneUrl }),
@@ -58,7 +59,4 @@ async function startDevelopment(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => (expo ? expo.kill() : process.exit()));
 }
 
-startDevelopment().catch((error: unknown) => {
-  console.error(error);
-  process.exit(1);
-});
+startDevelopment().catch(exitWithError);

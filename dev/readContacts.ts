@@ -42,7 +42,7 @@ async function readInput(input: z.infer<typeof inputSchema>, baseDirectory: stri
   return { kind: Object.keys(contact).length > 0 ? 'contact' : 'other', ...contact };
 }
 
-async function main(): Promise<void> {
+async function printContacts(): Promise<void> {
   const [inputPath] = parseArgs({ allowPositionals: true }).positionals;
   if (!inputPath) throw new Error('Usage: npm run -s read-contacts -- FILE');
   const inputs = z.array(inputSchema).parse(JSON.parse(await readFile(inputPath, 'utf8')));
@@ -56,7 +56,7 @@ async function main(): Promise<void> {
   console.log(JSON.stringify(results, null, 2));
 }
 
-main().catch((error: unknown) => {
+printContacts().catch((error: unknown) => {
   console.error(error instanceof z.ZodError ? z.prettifyError(error) : String(error));
   process.exitCode = 1;
 });

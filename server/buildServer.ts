@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import createFastify, { type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { Refusal } from '@/domain/commands/refusal';
+import { BYTES_PER_MEGABYTE } from '@/domain/media/mediaTypes';
 import type { ServerDependencies } from './dependencies';
 import type { Api } from './http/api';
 import { registerAuthentication } from './http/authentication';
@@ -32,7 +33,7 @@ export async function buildServer(dependencies: ServerDependencies, options: Ser
     logger: buildLoggerOptions(options),
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustProxy,
-    bodyLimit: MAX_JSON_BODY_MEGABYTES * 1024 * 1024,
+    bodyLimit: MAX_JSON_BODY_MEGABYTES * BYTES_PER_MEGABYTE,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
