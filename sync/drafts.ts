@@ -5,7 +5,7 @@ import { Observable } from './observable';
 import type { KeyValueStorage } from './ports';
 import { readDocuments } from './storedDocuments';
 
-/** Raise this with any change to the stored shape or to a form's values, and migrate older drafts on load. */
+/** Raise this with a change to the stored shape or to an existing form value, and migrate older drafts on load. */
 export const DRAFT_FORMAT_VERSION = 1;
 const KEY_PREFIX = 'drafts/';
 
