@@ -5,13 +5,13 @@ import { Refusal } from '../commands/refusal';
 import type { FairEvent } from '../events/schema';
 import { recordLeadActivity } from '../leads/leadRecord';
 import { getEventClock } from '../overview/eventClock';
-import { resolveAttendee } from '../people/attendees';
 import type { Person } from '../people/schema';
 import { applyPatch } from '../records/patch';
 import { getRecord, requireRecord, type Reading } from '../records/reading';
 import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
 import { buildSearchText } from '../text/search';
 import { applyQuantityRules, computeTotals } from './arithmetic';
+import { resolveBuyer } from './buyer';
 import { appendEdit, findRecordWithEdit, followEdit, isBasedOn } from './editHistory';
 import { quotationInputSchema, type QuotationInput } from './fields';
 import { claimDivergedRevision, createIdentity, resolveInstallationCode, type QuotationIdentity } from './identity';
@@ -46,7 +46,22 @@ function* completeDocument(
 
 /** For a request with the document of `stored`. Storing it would make the edits that devices have queued diverge. */
 function isRepeatedRequest({ editId, personId, status }: QuotationInput, stored: Quotation): boolean {
+  if (stored.status === 'sent' || (stored.status === 'saved' && status === 'draft')) return true;
   return editId === undefined && personId === stored.personId && status === stored.status;
+}
+
+/**
+ * For a user who may not edit `stored`. Marking it as sent is no edit if the document is unchanged, or if the request
+ * is based on an earlier state, in which case it diverges into a record of its own.
+ */
+function assertOnlyMarksAsSent(input: QuotationInput, stored: Quotation, isUnchanged: boolean): void {
+  assertAllowed(input.status === 'sent' && stored.status !== 'draft');
+  if (isUnchanged) return;
+  const baseEditId = input.baseEditIds.at(-1);
+  if (input.editId === undefined || baseEditId === undefined) throw new Refusal(403, 'forbidden');
+  // After a restore, the request can arrive before the author's edit that it is based on. The device then retries it.
+  if (!stored.editIds.includes(baseEditId)) throw new Refusal(404, 'not_found');
+  assertAllowed(!isBasedOn(stored, input.baseEditIds));
 }
 
 /** An edit that diverged from `stored` gets a record of its own under the same number. */
@@ -59,6 +74,7 @@ function* resolveEditIdentity(
   const isUnconditional = input.editId === undefined;
   if (isUnconditional || isBasedOn(stored, input.baseEditIds) || isSameDocument(stored, document)) {
     if (stored.status === 'sent') throw new Refusal(409, 'quotation_sent');
+    if (stored.status === 'saved' && input.status === 'draft') throw new Refusal(409, 'quotation_saved');
     return stored;
   }
   const id = yield* claimId('quotations', input.editId, context);
@@ -82,13 +98,13 @@ export const saveQuotation = defineCommand({
     const addressed = yield* getRecord('quotations', input.clientRequestId);
     if (addressed && addressed.eventId !== eventId) throw new Refusal(409, 'id_in_use');
     const stored = yield* followEdit(addressed, eventId, input.baseEditIds.at(-1));
-    if (stored) assertAllowed(canEditRecord(context.actor, stored.createdBy));
 
-    const buyer = yield* resolveAttendee(input, context);
+    const buyer = yield* resolveBuyer(input, stored, context);
     const personId = buyer.id;
     const document = yield* completeDocument(input, buyer, stored, event, context);
-    const isUnchanged = stored !== undefined && isSameDocument(stored, document);
-    if (isUnchanged && (stored.status === 'sent' || isRepeatedRequest(input, stored))) return stored;
+    const isUnchanged = stored?.personId === personId && isSameDocument(stored, document);
+    if (stored && !canEditRecord(context.actor, stored.createdBy)) assertOnlyMarksAsSent(input, stored, isUnchanged);
+    if (isUnchanged && isRepeatedRequest(input, stored)) return stored;
 
     const identity = stored
       ? yield* resolveEditIdentity(input, document, stored, context)

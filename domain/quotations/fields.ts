@@ -62,7 +62,7 @@ export const sectionsField = z
 export const quotationInputSchema = snapshotSchema.partial().extend({
   clientRequestId: idField,
   eventId: idField,
-  personId: idField,
+  personId: idField.describe('With editId, an edit or a revision keeps the person of its quotation.'),
   buyer: snapshotSchema.shape.buyer.optional().describe('The buyer as printed. Ignored without editId.'),
   number: lineField.nullish().catch(null).describe('Final at the first save. The server issues a missing one.'),
   revision: createDecimalField(MAX_REVISION, 0).optional(),

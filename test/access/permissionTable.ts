@@ -27,6 +27,9 @@ const RECORD_READERS = { ...SIGNED_IN, outsider: 404 };
 const RECORD_EDITORS = { ...RECORD_READERS, colleague: 403 };
 const RECORD_MANAGERS = { ...RECORD_EDITORS, owner: 403 };
 
+/** `PUT /quotations/{clientRequestId}` with the stored document and the status `sent`. */
+export const MARK_AS_SENT_RULE = EVENT_MEMBERS;
+
 /** The table in docs/security.md, by route. */
 export const PERMISSION_TABLE = {
   'GET /health': EVERYONE,
@@ -79,6 +82,7 @@ export const PERMISSION_TABLE = {
   'PUT /conversations/{id}': RECORD_EDITORS,
   'PUT /followups/{id}': RECORD_EDITORS,
   'POST /followups/{id}/complete': RECORD_EDITORS,
+  // An edit. A colleague may mark the unchanged quotation as sent; see MARK_AS_SENT_RULE.
   'PUT /quotations/{clientRequestId}': { ...EVENT_MEMBERS, colleague: 403 },
 
   'PUT /leads/{id}': RECORD_MANAGERS,

@@ -154,6 +154,49 @@ describeContract('quotations on devices that are apart', (context) => {
     expect((await putQuotation(context.staff, edit)).status).toBe(403);
   });
 
+  async function queueSendingByColleague() {
+    const quotation = await createQuotation(context.manager, { ...FROM_FIRST_DEVICE, generalNote: 'original' });
+    const device = await openTestDevice(context, 'staff');
+    await queueSave(device, buildEdit(quotation, { status: 'sent' }));
+    return { quotation, device };
+  }
+
+  it('lets staff mark the quotation of a colleague as sent', async () => {
+    const { quotation, device } = await queueSendingByColleague();
+    await device.sync();
+    expect(await listRecords(quotation)).toMatchObject([{ status: 'sent', createdBy: quotation.createdBy }]);
+  });
+
+  it.each(['edit', 'sending'])("keeps an edit and a colleague's sending when the %s is first", async (firstSave) => {
+    const { quotation, device } = await queueSendingByColleague();
+    if (firstSave === 'sending') await device.sync();
+    await putQuotation(context.manager, buildEdit(quotation, { generalNote: 'edited' }));
+    await device.sync();
+    expect(await listSummaries(quotation)).toEqual(['1 sent original', '2 saved edited']);
+  });
+
+  it.each([
+    ['the current state', {}],
+    ['no state', { baseEditIds: [] }],
+  ])('forbids staff to send a changed document of a colleague that is based on %s', async (_title, fields) => {
+    const edit = buildEdit(await createQuotation(context.manager), {
+      status: 'sent',
+      generalNote: 'edited',
+      ...fields,
+    });
+    expect((await putQuotation(context.staff, edit)).status).toBe(403);
+  });
+
+  it("accepts a colleague's sending on a retry when it was replayed before the edit", async () => {
+    const quotation = await createQuotation(context.manager, FROM_FIRST_DEVICE);
+    const edit = buildEdit(quotation, { generalNote: 'edited' });
+    const sending = buildEdit(edit, { status: 'sent' });
+    await putQuotation(context.staff, sending);
+    await putQuotation(context.manager, edit);
+    await putQuotation(context.staff, sending);
+    expect(await listSummaries(quotation)).toEqual(['1 sent edited']);
+  });
+
   it('ends with the last edit when saves are replayed out of order', async () => {
     const creation = await buildCreation();
     const firstEdit = buildEdit(creation, { generalNote: 'first' });

@@ -133,6 +133,65 @@ describeContract('quotations', (context) => {
     expect((await putQuotation(context.staff, buildEdit(quotation, { status: 'saved' }))).body.status).toBe('sent');
   });
 
+  it('refuses to turn a saved quotation into a draft', async () => {
+    const edit = buildEdit(await createQuotation(context.staff), { status: 'draft', generalNote: 'Edited' });
+    expect((await putQuotation(context.staff, edit)).body.code).toBe('quotation_saved');
+  });
+
+  it('keeps a quotation saved when the save of its draft is repeated', async () => {
+    const edit = buildEdit(await createQuotation(context.staff), { status: 'draft' });
+    expect((await putQuotation(context.staff, edit)).body.status).toBe('saved');
+  });
+
+  it('forbids staff to change the note of a colleague while marking as sent', async () => {
+    const edit = buildEdit(await createQuotation(context.manager), { status: 'sent', generalNote: 'Edited' });
+    expect((await putQuotation(context.staff, edit)).status).toBe(403);
+  });
+
+  it('forbids staff to move the quotation of a colleague to a namesake while marking as sent', async () => {
+    const contact = { firstName: 'Namesake', email: '', phone: '+49 171 2345678' };
+    const { id: personId } = await createPerson(context.staff, { ...contact, phone: '+49 171 8765432' });
+    const quotation = await createQuotation(context.manager, {
+      personId: (await createPerson(context.staff, contact)).id,
+    });
+    await context.staff.update(`/people/${personId}`, contact);
+    expect((await putQuotation(context.staff, { ...quotation, personId, status: 'sent' })).status).toBe(403);
+  });
+
+  it('forbids staff to mark the draft of a colleague as sent', async () => {
+    const draft = await createQuotation(context.manager, { status: 'draft' });
+    expect((await putQuotation(context.staff, { ...draft, status: 'sent' })).status).toBe(403);
+  });
+
+  it('refuses a revision for another person', async () => {
+    const parent = await createQuotation(context.staff);
+    const { id: personId } = await createPerson(context.staff);
+    const { body } = await putQuotation(context.staff, { ...buildRevision(parent), personId });
+    expect(Object.keys(body.fields)).toEqual(['personId']);
+  });
+
+  it('refuses to move one of several revisions to another person', async () => {
+    const parent = await createQuotation(context.staff);
+    await putQuotation(context.staff, buildRevision(parent));
+    const { id: personId } = await createPerson(context.staff);
+    const { body } = await putQuotation(context.staff, buildEdit(parent, { personId }));
+    expect(Object.keys(body.fields)).toEqual(['personId']);
+  });
+
+  it('accepts a revision for a person who was merged meanwhile', async () => {
+    const parent = await createQuotation(context.staff);
+    const { id: personId } = await createPerson(context.staff);
+    await context.manager.create(`/people/${personId}/merge`, { duplicateId: parent.personId });
+    expect((await putQuotation(context.staff, buildRevision(parent))).body).toMatchObject({ personId, revision: 2 });
+  });
+
+  it('keeps the person of the parent for a queued revision that names another', async () => {
+    const parent = await createQuotation(context.staff);
+    const { id: personId } = await createPerson(context.staff);
+    const { body } = await putQuotation(context.staff, { ...buildRevision(parent), personId, editId: randomUUID() });
+    expect(body).toMatchObject({ personId: parent.personId, revision: 2 });
+  });
+
   it('lets staff revise the sent quotation of a colleague', async () => {
     const parent = await createQuotation(context.manager, { status: 'sent' });
     await putQuotation(context.staff, buildRevision(parent));

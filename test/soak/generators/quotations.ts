@@ -1,5 +1,10 @@
 import { QUOTATION_STATUSES } from '@/domain/quotations/schema';
 
+/** A status never goes back. */
+function pickStatus(random, currentStatus = 'draft') {
+  return random.pickItem(QUOTATION_STATUSES.slice(QUOTATION_STATUSES.indexOf(currentStatus)));
+}
+
 /** A new quotation, an edit of one, or a revision of one. */
 function generateIdentity({ random, createId, pickRecord }) {
   if (random.drawBoolean(0.3)) {
@@ -8,7 +13,7 @@ function generateIdentity({ random, createId, pickRecord }) {
   }
   const { id, personId, number, revision, status, editIds } = pickRecord('quotations');
   if (status !== 'sent' && random.drawBoolean(0.8))
-    return { clientRequestId: id, personId, number, baseEditIds: editIds };
+    return { clientRequestId: id, personId, number, baseEditIds: editIds, status: pickStatus(random, status) };
   return {
     clientRequestId: createId(),
     personId,
@@ -27,10 +32,10 @@ export const quotationGenerators = {
       const { random, eventId, createId, text } = context;
       const line = { componentName: 'Implant', qty: random.drawInteger(1, 50), priced: true, unitPrice: 89.9 };
       const input = {
+        status: pickStatus(random),
         ...generateIdentity(context),
         eventId,
         editId: createId(),
-        status: random.pickItem(QUOTATION_STATUSES),
         currency: 'EUR',
         generalNote: text,
         sections: [{ productName: 'Product', mainQty: 1, lines: [line] }],
