@@ -6,16 +6,16 @@ import { applyPatch } from '../records/patch';
 import { matchFields } from '../records/query';
 import { findRecord, findRecords, requireRecord, type Reading } from '../records/reading';
 import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
-import { buildSearchText } from '../text/search';
 import { idField } from '../validation/fields';
+import { buildProductKeys, type ProductKeys } from './productKeys';
 import { brandFieldsSchema, componentsField, productFieldsSchema, type Product } from './schema';
 
 const creationFields = { id: idField.optional(), active: z.boolean().default(true) };
 
-function* saveProduct(product: Omit<Product, 'searchText'>, { changes }: CommandContext): Reading<Product> {
+function* saveProduct(product: Omit<Product, keyof ProductKeys>, { changes }: CommandContext): Reading<Product> {
   const brands = yield* findRecords('brands', { where: [{ field: 'id', oneOf: product.brandIds }] });
   if (brands.length < product.brandIds.length) throw createFieldRefusal('brandIds', 'unknown_brand');
-  return changes.put('products', { ...product, searchText: buildSearchText(product.name) });
+  return changes.put('products', { ...product, ...buildProductKeys(product) });
 }
 
 export const createBrand = defineCommand({

@@ -1,5 +1,5 @@
 import { matchFields, type FilterOf } from '../records/query';
-import { matchOwnText, matchSearch } from '../text/search';
+import { foldText, matchOwnText, matchSearch } from '../text/search';
 import type { Product } from './schema';
 
 interface ProductCriteria {
@@ -11,9 +11,9 @@ interface ProductCriteria {
 export function buildProductFilter({ category, q, includeInactive }: ProductCriteria): FilterOf<Product> {
   return {
     where: [
-      ...matchFields({ category, active: includeInactive ? undefined : true }),
+      ...matchFields({ categoryKey: category && foldText(category), active: includeInactive ? undefined : true }),
       ...matchSearch(q, [matchOwnText]),
     ],
-    orderBy: { field: 'searchText', direction: 'asc' },
+    orderBy: { field: 'sortKey', direction: 'asc' },
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createDecimalField, priceField, QUANTITY_DECIMALS } from '../numbers/decimals';
 import { syncedRecordSchema } from '../records/syncedRecord';
+import { listSpellings } from '../text/search';
 import { currencyField, idField, requiredLineField } from '../validation/fields';
 import { doSharesAddUp, RULE_TYPES } from './quantityRules';
 
@@ -18,6 +19,8 @@ export const productSchema = syncedRecordSchema.extend({
   brandIds: z.array(z.string()),
   active: z.boolean(),
   searchText: z.string(),
+  sortKey: z.string(),
+  categoryKey: z.string(),
 });
 
 export const templateSchema = syncedRecordSchema.extend({
@@ -60,8 +63,20 @@ export const componentFieldsSchema = z.object({
   listPrices: z.record(currencyField, priceField).default({}),
 });
 
+/** A quotation and an import find a component by its name, so a repeated name would get the wrong price. */
+export function reportDuplicateNames(components: TemplateComponent[], context: z.RefinementCtx): void {
+  const usedSpellings = new Set<string>();
+  for (const [index, { name }] of components.entries()) {
+    const spellings = listSpellings(name);
+    if (spellings.some((spelling) => usedSpellings.has(spelling)))
+      context.addIssue({ code: 'custom', message: 'duplicate_component', path: [index, 'name'] });
+    for (const spelling of spellings) usedSpellings.add(spelling);
+  }
+}
+
 export const componentsField = z
   .array(componentFieldsSchema)
+  .superRefine(reportDuplicateNames)
   .min(1)
   .max(MAX_COMPONENT_COUNT)
   .refine(doSharesAddUp, 'shares_must_add_up');

@@ -1,5 +1,6 @@
 import type { CatalogFile } from '@/domain/catalogFiles/schema';
 import { buildProductFilter } from '@/domain/products/filters';
+import { listCategories } from '@/domain/products/productKeys';
 import type { Brand, Product } from '@/domain/products/schema';
 import { matchFields } from '@/domain/records/query';
 import { buildSearchText, foldText } from '@/domain/text/search';
@@ -60,5 +61,5 @@ export function selectCatalogList(records: LocalReader, criteria: CatalogCriteri
 
 export function selectCategories(records: LocalReader, language: string): string[] {
   const products = records.find('products', { where: matchFields({ active: true }) });
-  return [...new Set(products.map((product) => product.category))].sort(new Intl.Collator(language).compare);
+  return listCategories(products).sort(new Intl.Collator(language).compare);
 }

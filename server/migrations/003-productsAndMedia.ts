@@ -42,9 +42,11 @@ export const productsAndMedia = `
     "group" text not null check ("group" in ('implant', 'kit', 'single')),
     brand_ids text[] not null,
     active boolean not null,
-    search_text text collate "C" not null
+    search_text text collate "C" not null,
+    sort_key text collate "C" not null,
+    category_key text not null
   );
-  create index on products (left(search_text, 40));
+  create index on products (sort_key);
 
   create table templates (
     id identifier primary key,

@@ -160,8 +160,21 @@ describeContract('product import', (context) => {
   });
 
   it('skips a product whose rows contradict each other', async () => {
+    const { entries } = await previewRows([buildRow(), buildRow({ Category: 'Tools' })]);
+    expect(entries[0].notes).toEqual(['Row 3 · Category: An earlier row of this product has another value.']);
+  });
+
+  it('skips a product with two different components of one name', async () => {
     const { entries } = await previewRows([buildRow({ EUR: '38' }), buildRow({ EUR: '40' })]);
-    expect(entries[0].notes).toEqual(['Row 3 · List price: An earlier row of this product has another value.']);
+    expect(entries[0].notes).toEqual([
+      'Row 3 · List price: An earlier row gives “Drill” another value. Two different components need different names.',
+    ]);
+  });
+
+  it('skips a product whose unnamed component is also listed by name', async () => {
+    await importRows([buildRow()]);
+    const { entries } = await previewRows([buildRow({ Component: '', EUR: '38' }), buildRow({ EUR: '40' })]);
+    expect(entries[0].notes).toEqual(['Component “Drill”: Another component already has this name.']);
   });
 
   it('imports no part of a product with a faulty row', async () => {

@@ -66,6 +66,19 @@ describeContract('product administration', (context) => {
     expect(await context.admin.list('/products', query)).toMatchObject([{ id: product.id, active: false }]);
   });
 
+  it('lists the products of a category in any case', async () => {
+    await context.admin.create('/products', { ...buildProduct([brand.id]), category: product.category.toUpperCase() });
+    expect(await context.staff.list('/products', { category: product.category })).toHaveLength(2);
+  });
+
+  it('orders the numbers in product names by value', async () => {
+    const names = ['Drill 3 mm', 'Drill 3.75 mm', 'drill 3,8 mm', 'Drill 7 mm', 'Drill 10 mm', 'Drill 70 mm'];
+    const fields = buildProduct([brand.id]);
+    for (const name of names.toReversed()) await context.admin.create('/products', { ...fields, name });
+    const products = await context.staff.list('/products', { category: fields.category });
+    expect(products.map(({ name }) => name)).toEqual(names);
+  });
+
   it('keeps the template of a deactivated brand', async () => {
     await context.admin.create('/templates', buildTemplate());
     await context.admin.update(`/brands/${brand.id}`, { active: false });
@@ -87,6 +100,7 @@ describeContract('product administration', (context) => {
   it.each([
     ['no components', [], 'components'],
     ['shares that do not add up to 1', [STRAIGHT_ABUTMENT], 'components'],
+    ['two components of one name', [IMPLANT, { ...IMPLANT, name: 'implant' }], 'components.1.name'],
     ['a negative factor', [{ ...IMPLANT, factor: -1 }], 'components.0.factor'],
     ['a price with three decimals', [{ ...IMPLANT, listPrices: { EUR: 1.005 } }], 'components.0.listPrices.EUR'],
   ])('refuses a template with %s', async (_description, components, field) => {

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { FormControl, FormTextField } from '@/components/form';
 import { Field, showToast, SingleChoiceChips, Toggle } from '@/components/ui';
 import { createProduct, updateProduct } from '@/domain/products/commands';
+import { listCategories } from '@/domain/products/productKeys';
 import { PRODUCT_GROUPS, productFieldsSchema, type Product } from '@/domain/products/schema';
 import type { RecordReader } from '@/domain/records/collections';
 import { createPatch } from '@/domain/records/patch';
@@ -28,8 +29,7 @@ function announceBrandError({ brandIds, name, category }: FieldErrors<z.input<ty
 }
 
 function selectCategorySuggestions(records: RecordReader): string[] {
-  const categories = new Set(records.find('products', {}).map((product) => product.category));
-  return [...categories].sort().slice(0, MAX_CATEGORY_SUGGESTIONS);
+  return listCategories(records.find('products', {})).sort().slice(0, MAX_CATEGORY_SUGGESTIONS);
 }
 
 function GroupField(props: { value: Product['group']; onChange: (group: Product['group']) => void }) {

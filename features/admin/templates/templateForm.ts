@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { convertFactorToPercent, convertPercentToFactor } from '@/domain/products/templatePreview';
-import { componentFieldsSchema, type Product, type TemplateComponent } from '@/domain/products/schema';
+import {
+  componentFieldsSchema,
+  reportDuplicateNames,
+  type Product,
+  type TemplateComponent,
+} from '@/domain/products/schema';
 import type { NumberInput } from '@/features/shell';
 import type { SchemaForm } from '@/hooks';
 
@@ -67,14 +72,6 @@ function toComponentInputs({ components, currencies }: TemplateValues): Componen
     factor: ruleType === 'share' && typeof factor === 'number' ? convertPercentToFactor(factor) : factor,
     listPrices: Object.fromEntries(listEnteredPrices(listPrices).filter(([currency]) => currencies.includes(currency))),
   }));
-}
-
-/** A quotation finds the list price of a line by its name, so a repeated name would get the wrong price. */
-function reportDuplicateNames(components: TemplateComponent[], context: z.RefinementCtx): void {
-  const names = components.map((component) => component.name);
-  for (const [index, name] of names.entries())
-    if (names.indexOf(name) < index)
-      context.addIssue({ code: 'custom', message: 'duplicate_component', path: [index, 'name'] });
 }
 
 /** The sum of the shares belongs to no single field, so the command checks it and the save bar shows its refusal. */

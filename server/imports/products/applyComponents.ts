@@ -60,9 +60,14 @@ export function applyComponents(productName: string, brand: BrandItem, stored: C
   const componentsByName = new NameIndex<Component>();
   for (const component of components) componentsByName.getOrInsert(component.name, component);
 
+  const appliedComponents = new Set<Component>();
   for (const item of brand.components) {
     const name = item.name ?? getImpliedName(productName, stored, componentsByName);
     const component = componentsByName.getOrInsert(name, createComponent(name, item.factor));
+    // A row without a component name can stand for one that another row names.
+    if (appliedComponents.has(component))
+      throw new RowError({ key: 'validation.duplicate_component', field: 'component', text: name });
+    appliedComponents.add(component);
     if (!components.includes(component)) components.push(component);
     component.ruleType = item.ruleType ?? component.ruleType;
     component.factor = item.factor ?? component.factor;

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ImportOutcome } from '@/domain/imports/schema';
+import { buildProductKeys } from '@/domain/products/productKeys';
 import { productFieldsSchema, type Product } from '@/domain/products/schema';
 import { UNCOMMITTED_VERSION } from '@/domain/records/syncedRecord';
-import { buildSearchText, haveSameSpelling } from '@/domain/text/search';
+import { haveSameSpelling } from '@/domain/text/search';
 import { createChangeNote, RowError, createTextNote, parseRowInput, type Note } from '../notes';
 import { applyComponents, inferRuleType } from './applyComponents';
 import type { Catalog, CatalogRecords } from './catalog';
@@ -38,7 +39,7 @@ function buildProduct(item: ProductItem, stored: Product | undefined, catalog: C
     ...fields,
     id: stored?.id ?? item.id,
     version: UNCOMMITTED_VERSION,
-    searchText: buildSearchText(fields.name),
+    ...buildProductKeys(fields),
   };
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ImportField } from '@/domain/imports/schema';
 import { haveSameSpelling } from '@/domain/text/search';
 import { lineField, requiredLineField } from '@/domain/validation/fields';
-import { parseRowInput, RowError } from '../notes';
+import { parseRowInput, RowError, type Note } from '../notes';
 import type { TableRow } from '../tableRow';
 import { createVocabulary } from '../vocabulary';
 import type { Catalog } from './catalog';
@@ -45,17 +45,24 @@ function readLine(row: TableRow, field: ImportField): string | undefined {
 }
 
 /** Rows may repeat a value or leave it empty, but must not contradict each other. */
-function mergeValue<Value extends string | number | boolean>(field: ImportField, earlier?: Value, later?: Value) {
+function mergeValue<Value extends string | number | boolean>(
+  field: ImportField,
+  earlier?: Value,
+  later?: Value,
+  reason: Note = { key: 'imports.reasons.contradiction' },
+) {
   if (earlier === undefined || later === undefined) return earlier ?? later;
   if (haveSameSpelling(String(earlier), String(later))) return earlier;
-  throw new RowError({ key: 'imports.reasons.contradiction', field });
+  throw new RowError({ ...reason, field });
 }
 
 function mergeComponent(target: ComponentItem, source: ComponentItem): void {
-  target.ruleType = mergeValue('ruleType', target.ruleType, source.ruleType);
-  target.factor = mergeValue('factor', target.factor, source.factor);
+  const { name } = source;
+  const reason = name === undefined ? undefined : { key: 'imports.reasons.repeatedComponent', values: { name } };
+  target.ruleType = mergeValue('ruleType', target.ruleType, source.ruleType, reason);
+  target.factor = mergeValue('factor', target.factor, source.factor, reason);
   for (const [currency, price] of Object.entries(source.listPrices)) {
-    target.listPrices[currency] = mergeValue('price', target.listPrices[currency], price) ?? price;
+    target.listPrices[currency] = mergeValue('price', target.listPrices[currency], price, reason) ?? price;
   }
 }
 
