@@ -9,6 +9,7 @@ import {
   newPersonSchema,
   type ContactField,
   type NewPerson,
+  type Person,
 } from '@/domain/people/schema';
 import { PersonFields, type PersonFormValues } from '@/features/people';
 import { SaveBar, Screen } from '@/features/shell';
@@ -33,7 +34,7 @@ function SamePersonOffer({
   onAccept,
 }: {
   form: SchemaForm<PersonFormValues, NewPerson>;
-  onAccept: (personId: string) => void;
+  onAccept: (person: Person) => unknown;
 }) {
   const { t } = useTranslation();
   const samePerson = useRecordSelector(selectSamePerson, useWatch({ control: form.control }));
@@ -42,7 +43,7 @@ function SamePersonOffer({
     <Notice
       icon="user-follow-line"
       message={t('capture.samePerson', { name: getFullName(samePerson), company: samePerson.company })}
-      actions={<Button variant="link" label={t('capture.useExisting')} onPress={() => onAccept(samePerson.id)} />}
+      actions={<Button variant="link" label={t('capture.useExisting')} onPress={() => onAccept(samePerson)} />}
     />
   );
 }
@@ -87,9 +88,15 @@ export function NewPersonScreen({ route: { params: capture }, navigation }: Scre
     if (write) flow.openNextStep(write.recordId, 'replace');
   });
 
+  function acceptSamePerson(person: Person) {
+    // The offer appears as soon as the name and an email or phone match.
+    if (form.getValues('company').trim() === '') form.setValue('company', person.company);
+    return form.handleSubmit((details) => flow.continueWithSamePerson(person, details))();
+  }
+
   const footer = (
     <>
-      <SamePersonOffer form={form} onAccept={(personId) => flow.openNextStep(personId)} />
+      <SamePersonOffer form={form} onAccept={acceptSamePerson} />
       <SaveBar saver={saver} label={t('capture.confirmPerson')} onSave={confirmPerson} />
     </>
   );

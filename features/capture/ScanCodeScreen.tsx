@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
+import type { Contact } from '@/domain/contacts/contact';
 import { readCode } from '@/domain/contacts/readCode';
 import { findPersonByBadge } from '@/domain/people/lookup';
+import { newPersonSchema } from '@/domain/people/schema';
 import { runReading } from '@/domain/records/reading';
 import { CodeScanner } from '@/features/camera';
 import { Screen } from '@/features/shell';
@@ -10,7 +12,7 @@ import { useCurrentStand, useWorkspace } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { selectSamePerson } from './captureDraft';
 import { CameraAlternatives, CardProgress, useCardScan } from './cardScan';
-import { useCaptureDraftActions } from './useCaptureDraft';
+import { useCaptureDraftActions, type ScannedValues } from './useCaptureDraft';
 import { useCaptureFlow } from './useCaptureFlow';
 
 export function ScanCodeScreen({ route: { params: capture } }: ScreenProps<'ScanCode'>) {
@@ -22,20 +24,33 @@ export function ScanCodeScreen({ route: { params: capture } }: ScreenProps<'Scan
   const cardScan = useCardScan(capture);
   const [isUnreadable, setIsUnreadable] = useState(false);
 
+  function openPersonForm(scannedValues: ScannedValues) {
+    draftActions.storeCode(scannedValues);
+    flow.showPersonForm();
+  }
+
+  function handleContact(contact: Contact) {
+    const person = selectSamePerson(records, contact);
+    const values = draftActions.getValuesWithCode(contact);
+    const details = person && newPersonSchema.safeParse({ ...values, company: values.company || person.company }).data;
+    // A known person's code with an invalid value opens the form too, where the user corrects it.
+    if (!person || !details) return openPersonForm(contact);
+    draftActions.removeBadge();
+    void flow.continueWithSamePerson(person, details, 'replace');
+  }
+
+  function handleBadge(badgeId: string) {
+    const person = runReading(records, findPersonByBadge(event.id, badgeId));
+    if (!person) return openPersonForm({ badgeId });
+    draftActions.removeBadge();
+    flow.openNextStep(person.id, 'replace');
+  }
+
   function handleScan(payload: string) {
     const content = readCode(payload);
-    if (content.kind === 'other') return setIsUnreadable(true);
-    const isContact = content.kind === 'contact';
-    const knownPerson = isContact
-      ? selectSamePerson(records, content.contact)
-      : runReading(records, findPersonByBadge(event.id, content.badgeId));
-    if (knownPerson) {
-      draftActions.removeBadge();
-      flow.openNextStep(knownPerson.id, 'replace');
-    } else {
-      draftActions.storeCode(isContact ? content.contact : { badgeId: content.badgeId });
-      flow.showPersonForm();
-    }
+    if (content.kind === 'other') setIsUnreadable(true);
+    else if (content.kind === 'contact') handleContact(content.contact);
+    else handleBadge(content.badgeId);
   }
 
   const hint = isUnreadable ? (

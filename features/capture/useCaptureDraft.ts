@@ -9,6 +9,8 @@ import type { Draft } from '@/sync/drafts';
 import type { Capture } from '@/types/navigation/capture';
 import { applyContact, findDraftPerson, getCaptureDraftKey, PERSON_STEP } from './captureDraft';
 
+export type ScannedValues = Contact & { badgeId?: string };
+
 export function createBlankPerson(): PersonFormValues {
   return { ...toPersonFormValues(), id: createId(), source: 'manual' };
 }
@@ -39,14 +41,20 @@ export function useCaptureDraftActions(capture: Capture) {
     ]).catch(reportDraftError);
   }
 
+  /** Keeps what was typed. An earlier code or card may have been somebody else's, so it is replaced. */
+  function getValuesWithCode(scannedValues: ScannedValues): PersonFormValues {
+    const values = getValues();
+    const keptValues = values.source === 'manual' ? values : { ...createBlankPerson(), id: values.id };
+    return { ...keptValues, ...scannedValues, source: 'qr' };
+  }
+
   return {
-    /** Keeps what was typed. An earlier code or card may have been somebody else's, so it is replaced. */
-    storeCode(scannedValues: Contact & { badgeId?: string }): void {
+    getValuesWithCode,
+
+    storeCode(scannedValues: ScannedValues): void {
       const values = getValues();
       const isRepeatedScan = Object.keys(createPatch(values, { ...values, ...scannedValues })).length === 0;
-      if (isRepeatedScan) return;
-      const keptValues = values.source === 'manual' ? values : { ...createBlankPerson(), id: values.id };
-      saveDraft({ ...keptValues, ...scannedValues, source: 'qr' }, undefined);
+      if (!isRepeatedScan) saveDraft(getValuesWithCode(scannedValues), undefined);
     },
 
     storeCard(card: ScannedCard): void {

@@ -1,10 +1,14 @@
 import { useEffect } from 'react';
-import { showErrorToast, useStackNavigation, useWorkspace } from '@/hooks';
+import type { NewPerson, Person } from '@/domain/people/schema';
+import { showErrorToast, useCurrentStand, useStackNavigation, useWorkspace } from '@/hooks';
 import { createId } from '@/services/ids';
 import type { RouteName } from '@/types/navigation';
 import type { Capture, CapturePurpose } from '@/types/navigation/capture';
 import { queueAttachments } from './attachments';
 import { getCaptureDraftKey } from './captureDraft';
+import { queueJoin } from './queueJoin';
+
+type NavigationMethod = 'navigate' | 'replace';
 
 /** The screen that follows once the visitor is identified. */
 export const NEXT_ROUTES = {
@@ -17,6 +21,7 @@ export const NEXT_ROUTES = {
 export function useCaptureFlow({ purpose, captureId }: Capture) {
   const navigation = useStackNavigation();
   const { engine, drafts } = useWorkspace();
+  const { event } = useCurrentStand();
   const draftKey = getCaptureDraftKey(captureId);
 
   async function finishDraft(personId: string | undefined): Promise<void> {
@@ -24,15 +29,25 @@ export function useCaptureFlow({ purpose, captureId }: Capture) {
     await drafts.remove(draftKey);
   }
 
+  /** Without `personId`, continues with the new person in the draft. A camera screen replaces itself. */
+  function openNextStep(personId?: string, method: NavigationMethod = 'navigate'): void {
+    // A quotation has a draft of its own, so its buyer's badge and card do not wait until it is saved.
+    if (purpose === 'quotation') finishDraft(personId).catch(showErrorToast);
+    // A known person may already have a lead, in which case the next step saves nothing.
+    if (purpose === 'lead') queueAttachments(engine, drafts.find(draftKey), personId).catch(showErrorToast);
+    if (method === 'replace') navigation.replace(NEXT_ROUTES[purpose], { captureId, personId });
+    else navigation.navigate(NEXT_ROUTES[purpose], { captureId, personId }, { pop: true });
+  }
+
   return {
-    /** Without `personId`, continues with the new person in the draft. A camera screen replaces itself. */
-    openNextStep(personId?: string, method: 'navigate' | 'replace' = 'navigate'): void {
-      // A quotation has a draft of its own, so its buyer's badge and card do not wait until it is saved.
-      if (purpose === 'quotation') finishDraft(personId).catch(showErrorToast);
-      // A known person may already have a lead, in which case the next step saves nothing.
-      if (purpose === 'lead') queueAttachments(engine, drafts.find(draftKey), personId).catch(showErrorToast);
-      if (method === 'replace') navigation.replace(NEXT_ROUTES[purpose], { captureId, personId });
-      else navigation.navigate(NEXT_ROUTES[purpose], { captureId, personId }, { pop: true });
+    openNextStep,
+
+    /** Joins the typed or read `details` into the same `person` first, so that the next step shows the result. */
+    continueWithSamePerson(person: Person, details: NewPerson, method?: NavigationMethod): Promise<unknown> {
+      // The id becomes an alias. That of the draft stays unused, because the user can return to the form.
+      return queueJoin(engine, person, { ...details, id: createId(), eventId: event.id }).then(() => {
+        if (navigation.isFocused()) openNextStep(person.id, method);
+      }, showErrorToast);
     },
 
     /** Leaves a camera screen for the person form that opened it, or for a new one. */

@@ -27,8 +27,9 @@ test('a MECARD fills in the form, which opens on the first gap', async ({ openDe
   await expect(device.getField('Company')).toBeFocused();
 });
 
-test('the vCard of a known person skips the form', async ({ openDevice, camera, server }) => {
-  await createPerson(await server.signIn('manager'), {
+test('the vCard of a known person skips the form and adds its values', async ({ openDevice, camera, server }) => {
+  const manager = await server.signIn('manager');
+  await createPerson(manager, {
     firstName: 'Lukas',
     lastName: 'Schäfer',
     email: 'lukas@zahnwerk.example',
@@ -39,6 +40,9 @@ test('the vCard of a known person skips the form', async ({ openDevice, camera, 
 
   await expect(device.getByRole('heading', 'What about?')).toBeVisible();
   await expect(device.getText('Lukas Schäfer')).toBeVisible();
+  await expect
+    .poll(() => manager.list('/people', { eventId }))
+    .toMatchObject([{ alternateValues: [{ field: 'company', value: 'Zahnwerk Süd GmbH' }] }]);
 });
 
 test('a badge number finds its person on the second scan', async ({ openDevice, camera }) => {

@@ -47,17 +47,21 @@ test('a denied camera is explained and leads to typing', async ({ openDevice }) 
   await expect(device.getField('First name')).toBeFocused();
 });
 
-test('the person form offers the same person when one exists', async ({ openDevice, server }) => {
+test('the person form offers the same person, who receives what was typed', async ({ openDevice, server }) => {
   const manager = await server.signIn('manager');
   const person = await createPerson(manager, { email: VISITOR_FIELDS.Email });
   const device = await openDevice('staff');
   await device.tap('New conversation');
   await device.tap('Type it in');
-  await device.fillFields({ ...VISITOR_FIELDS, 'Last name': 'AYDIN' });
+  await device.fillFields({ ...VISITOR_FIELDS, 'Last name': 'AYDIN', Company: '', Phone: '+90 532 123 45 67' });
+  await device.tap(device.getByRole('checkbox', /^Agrees to marketing/));
   await device.tap('Use this person');
   await device.tap('Save');
 
   await expect.poll(() => manager.list('/conversations', { eventId })).toMatchObject([{ personId: person.id }]);
+  expect(await manager.list('/people', { eventId })).toMatchObject([
+    { phone: '+905321234567', marketingConsent: { at: expect.any(String) }, alternateValues: [] },
+  ]);
 });
 
 test('a new person can be corrected from the second step', async ({ openDevice }) => {
