@@ -3,7 +3,7 @@ import { Refusal } from '../commands/refusal';
 import { matchFields } from '../records/query';
 import { findAliasTarget, findRecord, findRecords, getRecord, type Reading } from '../records/reading';
 import { matchAccessiblePeople } from './filters';
-import { getNameKey, listIdentityKeys, type PersonIdentity } from './identity';
+import { getNameKey, listIdentityKeys, listMatchingKeys, type PersonIdentity } from './identity';
 import type { Person } from './schema';
 
 export function* findSamePerson(identity: PersonIdentity, actor: Actor): Reading<Person | undefined> {
@@ -11,7 +11,7 @@ export function* findSamePerson(identity: PersonIdentity, actor: Actor): Reading
     where: [...matchFields({ nameKey: getNameKey(identity) }), ...matchAccessiblePeople(actor)],
     orderBy: { field: 'createdAt', direction: 'asc' },
   });
-  const keys = listIdentityKeys(identity);
+  const keys = listMatchingKeys(identity);
   return candidates.find((candidate) => listIdentityKeys(candidate).some((key) => keys.includes(key)));
 }
 

@@ -2,9 +2,9 @@ import type { CommandContext } from '../commands/command';
 import { applyPatch } from '../records/patch';
 import { UNCOMMITTED_VERSION } from '../records/syncedRecord';
 import { buildSearchText, haveSameSpelling } from '../text/search';
-import { getNameKey } from './identity';
+import { getNameKey, isNationalFormOf } from './identity';
 import { normalizePhone } from './phone';
-import { CONTACT_FIELDS, type NewPerson, type Person, type PersonFields } from './schema';
+import { CONTACT_FIELDS, type ContactField, type NewPerson, type Person, type PersonFields } from './schema';
 
 type Authorship = Pick<CommandContext, 'actor' | 'occurredAt'>;
 
@@ -63,6 +63,10 @@ export function buildPerson(id: string, input: NewPerson, authorship: Authorship
   });
 }
 
+function isSameValue(field: ContactField, currentValue: string, value: string): boolean {
+  return haveSameSpelling(currentValue, value) || (field === 'phone' && isNationalFormOf(value, currentValue));
+}
+
 /** Fills the empty fields of `target` from `duplicate` and keeps differing values as alternates. */
 export function joinPeople(target: Person, duplicate: Person): Person {
   const joined: Person = {
@@ -78,7 +82,7 @@ export function joinPeople(target: Person, duplicate: Person): Person {
     const currentValue = joined[field];
     const isRecorded = joined.alternateValues.some((other) => other.field === field && other.value === value);
     if (!currentValue) joined[field] = value;
-    else if (!isRecorded && !haveSameSpelling(currentValue, value)) joined.alternateValues.push({ field, value });
+    else if (!isRecorded && !isSameValue(field, currentValue, value)) joined.alternateValues.push({ field, value });
   }
   return normalizePerson(joined);
 }

@@ -1,4 +1,5 @@
 import type { Actor } from '@/domain/access/permissions';
+import { listMatchingKeys } from '@/domain/people/identity';
 import { resolvePersonIds } from '@/domain/people/resolvePersonIds';
 import type { Person } from '@/domain/people/schema';
 import { eraseRecords } from '@/domain/personalData/eraseRecords';
@@ -16,7 +17,6 @@ import type { StoreReader } from '../store/store';
 import { addAuditEntry } from './addAuditEntry';
 import { findCardPhotoIds, removeCardPhotos } from './cardPhotos';
 import { excludeDistinctPeople } from './distinctPairs';
-import { listIdentityDigests } from './erasedIdentities';
 import { requireRecordsOfPerson } from './recordsOfPerson';
 
 /** A person who returned and was erased again keeps the later time. */
@@ -75,7 +75,7 @@ export async function erasePerson(dependencies: ServerDependencies, actor: Actor
     erasedAt: clock.now().toISOString(),
     recordIds: listIds(people),
     mediaIds: [],
-    identityDigests: [...people.flatMap(listIdentityDigests), ...listIds(aliases).map(hashSecret)],
+    identityDigests: [...people.flatMap(listMatchingKeys), ...listIds(people), ...listIds(aliases)].map(hashSecret),
   });
 }
 

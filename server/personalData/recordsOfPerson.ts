@@ -1,6 +1,6 @@
 import type { Actor } from '@/domain/access/permissions';
 import { compareByCreation } from '@/domain/overview/activity';
-import { listIdentityKeys } from '@/domain/people/identity';
+import { listMatchingKeys } from '@/domain/people/identity';
 import { requirePerson } from '@/domain/people/lookup';
 import type { Person } from '@/domain/people/schema';
 import { listIds } from '@/domain/personalData/linkedRecords';
@@ -19,7 +19,7 @@ export async function requireRecordsOfPerson(
   const records: [Person, ...Person[]] = [person];
   // The loop also visits appended records: one that matches by email can match a third by phone.
   for (const record of records) {
-    const samePeople = await findByKeys(reader, 'people', listIdentityKeys(record));
+    const samePeople = await findByKeys(reader, 'people', listMatchingKeys(record));
     const matches = await excludeDistinctPeople(reader, person.id, samePeople.sort(compareByCreation));
     records.push(...matches.filter((match) => !listIds(records).includes(match.id)));
   }

@@ -81,6 +81,27 @@ describeContract('people', (context) => {
     expect((await createPerson(context.manager, { phone: '05321112244' })).id).toBe(first.id);
   });
 
+  it.each([
+    ['+90 533 111 22 33', '0533 111 22 33'],
+    ['0533 111 22 34', '+90 533 111 22 34'],
+    ['+90 533 111 22 35', '533 111 22 35'],
+    ['+7 912 345 67 89', '8 912 345-67-89'],
+  ])('joins %s and %s without a country', async (firstPhone, secondPhone) => {
+    const first = await createPerson(context.staff, { phone: firstPhone });
+    expect((await createPerson(context.manager, { phone: secondPhone })).id).toBe(first.id);
+  });
+
+  it('does not keep the national form of the stored phone as an alternate', async () => {
+    await createPerson(context.staff, { email: null, phone: '+90 533 111 22 36' });
+    const joined = await createPerson(context.manager, { email: null, phone: '0533 111 22 36' });
+    expect(joined).toMatchObject({ phone: '+905331112236', alternateValues: [] });
+  });
+
+  it('does not join equal national digits of two countries', async () => {
+    const first = await createPerson(context.staff, { phone: '0533 111 22 37', country: 'TR' });
+    expect((await createPerson(context.manager, { phone: '0533 111 22 37', country: 'DE' })).id).not.toBe(first.id);
+  });
+
   it('joins by an email that an earlier join kept as an alternate', async () => {
     const first = await createPerson(context.staff, { phone: '+90 532 765 43 21' });
     await createPerson(context.staff, { phone: first.phone, email: 'second@visitor.example' });

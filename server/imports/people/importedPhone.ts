@@ -1,5 +1,5 @@
 import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
-import { normalizePhone } from '@/domain/people/phone';
+import { getSignificantDigits, normalizePhone } from '@/domain/people/phone';
 
 /** Longer than a national number. A leading 1 is excluded, because a German mobile number starts with it too. */
 const INTERNATIONAL_DIGITS_PATTERN = /^[2-9]\d{10,}$/;
@@ -18,6 +18,5 @@ export function restorePhone(phone: string, country: string | null | undefined):
 
 /** Whether `phone` is `storedPhone` in another notation, or without its calling code. */
 export function isNotationOf(phone: string, storedPhone: string): boolean {
-  const getSignificantDigits = (text: string) => text.replace(/\D/g, '').replace(/^0+/, '');
   return getSignificantDigits(storedPhone).endsWith(getSignificantDigits(phone));
 }

@@ -1,6 +1,6 @@
 import { compareByCreation } from '@/domain/overview/activity';
 import { getAttendanceId } from '@/domain/people/attendees';
-import { listIdentityKeys } from '@/domain/people/identity';
+import { listIdentityKeys, listMatchingKeys } from '@/domain/people/identity';
 import type { Attendance, Person } from '@/domain/people/schema';
 import { findByKeys, getBadgeKey } from '../../store/lookupDigests';
 import { findByIds } from '../../store/reads';
@@ -8,10 +8,8 @@ import type { StoreReader } from '../../store/store';
 import { restorePhone } from './importedPhone';
 import type { PersonValues } from './personItem';
 
-/** A phone is looked up restored and as written, because one that could not be normalized is stored as typed. */
 export function listRowKeys({ firstName, lastName, email, phone, country }: PersonValues): string[] {
-  const phones = phone ? new Set([restorePhone(phone, country), phone]) : [null];
-  return [...phones].flatMap((notation) => listIdentityKeys({ firstName, lastName, email, phone: notation }));
+  return listMatchingKeys({ firstName, lastName, email, phone: phone && restorePhone(phone, country) });
 }
 
 /** The people that one request has read or planned, with their attendance. A planned version hides the stored one. */
