@@ -1,24 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { builtinModules } from 'node:module';
-import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
-import { SAMPLE_FAIR } from '@/dev/sample/fair';
-
-const DEV_MARKERS = [DEV_PASSWORD, DEV_USERS.staff.email, DEV_USERS.staff.id, SAMPLE_FAIR.eventId, '/dev/faults'];
-
-function readFiles(directory, namePattern) {
-  const paths = readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && namePattern.test(entry.name))
-    .map((entry) => join(entry.parentPath, entry.name));
-  expect(paths).not.toEqual([]);
-  return paths.map((path) => readFileSync(path, 'utf8'));
-}
+import { listDevMarkers, readBuildFiles } from './buildFiles';
 
 describe('the production build', () => {
   it.each(['dist/server', 'dist/web'])('has no login, sample record or fault switch in %s', (directory) => {
-    const texts = readFiles(directory, /\.(js|html|json)$/);
-    expect(DEV_MARKERS.filter((marker) => texts.some((text) => text.includes(marker)))).toEqual([]);
+    expect(listDevMarkers(directory)).toEqual([]);
   });
 
   it('does not precache the gzipped copies of scripts', () => {
@@ -29,14 +16,14 @@ describe('the production build', () => {
   });
 
   it('bundles the server from domain/, server/ and the locale files only', () => {
-    const sourcePaths = readFiles('dist/server', /\.map$/).flatMap((sourceMap) => JSON.parse(sourceMap).sources);
+    const sourcePaths = readBuildFiles('dist/server', /\.map$/).flatMap((sourceMap) => JSON.parse(sourceMap).sources);
     const directories = new Set(sourcePaths.map((path) => path.replaceAll('../', '').split('/')[0]));
     expect([...directories].sort()).toEqual(['domain', 'i18n', 'server']);
   });
 
   it('needs no package that `npm prune --omit=dev` removes', () => {
     const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
-    const requiredNames = readFiles('dist/server', /\.js$/)
+    const requiredNames = readBuildFiles('dist/server', /\.js$/)
       .flatMap((text) =>
         [...text.matchAll(/(?:require|import)\("((?:@[\w-]+\/)?[\w.-]+)["/]/g)].map((match) => match[1]),
       )
