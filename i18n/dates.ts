@@ -12,14 +12,14 @@ const RELATIVE_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 export function useDateFormatter() {
   const { t, i18n } = useTranslation();
   const today = useCurrentDay();
-  const localize = (instant: Instant) => dayjs(instant).locale(i18n.language);
+  const toLocalDate = (instant: Instant) => dayjs(instant).locale(i18n.language);
 
-  const formatTime = (instant: Instant) => localize(instant).format('HH:mm');
-  const formatDate = (instant: Instant) => localize(instant).format(t('dates.fullPattern'));
+  const formatTime = (instant: Instant) => toLocalDate(instant).format('HH:mm');
+  const formatDate = (instant: Instant) => toLocalDate(instant).format(t('dates.fullPattern'));
 
   /** Returns "Today", "Yesterday", "Tomorrow", or the date, with its year only if that is not the current one. */
   function formatDay(instant: Instant): string {
-    const day = localize(instant);
+    const day = toLocalDate(instant);
     const relativeDay = RELATIVE_DAYS[day.startOf('day').diff(today, 'day') + 1];
     if (relativeDay) return t(`dates.${relativeDay}`);
     return day.year() === dayjs(today).year() ? day.format(t('dates.shortPattern')) : formatDate(instant);

@@ -32,13 +32,13 @@ export function buildQueuedWrite(
   const replacedWrite = draft?.replacedWriteId ? queue.find(draft.replacedWriteId) : undefined;
   const { sequence, queuedAt } = replacedWrite ?? { sequence: queue.allocateSequence(), queuedAt: madeAt };
 
-  const evaluate = () => {
+  const evaluateCommand = () => {
     const { record, changes } = records.evaluateCommand(command, input, queuedAt);
     const creations = changes.filter((change) => !records.get(change.collection, change.record.id));
     return { recordId: record.id, createdIds: creations.map((change) => change.record.id) };
   };
   return {
-    ...(replacedWrite ? records.readBeforeWrite(sequence, evaluate) : evaluate()),
+    ...(replacedWrite ? records.readBeforeWrite(sequence, evaluateCommand) : evaluateCommand()),
     formatVersion: QUEUE_FORMAT_VERSION,
     id: context.createId(),
     sequence,

@@ -21,12 +21,12 @@ export function waitForOutcome(engine: SyncEngine, writeId: string, signal?: Abo
 
     function checkOutcome(): void {
       const write = engine.queue.find(writeId);
-      if (!write) finish({ kind: 'accepted' });
-      else if (write.problem) finish({ kind: 'refused', refusal: write.problem });
-      else if (signal?.aborted || !engine.isNextToSend(writeId)) finish({ kind: 'queued' });
+      if (!write) resolveOutcome({ kind: 'accepted' });
+      else if (write.problem) resolveOutcome({ kind: 'refused', refusal: write.problem });
+      else if (signal?.aborted || !engine.isNextToSend(writeId)) resolveOutcome({ kind: 'queued' });
     }
 
-    function finish(outcome: WriteOutcome): void {
+    function resolveOutcome(outcome: WriteOutcome): void {
       clearTimeout(timer);
       for (const unsubscribe of unsubscribers) unsubscribe();
       resolve(outcome);

@@ -18,14 +18,14 @@ interface SubtotalProps {
 }
 
 /** `values` is undefined between the removal of the last section and the unmounting of its editor. */
-function computeLiveTotals(values: SectionValues | undefined) {
+function computeLiveSectionTotals(values: SectionValues | undefined) {
   const section = values && toPricedSection(values);
   return section ? computeSectionTotals(section) : null;
 }
 
 function Subtotal({ form, path, currency }: SubtotalProps) {
   const { t } = useTranslation();
-  const totals = useWatch({ control: form.control, name: path, compute: computeLiveTotals });
+  const totals = useWatch({ control: form.control, name: path, compute: computeLiveSectionTotals });
   return (
     <Stack gap="none" align="flex-end" style={{ flexGrow: 1 }}>
       <RoundingRow amount={totals?.rounding} currency={currency} />

@@ -79,7 +79,7 @@ function fitSlope(chain: Glyph[]): number {
 
 const hasReliableSlope = (chain: Glyph[]) => chain.length >= 8 && getRelativeLength(chain) >= MIN_LENGTH_FOR_SLOPE;
 
-function enclose(chain: Glyph[], slope: number): LineRegion {
+function encloseChain(chain: Glyph[], slope: number): LineRegion {
   const width = getLength(chain);
   const x = Math.min(...chain.map(getLeft)) + width / 2;
   const edges = chain.flatMap((glyph) => {
@@ -101,7 +101,7 @@ function enclose(chain: Glyph[], slope: number): LineRegion {
 
 /** Perspective gives each line its own slope. It is used if it encloses the line more tightly than the card's. */
 function buildRegion(chain: Glyph[], cardSlope: number): LineRegion {
-  const [ownRegion, cardRegion] = [enclose(chain, fitSlope(chain)), enclose(chain, cardSlope)];
+  const [ownRegion, cardRegion] = [encloseChain(chain, fitSlope(chain)), encloseChain(chain, cardSlope)];
   return hasReliableSlope(chain) || ownRegion.height < cardRegion.height ? ownRegion : cardRegion;
 }
 
