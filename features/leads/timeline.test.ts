@@ -42,3 +42,14 @@ it('tells both creations of a merged lead from a later move to New', () => {
   tables.put('leads', { id: 'lead', eventId: 'event', personId: 'person', stageHistory });
   expect(selectTimeline(tables, 'lead').map((entry) => entry.isCreation)).toEqual([false, false, true, true]);
 });
+
+it('lists an older move that arrived later above the one that it replaced', () => {
+  const tables = new MemoryTables();
+  const stageHistory = [
+    { stage: 'new', at: getTime(10) },
+    { stage: 'won', at: getTime(12) },
+    { stage: 'qualified', at: getTime(11) },
+  ];
+  tables.put('leads', { id: 'lead', eventId: 'event', personId: 'person', stageHistory });
+  expect(selectTimeline(tables, 'lead').map((entry) => entry.move.stage)).toEqual(['qualified', 'won', 'new']);
+});

@@ -1,6 +1,6 @@
 import type { Conversation } from '@/domain/conversations/schema';
 import type { FollowUp } from '@/domain/followUps/schema';
-import type { StageMove } from '@/domain/leads/schema';
+import type { Lead, StageMove } from '@/domain/leads/schema';
 import { listStageMoves } from '@/domain/leads/stageMoves';
 import type { Quotation } from '@/domain/quotations/schema';
 import type { RecordReader } from '@/domain/records/collections';
@@ -12,6 +12,16 @@ export type TimelineEntry = { id: string; at: string } & (
   | { kind: 'quotation'; quotation: Quotation }
   | { kind: 'stageMove'; move: StageMove; isCreation: boolean }
 );
+
+/** An older move that arrived later set the stage, so a move never sorts before those that arrived ahead of it. */
+function listMoveEntries(lead: Lead): TimelineEntry[] {
+  const creationCount = lead.stageHistory.length - listStageMoves(lead).length;
+  let latestTime = '';
+  return lead.stageHistory.map((move, index) => {
+    if (move.at > latestTime) latestTime = move.at;
+    return { kind: 'stageMove', id: `move-${index}`, at: latestTime, move, isCreation: index < creationCount };
+  });
+}
 
 /** Returns the open follow-ups of the lead's person, earliest due first, and then the past, newest first. */
 export function selectTimeline(records: RecordReader, leadId: string): TimelineEntry[] {
@@ -31,14 +41,6 @@ export function selectTimeline(records: RecordReader, leadId: string): TimelineE
         at: followUp.completedAt ?? followUp.dueAt,
         followUp,
       }));
-  const creationCount = lead.stageHistory.length - listStageMoves(lead).length;
-  const moves = lead.stageHistory.map((move, index): TimelineEntry => ({
-    kind: 'stageMove',
-    id: `move-${index}`,
-    at: move.at,
-    move,
-    isCreation: index < creationCount,
-  }));
   const conversations = records.find('conversations', { where }).map((conversation): TimelineEntry => ({
     kind: 'conversation',
     id: conversation.id,
@@ -49,6 +51,11 @@ export function selectTimeline(records: RecordReader, leadId: string): TimelineE
     .find('quotations', { where })
     .map((quotation): TimelineEntry => ({ kind: 'quotation', id: quotation.id, at: quotation.createdAt, quotation }));
 
-  const pastEntries = [...listFollowUps('completed'), ...quotations, ...moves.reverse(), ...conversations];
+  const pastEntries = [
+    ...listFollowUps('completed'),
+    ...quotations,
+    ...listMoveEntries(lead).reverse(),
+    ...conversations,
+  ];
   return [...listFollowUps('open'), ...pastEntries.sort((left, right) => Date.parse(right.at) - Date.parse(left.at))];
 }
