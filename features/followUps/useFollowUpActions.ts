@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { showToast, UNDO_DURATION_MS, type Option } from '@/components/ui';
 import { completeFollowUp, reopenFollowUp, updateFollowUp } from '@/domain/followUps/commands';
 import type { FollowUp } from '@/domain/followUps/schema';
-import { showErrorToast, useQueueCommand, useWorkspace } from '@/hooks';
+import { useQueueCommand, useWorkspace } from '@/hooks';
 import { playHapticTap } from '@/services/haptics';
+import { offerUndo } from './completionUndo';
 
 /** Each follow-up gets a write of its own, so the server's refusal of one does not affect the others. */
 export function useFollowUpActions() {
@@ -13,22 +14,14 @@ export function useFollowUpActions() {
   const queueCommand = useQueueCommand();
   const isCompleting = useRef(false);
 
-  async function undoCompletion(writeId: string): Promise<void> {
-    if (!(await engine.discardWrite(writeId))) showToast({ tone: 'warning', message: t('followUps.undoTooLate') });
-  }
-
   async function completeWithUndo({ id, title }: FollowUp): Promise<void> {
-    // A double tap would queue a second write, which Undo would not discard.
+    // A double tap would queue a second write, which the toast would count.
     if (isCompleting.current || engine.records.get('followUps', id)?.status === 'completed') return;
     isCompleting.current = true;
     playHapticTap();
     const write = await queueCommand(completeFollowUp, { id }, { subject: title, holdMs: UNDO_DURATION_MS });
     isCompleting.current = false;
-    if (!write) return;
-    showToast({
-      message: t('followUps.completed'),
-      action: { label: t('followUps.undo'), onPress: () => undoCompletion(write.id).catch(showErrorToast) },
-    });
+    if (write) offerUndo(engine, write.id);
   }
 
   async function reopenAll(followUps: FollowUp[]): Promise<void> {

@@ -75,14 +75,16 @@ test('a follow-up made in Berlin for 00:30 in Istanbul turns overdue in both at 
   }
 });
 
-test('an undone completion never reaches the server', async ({ openDevice, server }) => {
+test('two completions that are undone together never reach the server', async ({ openDevice, server }) => {
   const client = await server.signIn('staff');
-  for (const title of ['Mistake', 'Finished']) await createFollowUp(client, { title });
+  for (const title of ['Mistake', 'Second mistake', 'Finished']) await createFollowUp(client, { title });
   const device = await openDevice('staff');
   await device.openTab('Follow-ups');
 
   await device.tap('Complete: Mistake');
-  await device.tap('Undo');
+  await device.tap('Complete: Second mistake');
+  await expect(device.getText('2 follow-ups completed')).toBeVisible();
+  await device.tap('Undo all');
   await device.getButton('Complete: Mistake').waitFor();
   await device.tap('Complete: Finished');
 
