@@ -43,6 +43,10 @@ function hasInput(draft: Draft): boolean {
   );
 }
 
+function isWorthKeeping(draft: Draft): boolean {
+  return hasInput(draft) && !draft.isUnchangedCopy;
+}
+
 function haveSameItems(left: readonly Draft[], right: readonly Draft[]): boolean {
   return left.length === right.length && left.every((draft, index) => draft === right[index]);
 }
@@ -95,6 +99,11 @@ export class DraftStore {
     });
   }
 
+  /** Whether closing the open forms would leave a draft behind. */
+  hasOpenInput(): boolean {
+    return this.all.get().some((draft) => draft.isOpen && isWorthKeeping(draft));
+  }
+
   /** A stand that is chosen while a form is open applies to that form. */
   async moveOpenDrafts(eventId: string, standId: string): Promise<void> {
     const openDrafts = this.all.get().filter((draft) => draft.isOpen && draft.eventId === eventId);
@@ -104,8 +113,7 @@ export class DraftStore {
   /** Records that the user left the form. A draft without any input is removed. */
   async close(key: string): Promise<void> {
     const draft = this.find(key);
-    if (draft)
-      await (hasInput(draft) && !draft.isUnchangedCopy ? this.save({ ...draft, isOpen: false }) : this.remove(key));
+    if (draft) await (isWorthKeeping(draft) ? this.save({ ...draft, isOpen: false }) : this.remove(key));
   }
 
   remove(key: string): Promise<void> {

@@ -10,6 +10,8 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 const MESSAGE_DURATION_MS = 3000;
+/** For a message of two sentences. */
+export const LONG_MESSAGE_DURATION_MS = 7000;
 /** The default duration of a toast with an action, which is usually Undo. */
 export const UNDO_DURATION_MS = 5000;
 /** Clears the tab bar and a form's footer, so that a toast never covers the next action. */

@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/components/ui';
+import { LONG_MESSAGE_DURATION_MS, showToast } from '@/components/ui';
 import { buildStandFilter } from '@/domain/events/filters';
 import { getStandLabel } from '@/domain/events/schema';
 import { useWorkspace } from '@/hooks';
@@ -17,7 +17,7 @@ export function useReminderTaps(
 ): void {
   const { t } = useTranslation();
   const dispatch = useDeviceDispatch();
-  const { records } = useWorkspace().engine;
+  const { records, drafts } = useWorkspace().engine;
   // Waits here until the navigator is ready and the event is selected.
   const pendingReminder = useRef<Reminder | null>(null);
 
@@ -25,12 +25,17 @@ export function useReminderTaps(
     const event = records.get('events', eventId);
     const [stand] = records.find('stands', buildStandFilter({ eventId }));
     if (!event || !stand) return false;
+    const previousEvent = selectedEventId && records.get('events', selectedEventId);
+    const draftMessage =
+      previousEvent && drafts.hasOpenInput() && t('drafts.keptInEvent', { event: previousEvent.name });
     // The open screens show records of the previous event.
     if (navigation.isReady()) navigation.resetRoot({ routes: [{ name: 'Home' }] });
     dispatch(selectStand({ eventId, standId: stand.id }));
+    const message = t('followUps.switchedEvent', { event: event.name, stand: getStandLabel(stand) });
     showToast({
       tone: 'primary',
-      message: t('followUps.switchedEvent', { event: event.name, stand: getStandLabel(stand) }),
+      message: draftMessage ? `${message}\n${draftMessage}` : message,
+      durationMs: LONG_MESSAGE_DURATION_MS,
     });
     return true;
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconBox, ListRow } from '@/components/ui';
+import { IconBox, ListRow, LONG_MESSAGE_DURATION_MS, showToast } from '@/components/ui';
 import { isAdministrator } from '@/domain/access/permissions';
 import type { Stand } from '@/domain/events/schema';
 import { SetupCard } from '@/features/admin';
@@ -13,9 +13,17 @@ export function ChooseStandScreen({ navigation }: ScreenProps<'ChooseStand'>) {
   const { event } = useCurrentStand();
   const { drafts } = useWorkspace();
 
-  function closePicker(stand: Stand) {
+  function leaveEvent() {
+    if (drafts.hasOpenInput()) {
+      const message = t('drafts.keptInEvent', { event: event.name });
+      showToast({ tone: 'primary', message, durationMs: LONG_MESSAGE_DURATION_MS });
+    }
     // The screens below this one show records of the previous event.
-    if (stand.eventId !== event.id) return navigation.popToTop();
+    navigation.popToTop();
+  }
+
+  function closePicker(stand: Stand) {
+    if (stand.eventId !== event.id) return leaveEvent();
     drafts.moveOpenDrafts(event.id, stand.id).catch(reportDraftError);
     navigation.goBack();
   }
