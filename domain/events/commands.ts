@@ -33,8 +33,8 @@ export const createEvent = defineCommand({
   *run(input, context) {
     assertAllowed(isAdministrator(context.actor));
     const id = yield* claimId('events', input.id, context);
-    const event = { ...input, id, version: UNCOMMITTED_VERSION, createdBy: context.actor.id, archived: false };
-    return yield* saveEvent(event, context);
+    const origin = { createdBy: context.actor.id, createdAt: context.occurredAt };
+    return yield* saveEvent({ ...input, ...origin, id, version: UNCOMMITTED_VERSION, archived: false }, context);
   },
 });
 

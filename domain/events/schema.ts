@@ -18,6 +18,7 @@ export const eventSchema = syncedRecordSchema.extend({
   currency: z.string(),
   memberIds: z.array(z.string()),
   createdBy: z.string(),
+  createdAt: z.string(),
   archived: archivedField,
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { NewPerson } from '../people/schema';
+import { idField } from '../validation/fields';
 
 export const MAX_CAPTURES_PER_REQUEST = 200;
 
@@ -14,6 +15,7 @@ export const capturedIdentitySchema = z.object({
 });
 
 const captureSchema = capturedIdentitySchema.extend({
+  eventId: idField.describe('The event at which the person was captured.'),
   ageMs: z.number().min(0).describe('Milliseconds since the person was captured.'),
 });
 

@@ -99,7 +99,10 @@ export async function executeCommand(store: Store, command: Command, request: Co
     const record = await runStoreReading(reader, command.run(input, context));
     await assertMediaReferences(reader, actor, input);
     // The last check, so that a request which is refused anyway reveals no erasure.
-    await assertNotErased(reader, identityDigests, occurredAt);
+    if (typeof input.eventId === 'string') {
+      const claim = { digests: identityDigests, eventId: input.eventId, captureTime: Date.parse(occurredAt) };
+      await assertNotErased(reader, claim);
+    }
     // An unchanged main record is published too, so the answer always contains it.
     if (!changes.has(command.collection, record.id)) changes.put(command.collection, record);
 

@@ -11,6 +11,7 @@ export const eventsAndVisitors = `
     currency text not null,
     member_ids text[] not null,
     created_by identifier not null references users,
+    created_at timestamptz not null,
     archived boolean not null
   );
 

@@ -55,8 +55,6 @@ export function registerErasureRoutes(api: Api): void {
         response: { 200: erasureCheckResponseSchema },
       },
     },
-    async ({ caller, body }) => ({
-      erasedIds: await findErasedCaptureIds(store, caller.actor, body.captures, clock.now()),
-    }),
+    async ({ body }) => ({ erasedIds: await findErasedCaptureIds(store, body.captures, clock.now()) }),
   );
 }

@@ -5,7 +5,7 @@ import { createFollowUp } from '@/domain/followUps/commands';
 import { moveLeadStage } from '@/domain/leads/commands';
 import { getMediaUrl } from '@/domain/media/mediaUrl';
 import { updatePerson } from '@/domain/people/commands';
-import { buildConversation, createPerson, eventId } from '@/test/support/builders';
+import { buildConversation, createFair, createPerson } from '@/test/support/builders';
 import { buildFollowUp } from '@/test/support/followUps';
 import { buildMarkedVisitor, erasePerson, searchDevice, searchServer } from '@/test/support/personalData';
 import { createQuotation } from '@/test/support/quotations';
@@ -54,7 +54,7 @@ async function captureVisitor({ fields, marker, photo } = visitor) {
 }
 
 function saveDraft(values, { params = {}, step = 'main' } = {}) {
-  const fields = { key: 'draft', eventId, route: { name: 'Form', params }, subject: '' };
+  const fields = { key: 'draft', eventId: device.engine.records.eventId, route: { name: 'Form', params }, subject: '' };
   return device.engine.drafts.saveStep(fields, step, { values, baseValues: {} });
 }
 
@@ -160,6 +160,16 @@ describe('a device that captured the person under another id', () => {
     device.files.set(mediaId, visitor.photo);
     await saveDraft({ card: { mediaId } }, { step: 'card' });
     await saveDraft({ ...visitor.fields, id: randomUUID() }, { step: 'person' });
+    await eraseUnderAnotherId();
+    await device.sync();
+    expect(await searchEverywhere()).toEqual(NOWHERE);
+  });
+
+  it('removes the draft of a user who no longer belongs to any event', async () => {
+    const fair = await createFair(admin, ['newcomer']);
+    device = await openTestDevice(server, 'newcomer', fair.eventId);
+    await saveDraft({ ...visitor.fields, id: randomUUID() });
+    await admin.update(`/events/${fair.eventId}`, { memberIds: [] });
     await eraseUnderAnotherId();
     await device.sync();
     expect(await searchEverywhere()).toEqual(NOWHERE);

@@ -18,14 +18,16 @@ export function hasAnonymousInput({ command, input }: QueuedWrite): boolean {
 
 /** Returns the new people in `writes` and `drafts`, whose ids the server has not seen. */
 export function listCaptures(writes: readonly QueuedWrite[], drafts: readonly Draft[], wallTime: number): Capture[] {
-  function parseCapture(values: unknown, captureTime: number): Capture[] {
+  function parseCapture(values: unknown, eventId: string | null, captureTime: number): Capture[] {
     const { data: identity } = capturedIdentitySchema.safeParse(values);
-    return identity?.id ? [{ ...identity, ageMs: Math.max(0, wallTime - captureTime) }] : [];
+    return identity?.id && eventId ? [{ ...identity, eventId, ageMs: Math.max(0, wallTime - captureTime) }] : [];
   }
   return [
-    ...writes.flatMap(({ command, input, queuedAt }) => parseCapture(findNewPerson(command, input), queuedAt)),
-    ...drafts.flatMap(({ forms, updatedAt, createdAt = updatedAt }) =>
-      Object.values(forms).flatMap(({ values }) => parseCapture(values, createdAt)),
+    ...writes.flatMap(({ command, input, eventId, queuedAt }) =>
+      parseCapture(findNewPerson(command, input), eventId, queuedAt),
+    ),
+    ...drafts.flatMap(({ forms, eventId, updatedAt, createdAt = updatedAt }) =>
+      Object.values(forms).flatMap(({ values }) => parseCapture(values, eventId, createdAt)),
     ),
   ];
 }

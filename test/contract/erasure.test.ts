@@ -124,27 +124,37 @@ describeContract('erasure', (context) => {
     expect(await searchForVisitor()).toEqual([]);
   });
 
-  async function checkEarlierCapture(client) {
-    const captures = [{ ...visitor.fields, id: 'capture', ageMs: 60 * 60_000 }];
-    return (await client.post('/erasures/check', { captures })).body.erasedIds;
+  async function checkEarlierCapture(client, captureEventId) {
+    const captures = [{ ...visitor.fields, id: 'capture', eventId: captureEventId, ageMs: 60 * 60_000 }];
+    return (await client.create('/erasures/check', { captures })).erasedIds;
   }
 
   it('reports the erasure to a member of the event who checks an earlier capture', async () => {
     await eraseVisitor();
-    expect(await checkEarlierCapture(context.staff)).toEqual(['capture']);
+    expect(await checkEarlierCapture(context.staff, eventId)).toEqual(['capture']);
   });
 
   it('reports the erasure to a member of another event, whose capture would be refused', async () => {
-    await createFair(context.admin, ['newcomer']);
+    const fair = await createFair(context.admin, ['newcomer']);
     await eraseVisitor();
-    expect(await checkEarlierCapture(context.newcomer)).toEqual(['capture']);
+    expect(await checkEarlierCapture(context.newcomer, fair.eventId)).toEqual(['capture']);
   });
 
-  it('hides the erasure from a user without an event', async () => {
-    for (const { id } of await context.newcomer.list('/events'))
-      await context.admin.update(`/events/${id}`, { memberIds: [] });
+  it('hides the erasure from a user who can name no event', async () => {
     await eraseVisitor();
-    expect(await checkEarlierCapture(context.newcomer)).toEqual([]);
+    expect(await checkEarlierCapture(context.newcomer, randomUUID())).toEqual([]);
+  });
+
+  it('hides the erasure from a check for an event that was created later', async () => {
+    await eraseVisitor();
+    const fair = await createFair(context.admin, ['newcomer']);
+    expect(await checkEarlierCapture(context.newcomer, fair.eventId)).toEqual([]);
+  });
+
+  it('does not reveal the erasure through a backdated capture at an event that was created later', async () => {
+    await eraseVisitor();
+    const body = { ...visitor.fields, eventId: (await createFair(context.admin, ['newcomer'])).eventId };
+    expect((await context.newcomer.post('/people', body, HOUR_OLD_WRITE)).status).toBe(201);
   });
 
   it('does not reveal the erasure through a capture that is forbidden anyway', async () => {

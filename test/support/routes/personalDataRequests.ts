@@ -36,7 +36,9 @@ export const PERSONAL_DATA_REQUESTS = {
     const { path } = await addressErasure(fixture);
     return { path, body: await fixture.admin.read(`/erasures/${path.id}`) };
   },
-  'POST /erasures/check': () => ({ body: { captures: [buildPerson({ id: randomUUID(), ageMs: 1000 })] } }),
+  'POST /erasures/check': ({ eventId }) => ({
+    body: { captures: [buildPerson({ id: randomUUID(), eventId, ageMs: 1000 })] },
+  }),
   'DELETE /media/{id}': async (fixture) => {
     const owner = await openSession(fixture, fixture.users.owner);
     return { path: { id: findMediaId(await uploadCardPhoto(owner)) } };
