@@ -58,7 +58,7 @@ export function LeadListScreen() {
           </ChipRow>
         </HiddenDuringSearch>
       )}
-      <DraftNotices routeNames={['NewLead']} />
+      <DraftNotices routeNames={['NewLead', 'Lead']} />
     </Stack>
   );
   return (

@@ -1,15 +1,18 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from '@/components/form';
-import { BottomSheet, Button, Card, Divider, Row, Text, TextField } from '@/components/ui';
+import { z } from 'zod';
+import { FormTextField } from '@/components/form';
+import { BottomSheet, Button, Card, Divider, Row, Text } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import { moveLeadStage } from '@/domain/leads/commands';
-import type { Lead, LeadStage } from '@/domain/leads/schema';
+import { LEAD_STAGES, type Lead, type LeadStage } from '@/domain/leads/schema';
+import { noteField } from '@/domain/validation/fields';
 import { StageBadge } from '@/features/people';
 import { SaveFeedback } from '@/features/shell';
-import { useActor, useSave } from '@/hooks';
+import { reportDraftError, useActor, useDraftForm, useWorkspace } from '@/hooks';
 import { createId } from '@/services/ids';
 import { spacing } from '@/theme';
+import type { ScreenProps } from '@/types/navigation';
 import { OwnerRow } from './OwnerRow';
 import { StageStepper } from './StageStepper';
 
@@ -18,36 +21,48 @@ interface StageCardProps {
   personName: string;
 }
 
-interface MoveSheetProps extends StageCardProps {
+interface MoveSheetProps {
+  leadId: string;
+  personName: string;
   stage: LeadStage;
-  reason: string;
-  onChangeReason: (reason: string) => void;
   onClose: () => void;
 }
 
-function MoveSheet({ lead, personName, stage, reason, onChangeReason, onClose }: MoveSheetProps) {
-  const { t } = useTranslation();
-  const saver = useSave();
+const moveFormSchema = z.object({ reason: noteField });
 
-  async function saveMove() {
-    const input = { id: lead.id, stage, reason, moveId: createId() };
-    if (!(await saver.save(moveLeadStage, input, { subject: personName }))) return;
-    onChangeReason('');
+function MoveSheet({ leadId, personName, stage, onClose }: MoveSheetProps) {
+  const { t } = useTranslation();
+  const { drafts } = useWorkspace();
+  const draftKey = `stageMove/${leadId}/${stage}`;
+  const { form, saver } = useDraftForm({
+    schema: moveFormSchema,
+    initialValues: { reason: '' },
+    draftKey,
+    getSubject: () => personName,
+  });
+
+  const saveMove = form.handleSubmit(async ({ reason }) => {
+    const input = { id: leadId, stage, reason, moveId: createId() };
+    if (await saver.save(moveLeadStage, input, { subject: personName })) onClose();
+  });
+
+  function leaveSheet() {
+    drafts.close(draftKey).catch(reportDraftError);
     onClose();
   }
 
   return (
     <BottomSheet
       title={t('leads.moveTo', { stage: t(`leadStages.${stage}`) })}
-      onClose={onClose}
-      footer={<Button fill label={t('common.save')} isBusy={saver.status !== 'idle'} onPress={saveMove} />}
+      onClose={leaveSheet}
+      footer={<Button fill label={t('common.save')} isBusy={saver.status !== 'idle'} onPress={() => saveMove()} />}
     >
-      <TextField
+      <FormTextField
         multiline
+        form={form}
+        name="reason"
         label={t('common.optional', { label: t('leads.reason') })}
         hint={t('leads.reasonHint')}
-        value={reason}
-        onChangeText={onChangeReason}
       />
       <SaveFeedback saver={saver} />
     </BottomSheet>
@@ -57,9 +72,11 @@ function MoveSheet({ lead, personName, stage, reason, onChangeReason, onClose }:
 export function StageCard({ lead, personName }: StageCardProps) {
   const { t } = useTranslation();
   const canMove = canManageTeam(useActor());
-  const [targetStage, setTargetStage] = useState<LeadStage | null>(null);
-  // Held outside the sheet, so that closing it by accident does not lose the text.
-  const [reasonsByStage, setReasonsByStage] = useState<Partial<Record<LeadStage, string>>>({});
+  const navigation = useNavigation<ScreenProps<'Lead'>['navigation']>();
+  // The stage is a route parameter, so that the draft of its reason reopens the sheet. A link can hold any value.
+  const { params } = useRoute<ScreenProps<'Lead'>['route']>();
+  const targetStage = LEAD_STAGES.find((stage) => stage === params.targetStage);
+  const setTargetStage = (stage: LeadStage | undefined) => navigation.setParams({ targetStage: stage });
   const isLost = lead.stage === 'lost';
   return (
     <Card style={{ gap: spacing.sm }}>
@@ -80,17 +97,15 @@ export function StageCard({ lead, personName }: StageCardProps) {
       )}
       <Divider />
       <OwnerRow lead={lead} personName={personName} />
-      {targetStage && (
+      {targetStage && canMove && (
         <MoveSheet
-          lead={lead}
+          key={targetStage}
+          leadId={params.leadId}
           personName={personName}
           stage={targetStage}
-          reason={reasonsByStage[targetStage] ?? ''}
-          onChangeReason={(reason) => setReasonsByStage({ ...reasonsByStage, [targetStage]: reason })}
-          onClose={() => setTargetStage(null)}
+          onClose={() => setTargetStage(undefined)}
         />
       )}
-      <DiscardGuard hasInput={Object.values(reasonsByStage).some((reason) => reason !== '')} />
     </Card>
   );
 }

@@ -5,7 +5,8 @@ export type FollowUpOrigin = { leadId?: string; conversationId?: string };
 
 export type LeadParams = {
   NewLead: CaptureResult;
-  Lead: { leadId: string };
+  /** `targetStage` opens the sheet that moves the lead to that stage. */
+  Lead: { leadId: string; targetStage?: string };
   NewFollowUp: { followUpId: string } & FollowUpOrigin;
   FollowUp: { followUpId: string };
   EditFollowUp: { followUpId: string };
