@@ -15,7 +15,8 @@ import {
   listImageUrlsOutsideScope,
 } from './database/sqliteReplica';
 import { startDraftFileCleanup } from './files/draftFileCleanup';
-import { clearDownloads, clearPersonalDownloads, MediaFiles } from './files/mediaFiles';
+import { clearDownloads, clearExports, clearPersonalDownloads, MediaFiles } from './files/mediaFiles';
+import { clearTemporaryFiles } from './files/temporaryFiles';
 import { createId } from './ids';
 import { subscribeToNetworkEvents } from './networkEvents';
 
@@ -38,6 +39,14 @@ export interface Workspace {
 async function clearCachedRecords(reason: SignOutReason = 'requested'): Promise<void> {
   await (reason === 'expired' ? clearPersonalDownloads() : clearDownloads());
   await clearReplica(await getDatabase());
+}
+
+/** Deletes what a killed app left behind. The files are listed at once, before a form can add one. */
+async function removeLeftoverFiles(engine: SyncEngine, mediaFiles: MediaFiles): Promise<void> {
+  clearTemporaryFiles();
+  const mediaIds = await mediaFiles.listAddedMediaIds();
+  await clearExports();
+  if (mediaIds.length > 0) await engine.removeOrphanedFiles(mediaIds);
 }
 
 export async function openWorkspace(
@@ -71,6 +80,7 @@ export async function openWorkspace(
   });
   await engine.open();
   startDraftFileCleanup(engine.drafts, engine.queue, mediaFiles);
+  removeLeftoverFiles(engine, mediaFiles).catch(console.error);
 
   const { syncNow, stop: stopScheduler } = startScheduler(engine, console.error);
   const unsubscribeFromNetwork = subscribeToNetworkEvents({

@@ -7,6 +7,7 @@ import type { SyncContext } from './context';
 import { DraftStore } from './drafts';
 import { ErasurePurger } from './erasure/purger';
 import { LocalRecords } from './localRecords';
+import { removeOrphanedFiles } from './orphanedFiles';
 import type { SyncPorts } from './ports';
 import { Puller } from './puller';
 import type { QueuedWrite } from './queuedWrite';
@@ -61,6 +62,11 @@ export class SyncEngine {
   async open(): Promise<void> {
     await Promise.all([this.confirmed.open(), this.drafts.load()]);
     await this.queue.load(await this.context.acceptedWrites.readLastSequence());
+  }
+
+  /** List `storedMediaIds` before any form opens, because the draft of a new file is written after it. */
+  removeOrphanedFiles(storedMediaIds: string[]): Promise<void> {
+    return removeOrphanedFiles(this.context, storedMediaIds);
   }
 
   /** Keeps the storage lock, so a response that arrives later cannot touch the storage of the next user. */

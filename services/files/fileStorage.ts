@@ -1,17 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { createId } from '../ids';
+import { PARTIAL_FILE_DIRECTORY } from './temporaryFiles';
 import type { DownloadOptions, FileStorage } from './types';
 
 const getFile = (path: string) => new File(Paths.document, path);
 
-let temporaryDirectory: Directory | undefined;
-
-/** The first call after a launch deletes the partial files that a killed app left behind. */
 function createTemporaryFile(): File {
-  if (!temporaryDirectory) {
-    temporaryDirectory = new Directory(Paths.cache, 'partial');
-    if (temporaryDirectory.exists) temporaryDirectory.delete();
-  }
+  const temporaryDirectory = new Directory(Paths.cache, PARTIAL_FILE_DIRECTORY);
   temporaryDirectory.create({ idempotent: true });
   return new File(temporaryDirectory, createId());
 }

@@ -1,7 +1,7 @@
 import { detectMediaType, SIGNATURE_BYTE_COUNT } from '@/domain/media/mediaTypes';
 import { findMediaId, getMediaUrl } from '@/domain/media/mediaUrl';
 import type { HttpResponse, MediaOutbox, SendRequest } from '@/sync/ports';
-import type { Account } from '../accountStorage';
+import { getAccountKey, type Account } from '../accountStorage';
 import { RequestError } from '../api/requestError';
 import { createId } from '../ids';
 import { fileStorage } from './fileStorage';
@@ -22,10 +22,14 @@ export function clearDownloads(): Promise<void> {
   return fileStorage.removeDirectory(DOWNLOAD_DIRECTORY);
 }
 
+export function clearExports(): Promise<void> {
+  return fileStorage.removeDirectory(EXPORT_DIRECTORY);
+}
+
 /** Leaves the catalog PDFs, which hold no personal data. */
 export async function clearPersonalDownloads(): Promise<void> {
   await fileStorage.removeDirectory(IMAGE_DIRECTORY);
-  await fileStorage.removeDirectory(EXPORT_DIRECTORY);
+  await clearExports();
 }
 
 async function readMediaType(path: string) {
@@ -50,7 +54,7 @@ export class MediaFiles implements MediaOutbox {
     private readonly authorizationHeaders: Record<string, string>,
     private readonly sendRequest: SendRequest,
   ) {
-    this.outboxDirectory = `outbox/${account.userId}`;
+    this.outboxDirectory = `outbox/${getAccountKey(account).replace(/\W/g, '_')}`;
     this.directories = [this.outboxDirectory, IMAGE_DIRECTORY, DOCUMENT_DIRECTORY];
     this.index = new MediaIndex(this.directories);
   }
@@ -61,6 +65,10 @@ export class MediaFiles implements MediaOutbox {
     await fileStorage.importFile(this.getOutboxPath(mediaId), sourceUri);
     await this.updateIndex(getMediaUrl(mediaId));
     return mediaId;
+  }
+
+  async listAddedMediaIds(): Promise<string[]> {
+    return (await fileStorage.listFiles(this.outboxDirectory)).map(({ name }) => name);
   }
 
   /** Identifies a file from `add` by its first bytes, as the server will. */

@@ -27,6 +27,7 @@ export class AppProcess {
   async start() {
     const { engine, device } = this;
     await engine.open();
+    this.watchTask(engine.removeOrphanedFiles([...device.account.files.keys()]));
     engine.queue.writes.subscribe(() => this.flushQueue());
     engine.connection.state.subscribe(() => {
       if (engine.connection.state.get() === 'unauthorized') this.watchTask(device.switchAccount(device.account));
