@@ -38,13 +38,13 @@ export class AppProcess {
   }
 
   flushQueue() {
-    this.watchTask(this.engine.sendWrites());
+    this.watchTask(this.engine.sendWrites().then(this.engine.purgeErasedData));
     this.watchTask(this.engine.uploadFiles());
   }
 
   syncNow() {
     this.flushQueue();
-    this.watchTask(this.engine.pullChanges());
+    this.watchTask(this.engine.pullChanges().then(this.engine.purgeErasedData));
   }
 
   /** The user does nothing else on this device until `task` has finished. */

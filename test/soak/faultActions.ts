@@ -1,19 +1,14 @@
 import { matchFields } from '@/domain/records/query';
 import { commitChanges } from '@/server/feed/commit';
 import { listStoredWrites } from './device';
-import { DAY_MS, EVENT_IDS, OPERATOR, START_TIME, USERS } from './fixture';
+import { DAY_MS, EVENT_IDS, START_TIME, USERS } from './fixture';
 import { hasRole, isMember, setMembership } from './model';
 import { LINK_RESPONSES } from './network';
+import { sendAsOperator } from './operatorActions';
 
 /** Exceeds the 14 days for which a device keeps accepted writes. */
 const MAX_CLOCK_JUMP_MS = 40 * DAY_MS;
 const EXPIRED_SESSION_TIME = new Date(START_TIME - 31 * DAY_MS).toISOString();
-
-async function sendAsOperator(world, request) {
-  const { response } = await world.server.handleRequest(world.server.initialTokens.get(OPERATOR.id), request);
-  if (response.status !== 200) throw new Error(`${request.path} answered the operator with status ${response.status}`);
-  world.writeTrace({ name: 'operator' }, JSON.stringify(request));
-}
 
 function armKill({ random }, device) {
   device.killCountdown = random.drawInteger(1, 30);

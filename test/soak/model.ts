@@ -8,6 +8,8 @@ import { EVENT_IDS, INITIAL_WRITES, OPERATOR, USERS } from './fixture';
 export function createModel() {
   return {
     committedSaveIds: [],
+    /** The kept person of each merge, and the number of saves that had committed before it. */
+    merges: [],
     uploadedMediaIds: new Set(),
     /** Who created each id, and in which event; `eventId` is null for company data. */
     originsById: new Map([

@@ -1,5 +1,6 @@
 import { applySave, hasMissingReference } from './model';
 import { isTrueReason } from './refusalReasons';
+import { isAboutErasedVisitor } from './visitors';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 export const MAX_DELAY_MS = 45_000;
@@ -31,6 +32,8 @@ const REQUEST_FAULTS = [...Object.keys(INTERCEPTED_RESPONSES), ...DELIVERY_FAULT
 
 /** The device handles these itself, so none of them may end under "Needs attention". */
 const PROTOCOL_CODES = ['session_expired', 'history_diverged', 'lead_exists'];
+/** An erasure removes the follow-ups and unsent quotations of a person, so a write to one finds no record. */
+const ERASURE_CODES = ['person_erased', 'not_found'];
 
 function pickFault({ random, faultRate }, device, save) {
   if (device.link !== 'online') return device.link;
@@ -42,6 +45,7 @@ function recordRefusal(world, save, refusal) {
   if (PROTOCOL_CODES.includes(refusal.code)) return;
   save.refusalCodes.add(refusal.code);
   save.wasReferenceMissing = hasMissingReference(world.model, save);
+  if (ERASURE_CODES.includes(refusal.code) && isAboutErasedVisitor(world, save)) return;
   if (!isTrueReason(world.model, save, refusal)) world.reportViolation('untrue_reason', save, JSON.stringify(refusal));
 }
 
@@ -53,7 +57,8 @@ async function deliverRequest(world, { device, token, request, save }, fault) {
 
   if (status >= 500 && !hasCrashed) world.reportViolation('server_error', save ?? device, errorLog);
   if (request.file && status === 201) world.model.uploadedMediaIds.add(request.query.id);
-  if (hasCommitted) {
+  if (hasCommitted && !save) world.countEvent('erasure.repeated');
+  if (hasCommitted && save) {
     if (world.model.committedSaveIds.includes(save.id)) world.reportViolation('duplicate_save', save);
     applySave(world.model, save);
   }
@@ -89,7 +94,7 @@ function trackFailures({ device, request, save }, response) {
 export async function sendOverNetwork(world, message) {
   const { device, request, save } = message;
   const fault = pickFault(world, device, save);
-  world.countEvent('request.sent');
+  world.countEvent(request.path.startsWith('/erasures/') ? 'request.erasure' : 'request.sent');
   if (fault) world.countEvent(`fault.${fault}`);
   if (save?.isWithdrawn) world.reportViolation('withdrawn_save_sent', save);
 

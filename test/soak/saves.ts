@@ -4,6 +4,7 @@ import { EVENT_COLLECTIONS } from '@/domain/records/collections';
 import { DiskError } from './appProcess';
 import { generators } from './generators';
 import { createGeneratorContext, NoRecordError } from './generators/context';
+import { findVisitorName } from './visitors';
 
 const QUOTED_ID_PATTERN = /(?<=")[\da-f-]{36}(?=")/g;
 const HIDDEN_PERMISSIONS_BY_ROLE = { staff: ['manager', 'admin'], manager: ['admin'], admin: [] };
@@ -50,7 +51,7 @@ export function generateSave(world, device) {
   if (HIDDEN_PERMISSIONS_BY_ROLE[records.getActor().role].includes(permission)) return generateSave(world, device);
   try {
     const save = createSave(world, device, commandName);
-    const content = generators[commandName].generateSave(createGeneratorContext(world.random, records, save));
+    const content = generators[commandName].generateSave(createGeneratorContext(world, records, save));
     return addReferences({ ...save, permission, ...content });
   } catch (error) {
     if (error instanceof NoRecordError) return generateSave(world, device);
@@ -71,6 +72,7 @@ export function deriveEditedSave(world, device, original) {
 export async function submitSave(world, device, save, draft = undefined) {
   const { app, account } = device;
   const { commandName, input, file, holdMs } = save;
+  save.visitorName = findVisitorName(world, save);
   world.savesById.set(save.id, save);
   world.writeTrace(device, `submits ${save.name} ${JSON.stringify(input)}`);
   if (file) account.files.set(file.id, file.content);

@@ -45,6 +45,7 @@ export function settleDevices(world, devices = world.devices) {
   );
 }
 
+/** Ignores the requests about erasures, which a device repeats until its next poll. */
 function drainQueues(world, devices) {
   return repeatUntilStable(
     () => world.counts['request.sent'],
@@ -58,13 +59,17 @@ async function runUserTask(world, device, task) {
   await drainQueues(world, [device]);
 }
 
-/** Each user signs in on each device that they have used and runs `handleQueue`, until no further save commits. */
+function countCommits({ model, counts }) {
+  return model.committedSaveIds.length + (counts['erasure.repeated'] ?? 0);
+}
+
+/** Each user signs in on each device that they have used and runs `handleQueue`, until nothing further commits. */
 export function visitAccounts(world, handleQueue = async () => undefined) {
   const usedAccounts = new Set([...world.savesById.values()].map((save) => save.account));
   return repeatUntilStable(
-    () => world.model.committedSaveIds.length,
+    () => countCommits(world),
     async () => {
-      const commitCount = world.model.committedSaveIds.length;
+      const commitCount = countCommits(world);
       for (const device of world.devices) {
         await runUserTask(world, device, handleQueue(device));
         const otherAccount = device.accounts.find((account) => account !== device.account && usedAccounts.has(account));
@@ -72,7 +77,7 @@ export function visitAccounts(world, handleQueue = async () => undefined) {
         await runUserTask(world, device, device.switchAccount(otherAccount));
         await runUserTask(world, device, handleQueue(device));
       }
-      if (world.model.committedSaveIds.length > commitCount) await settleDevices(world);
+      if (countCommits(world) > commitCount) await settleDevices(world);
     },
   );
 }

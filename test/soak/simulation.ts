@@ -1,13 +1,15 @@
 import { checkDisplayedRecords, checkReplica } from './checks/deviceRecords';
+import { checkErasures } from './checks/erasures';
 import { checkAutomaticRecovery, checkOutcomes, checkPendingRecords, checkProblems } from './checks/queues';
 import { checkServerRecords, readTables } from './checks/serverRecords';
 import { FAULT_ACTIONS } from './faultActions';
+import { OPERATOR_ACTIONS } from './operatorActions';
 import { DEFAULT_ACTION_COUNT } from './options';
 import { settleDevices, stopFaults, visitAccounts } from './settling';
 import { discardSave, listProblemSaves, USER_ACTIONS } from './userActions';
 import { World } from './world';
 
-const ACTIONS = { ...USER_ACTIONS, ...FAULT_ACTIONS };
+const ACTIONS = { ...USER_ACTIONS, ...OPERATOR_ACTIONS, ...FAULT_ACTIONS };
 /** A short pause makes an action overlap the storage calls and requests of the previous one. */
 const MAX_PAUSES_MS = [30, 500, 3000, 8000];
 
@@ -74,6 +76,7 @@ async function checkPromises(world) {
   checkOutcomes(world);
   const tables = await readTables(server.dependencies);
   await checkServerRecords(world, tables);
+  await checkErasures(world, tables);
 
   for (const device of devices) device.app.blockUser(discardQueue(world, device));
   await loop.runTasks();

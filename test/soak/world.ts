@@ -13,6 +13,8 @@ export class World {
   model = createModel();
   /** Everything that users entered, in order. Unlike `model`, a restore does not affect it. */
   savesById = new Map();
+  /** The id under which the operator erased each visitor, by last name. A restore does not affect it. */
+  erasedIdsByName = new Map();
   violations = [];
   counts = {};
   trace = [];

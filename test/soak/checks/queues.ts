@@ -1,5 +1,6 @@
 import { listStoredWrites } from '../device';
 import { isTrueReason } from '../refusalReasons';
+import { isAboutErasedVisitor } from '../visitors';
 
 const REQUIRED_FAILURE_COUNT = 5;
 const LISTED_CREATIONS = ['createConversation', 'createFollowUp'];
@@ -77,9 +78,10 @@ function checkFinalQueue(world, queue) {
   });
 }
 
-function getOutcome(save, isCommitted, isQueued) {
+function getOutcome(world, save, isCommitted, isQueued) {
   if (isCommitted) return 'arrived';
   if (isQueued) return 'needsAttention';
+  if (isAboutErasedVisitor(world, save)) return 'erased';
   return save.mayBeWithdrawn ? 'withdrawn' : 'lost';
 }
 
@@ -92,7 +94,7 @@ export function checkOutcomes(world) {
     const isCommitted = world.model.committedSaveIds.includes(save.id);
     if (save.mustBeAbsent && (isCommitted || queuedSaves.has(save))) world.reportViolation('unexpected_save', save);
     if (!save.isAccepted) continue;
-    const outcome = getOutcome(save, isCommitted, queuedSaves.has(save));
+    const outcome = getOutcome(world, save, isCommitted, queuedSaves.has(save));
     world.countEvent(`outcome.${outcome}`);
     if (outcome === 'lost') world.reportViolation('lost_save', save);
   }

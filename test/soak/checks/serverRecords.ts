@@ -4,9 +4,10 @@ import { recordSchemas } from '@/domain/records/collections';
 import { OPERATOR, USERS } from '../fixture';
 import { isMember } from '../model';
 import { MAX_DELAY_MS } from '../network';
+import { isAboutErasedVisitor } from '../visitors';
 
 /** These records have ids that no user entered. */
-const DERIVED_COLLECTIONS = ['users', 'companies', 'attendances'];
+const DERIVED_COLLECTIONS = ['users', 'companies', 'attendances', 'erasures'];
 
 /** Reads the tables directly, without the change feed. */
 export async function readTables({ store }) {
@@ -46,6 +47,36 @@ function checkNotes(world, record, saves) {
       world.reportViolation('lost_text', save, JSON.stringify(storedNote));
   }
 }
+
+/** Returns the saves that committed after the last merge into the person of `record`, or undefined without a merge. */
+function listSavesSinceMerge({ model }, tables, record, saves) {
+  const isOfRecord = ({ personId }) => findRecord(tables, 'people', personId).id === (record.personId ?? record.id);
+  const merge = model.merges.findLast(isOfRecord);
+  return merge && saves.filter((save) => model.committedSaveIds.indexOf(save.id) >= merge.commitCount);
+}
+
+/** A merge keeps one of two values, and a later capture of the duplicate adds an alternate email. */
+function checkMergedPerson(world, person, saves, laterSaves) {
+  checkFields(
+    world,
+    person,
+    laterSaves.filter((save) => !save.fields.email),
+  );
+  const emails = [person.email, ...person.alternateValues.map(({ value }) => value)];
+  for (const save of saves)
+    if (save.fields.email && !emails.includes(save.fields.email)) world.reportViolation('lost_email', save);
+}
+
+/** A merge orders the earlier moves of both leads by time. */
+function checkMergedLead(world, lead, saves, laterSaves) {
+  checkFields(world, lead, laterSaves);
+  for (const save of saves.filter(({ input }) => input.moveId)) {
+    const moveCount = lead.stageHistory.filter(({ id }) => id === save.input.moveId).length;
+    if (moveCount !== 1) world.reportViolation('wrong_stage_history', save, `${moveCount} moves`);
+  }
+}
+
+const MERGED_RECORD_CHECKS = { people: checkMergedPerson, leads: checkMergedLead };
 
 function checkStageHistory(world, lead, saves) {
   const expectedIds = saves.flatMap((save) => save.input.moveId ?? []);
@@ -92,10 +123,13 @@ function checkCommittedSaves(world, tables, saves) {
   }
   for (const [record, recordSaves] of savesByRecord) {
     const [firstSave] = recordSaves;
-    checkFields(world, record, recordSaves);
+    const checkMergedRecord = MERGED_RECORD_CHECKS[firstSave.collection];
+    const savesSinceMerge = checkMergedRecord && listSavesSinceMerge(world, tables, record, recordSaves);
+    if (savesSinceMerge) checkMergedRecord(world, record, recordSaves, savesSinceMerge);
+    else checkFields(world, record, recordSaves);
     checkNotes(world, record, recordSaves);
     if (firstSave.collection === 'people') checkBadges(world, tables, record, recordSaves);
-    if (firstSave.collection === 'leads') checkStageHistory(world, record, recordSaves);
+    if (firstSave.collection === 'leads' && !savesSinceMerge) checkStageHistory(world, record, recordSaves);
     if (firstSave.collection === 'conversations') checkConversation(world, tables, record, firstSave);
   }
 }
@@ -108,7 +142,9 @@ function checkTables(world, tables) {
   }
   const leadKeys = tables.leads.map((lead) => `${lead.eventId}/${findRecord(tables, 'people', lead.personId).id}`);
   if (new Set(leadKeys).size < leadKeys.length) world.reportViolation('duplicate_lead', { name: 'leads' });
-  const labels = tables.quotations.map((quotation) => `${quotation.number}/${getRevisionLabel(quotation)}`);
+  const labels = tables.quotations.map(
+    (quotation) => `${quotation.personId}/${quotation.number}/${getRevisionLabel(quotation)}`,
+  );
   if (new Set(labels).size < labels.length) world.reportViolation('duplicate_label', { name: 'quotations' });
   for (const { id, memberIds } of tables.events) {
     const expectedIds = USERS.map((user) => user.id).filter((userId) => isMember(world.model, id, userId));
@@ -125,7 +161,9 @@ async function checkFile(world, save) {
 
 /** Compares the database with what the committed saves should have produced. */
 export async function checkServerRecords(world, tables) {
-  const saves = world.model.committedSaveIds.map((id) => world.savesById.get(id));
+  const saves = world.model.committedSaveIds
+    .map((id) => world.savesById.get(id))
+    .filter((save) => !isAboutErasedVisitor(world, save));
   checkQuotations(
     world,
     tables,

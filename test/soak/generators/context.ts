@@ -7,9 +7,10 @@ const FILE_SIGNATURES = { photo: '\xFF\xD8\xFF', pdf: '%PDF-' };
 export class NoRecordError extends Error {}
 
 /** What a generator works with. It notes in `save` which ids, text and file the user has entered. */
-export function createGeneratorContext(random, records, save) {
+export function createGeneratorContext({ random, erasedIdsByName }, records, save) {
   return {
     random,
+    isErased: (lastName) => erasedIdsByName.has(lastName),
     eventId: records.eventId,
     userId: save.userId,
     /** Occurs in no other save. */

@@ -1,16 +1,17 @@
 import { CONVERSATION_TYPES } from '@/domain/conversations/schema';
 import { LEAD_STAGES } from '@/domain/leads/schema';
+import { getVisitorName, VISITOR_COUNT } from '../visitors';
 import { assignFields, editNote } from './context';
 
-/** Few enough that several devices capture the same visitor. */
-const VISITOR_COUNT = 25;
-
-function generatePerson({ random, createId }) {
+/** An erased visitor does not return, so every capture of them precedes their erasure. */
+function generatePerson(context) {
+  const { random, createId, isErased } = context;
   const index = random.drawInteger(1, VISITOR_COUNT);
+  if (isErased(getVisitorName(index))) return generatePerson(context);
   return {
     id: createId(),
     firstName: 'Visitor',
-    lastName: `Number ${index}`,
+    lastName: getVisitorName(index),
     company: 'Clinic',
     email: `visitor${index}@clinic.example`,
   };
