@@ -210,6 +210,16 @@ describeContract('erasure', (context) => {
     expect((await context.staff.post('/people', body, HOUR_OLD_WRITE)).status).toBe(410);
   });
 
+  it.each([
+    ['+90 533 111 22 33', '0533 111 22 33', 410],
+    ['0533 111 22 34', '+90 533 111 22 34', 410],
+    ['+90 533 111 22 35', '+49 533 111 22 35', 201],
+  ])('after erasing %s, answers an earlier capture of %s with %i', async (erasedPhone, phone, status) => {
+    const fields = { firstName: 'Ece', lastName: 'Demir', company: 'Demir Dental', email: null };
+    await erasePerson(context.admin, (await createPerson(context.staff, { ...fields, phone: erasedPhone })).id);
+    expect((await context.staff.post('/people', { ...fields, eventId, phone }, HOUR_OLD_WRITE)).status).toBe(status);
+  });
+
   it('accepts an earlier capture of a colleague with the same email', async () => {
     await eraseVisitor();
     const body = { ...visitor.fields, eventId, firstName: 'Mert' };
