@@ -89,6 +89,8 @@ export async function submitSave(world, device, save, draft = undefined) {
   } catch (error) {
     if (!(error instanceof Refusal || error instanceof DiskError)) throw error;
     save.mustBeAbsent = true;
+    // The user discards the form, which deletes its file. That of an edit still belongs to the original write.
+    if (file && !draft) account.files.delete(file.id);
     world.writeTrace(device, `rejects ${save.name}: ${error.message}`);
   }
 }
