@@ -21,6 +21,11 @@ export function listRuleQuantities(lines: readonly LineRule[], mainQuantity: num
   return lines.map((line) => (hasRule(line) ? quantities.shift() : undefined));
 }
 
+/** Whether the section is only quantity × unit price: one line whose rule repeats the main quantity. */
+export function isSingleItem(lines: readonly LineRule[]): boolean {
+  return lines.length === 1 && lines.every(({ ruleType, factor }) => ruleType === 'perKit' && factor === 1);
+}
+
 /** Recomputes every quantity that has a rule and was not set by hand. */
 export function applyQuantityRules(section: Section): Section {
   const quantities = listRuleQuantities(section.lines, section.mainQty);

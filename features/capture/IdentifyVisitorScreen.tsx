@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HiddenDuringSearch } from '@/components/layout';
-import { ActionTiles, Button, Notice, SearchField, Text } from '@/components/ui';
+import { ActionTiles, Button, Notice, SearchField, Section, Text } from '@/components/ui';
 import { buildPeopleFilter } from '@/domain/people/filters';
 import { KnownPersonCard } from '@/features/people';
 import { DraftNotices, LoadedGate, Screen } from '@/features/shell';
-import { useCurrentStand, useRecords } from '@/hooks';
+import { useActor, useCurrentStand, useRecords, useRecordSelector } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import type { Capture } from '@/types/navigation/capture';
 import { findDraftPerson } from './captureDraft';
+import { selectRecentPeople } from './recentPeople';
 import { StepIndicator } from './StepIndicator';
 import { useCaptureDraft, useCaptureDraftActions } from './useCaptureDraft';
 import { NEXT_ROUTES, useCaptureFlow, useCaptureRenewal } from './useCaptureFlow';
@@ -36,6 +37,19 @@ function SearchResults({ query, onChoose }: { query: string; onChoose: (personId
         </LoadedGate>
       )}
     </>
+  );
+}
+
+function RecentPeople({ onChoose }: { onChoose: (personId: string) => void }) {
+  const { t } = useTranslation();
+  const people = useRecordSelector(selectRecentPeople, useCurrentStand().event.id, useActor().id);
+  if (people.length === 0) return null;
+  return (
+    <Section title={t('capture.recentPeople')}>
+      {people.map((person) => (
+        <KnownPersonCard key={person.id} person={person} onPress={() => onChoose(person.id)} />
+      ))}
+    </Section>
   );
 }
 
@@ -86,6 +100,9 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
         </>
       )}
       <DraftNotices routeNames={['NewPerson', NEXT_ROUTES[capture.purpose]]} />
+      {capture.purpose === 'quotation' && query.trim() === '' && (
+        <RecentPeople onChoose={(personId) => flow.openNextStep(personId)} />
+      )}
     </Screen>
   );
 }

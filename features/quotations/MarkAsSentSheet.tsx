@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui';
+import { BottomSheet, Button, Stack, Text } from '@/components/ui';
 import { getFullName } from '@/domain/people/schema';
 import { saveQuotation } from '@/domain/quotations/commands';
 import type { Quotation } from '@/domain/quotations/schema';
@@ -20,14 +20,16 @@ export function MarkAsSentSheet({ quotation, onClose }: { quotation: Quotation; 
     );
   }
 
+  // The bottom row covers Save and PDF, so a repeated tap on either must find the harmless answer there.
+  const buttons = (
+    <Stack fill gap="sm">
+      <Button label={t('quotations.markAsSent')} onPress={markAsSent} />
+      <Button variant="secondary" label={t('quotations.notYet')} onPress={onClose} />
+    </Stack>
+  );
   return (
-    <ConfirmSheet
-      title={t('quotations.markAsSentTitle')}
-      message={t('quotations.markAsSentMessage')}
-      confirmLabel={t('quotations.markAsSent')}
-      cancelLabel={t('quotations.notYet')}
-      onConfirm={markAsSent}
-      onClose={onClose}
-    />
+    <BottomSheet title={t('quotations.markAsSentTitle')} onClose={onClose} footer={buttons}>
+      <Text color="secondaryText">{t('quotations.markAsSentMessage')}</Text>
+    </BottomSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTiles, Button, Card, DetailItem, Notice, Row, Section, type TileAction } from '@/components/ui';
@@ -6,7 +7,7 @@ import { computeTotals } from '@/domain/quotations/arithmetic';
 import { listRevisions } from '@/domain/quotations/revisions';
 import type { Quotation } from '@/domain/quotations/schema';
 import { runReading } from '@/domain/records/reading';
-import { MissingRecordScreen, Screen } from '@/features/shell';
+import { DraftNotice, MissingRecordScreen, Screen } from '@/features/shell';
 import { useActor, useRecord, useRecordSelector } from '@/hooks';
 import { createId } from '@/services/ids';
 import type { LocalReader } from '@/sync/localRecords';
@@ -14,10 +15,14 @@ import type { ScreenProps } from '@/types/navigation';
 import { FooterTotal, RoundingRow } from './Amount';
 import { MarkAsSentSheet } from './MarkAsSentSheet';
 import { useSharePdf } from './pdf/useSharePdf';
+import { useQuotationDrafts } from './quotationDrafts';
 import { QuotationHeading, RevisionNotice } from './QuotationHeading';
 import { RevisionRow } from './QuotationRows';
 import { RevisionDifferences } from './RevisionDifferences';
 import { SectionSummary } from './SectionSummary';
+
+/** PDF takes the position of Save, so it ignores the taps that were still meant for Save. */
+const REPEATED_TAP_WINDOW_MS = 1000;
 
 function selectRevisions(records: LocalReader, quotationId: string): Quotation[] {
   const quotation = records.get('quotations', quotationId);
@@ -30,18 +35,25 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
   const actor = useActor();
   const buyer = useRecord('people', quotation.personId);
   const revisions = useRecordSelector(selectRevisions, id);
+  const { editDraft, revisionDraft } = useQuotationDrafts(id);
   const sharing = useSharePdf();
   /** The state that the user is asked about; a sync may change `quotation` while the share sheet is open. */
   const [quotationToMark, setQuotationToMark] = useState<Quotation>();
 
   const canRevise = buyer?.erasedAt === null;
   const canEdit = canRevise && status !== 'sent' && canEditRecord(actor, quotation.createdBy);
+  const canMarkAsSent = canRevise && status === 'saved';
   const parent = revisions.find((revision) => revision.id === quotation.parentId);
   const otherRevisions = revisions.filter((revision) => revision.id !== id);
   const openRevision = (revision: Quotation) => navigation.setParams({ quotationId: revision.id });
-  const sharePdf = () => sharing.mutate(id, { onSuccess: (shared) => canEdit && setQuotationToMark(shared) });
+  const sharePdf = () => sharing.mutate(id, { onSuccess: (shared) => canMarkAsSent && setQuotationToMark(shared) });
 
-  const { action } = route.params;
+  function openRevisionForm() {
+    if (revisionDraft) navigation.dispatch(StackActions.push(revisionDraft.route.name, revisionDraft.route.params));
+    else navigation.navigate('ReviseQuotation', { quotationId: createId(), parentId: id });
+  }
+
+  const { action, isJustSaved } = route.params;
   const runRequestedAction = useEffectEvent(() => {
     navigation.setParams({ action: undefined });
     sharePdf();
@@ -49,6 +61,11 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
   useEffect(() => {
     if (action === 'share') runRequestedAction();
   }, [action]);
+  useEffect(() => {
+    if (!isJustSaved) return;
+    const timer = setTimeout(() => navigation.setParams({ isJustSaved: undefined }), REPEATED_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, [isJustSaved, navigation]);
 
   const actions: (TileAction | false)[] = [
     canEdit && {
@@ -59,27 +76,37 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
     canRevise && {
       icon: 'file-copy-line',
       label: t('quotations.revise'),
-      onPress: () => navigation.navigate('ReviseQuotation', { quotationId: createId(), parentId: id }),
+      onPress: openRevisionForm,
     },
-    canEdit &&
-      status === 'saved' && {
-        icon: 'send-plane-line',
-        label: t('quotations.markAsSent'),
-        onPress: () => setQuotationToMark(quotation),
-      },
+    canMarkAsSent && {
+      icon: 'send-plane-line',
+      label: t('quotations.markAsSent'),
+      onPress: () => setQuotationToMark(quotation),
+    },
   ];
   const footer = (
-    <Row wrap gap="md">
-      <FooterTotal amount={quotation.total} currency={currency} />
-      {status !== 'draft' && (
-        <Button fill icon="share-2-line" label={t('quotations.pdf')} isBusy={sharing.isPending} onPress={sharePdf} />
-      )}
-    </Row>
+    <>
+      {editDraft && <DraftNotice draft={editDraft} message={t('quotations.unsavedEdit')} />}
+      <Row wrap gap="md">
+        <FooterTotal amount={quotation.total} currency={currency} />
+        {status !== 'draft' && (
+          <Button
+            fill
+            icon="share-2-line"
+            label={t('quotations.pdf')}
+            disabled={isJustSaved}
+            isBusy={sharing.isPending}
+            onPress={sharePdf}
+          />
+        )}
+      </Row>
+    </>
   );
   return (
     <Screen title={quotation.number} footer={footer}>
       <RevisionNotice quotation={quotation} revisions={revisions} onOpen={openRevision} />
       {status === 'draft' && <Notice message={t('quotations.draftMessage')} />}
+      {revisionDraft && <DraftNotice draft={revisionDraft} message={t('quotations.unsavedRevision')} />}
       <QuotationHeading quotation={quotation} />
       <ActionTiles actions={actions.filter((tile) => tile !== false)} />
       {parent && <RevisionDifferences quotation={quotation} parent={parent} />}

@@ -1,10 +1,22 @@
 import type { TFunction } from 'i18next';
 import { formatMoney, formatNumber } from '@/domain/numbers/formatNumber';
-import { computeLineTotal, computeSectionTotals } from '@/domain/quotations/arithmetic';
+import {
+  computeLineTotal,
+  computeSectionTotals,
+  isSingleItem,
+  listRuleQuantities,
+} from '@/domain/quotations/arithmetic';
 import type { Section } from '@/domain/quotations/schema';
 
 export function formatPercentage(percentage: number, language: string): string {
   return formatNumber(percentage / 100, language, { style: 'percent' });
+}
+
+/** Implants and pieces are counted by the lines too, so a line that departs from its rule would contradict the count. */
+function isMainQuantityShown({ group, mainQty, lines }: Section): boolean {
+  const ruleQuantities = listRuleQuantities(lines, mainQty);
+  const isKit = group === 'kit' && !isSingleItem(lines);
+  return isKit || lines.every((line, index) => line.qty === ruleQuantities[index]);
 }
 
 /** The texts of a saved section. The screen and the PDF both show these, so they cannot disagree. */
@@ -14,7 +26,9 @@ export function describeSection(section: Section, currency: string, language: st
   const hasDiscount = section.discountPct > 0;
   const discountLabel = `${t('quotations.discount')} ${formatPercentage(section.discountPct, language)}`;
   return {
-    mainQuantity: t(`quotations.counts.${section.group ?? 'single'}`, { count: section.mainQty }),
+    mainQuantity: isMainQuantityShown(section)
+      ? t(`quotations.counts.${section.group ?? 'single'}`, { count: section.mainQty })
+      : '',
     lines: section.lines.map((line) => ({
       name: line.componentName,
       isPriced: line.priced,

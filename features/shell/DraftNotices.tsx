@@ -7,7 +7,8 @@ import type { Draft } from '@/sync/drafts';
 import { spacing } from '@/theme';
 import type { RouteName } from '@/types/navigation';
 
-function DraftNotice({ draft }: { draft: Draft }) {
+/** `message` replaces the one that names the draft's subject. */
+export function DraftNotice({ draft, message }: { draft: Draft; message?: string }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { drafts } = useWorkspace();
@@ -26,7 +27,7 @@ function DraftNotice({ draft }: { draft: Draft }) {
     <>
       <Notice
         icon="draft-line"
-        message={draft.subject ? t('drafts.named', { subject: draft.subject }) : t('drafts.unnamed')}
+        message={message ?? (draft.subject ? t('drafts.named', { subject: draft.subject }) : t('drafts.unnamed'))}
         actions={actions}
       />
       {isConfirming && (

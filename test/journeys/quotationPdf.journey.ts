@@ -44,7 +44,8 @@ test('a quotation is made, revised and printed with the API unreachable througho
 
 test('a logo that cannot be downloaded does not block the PDF', async ({ openDevice, server }) => {
   await uploadLogo(await server.signIn('admin'));
-  await createQuotation(await server.signIn('staff'));
+  // A colleague's, because staff are asked "Mark as sent?" after sharing that too.
+  await createQuotation(await server.signIn('manager'));
   const device = await openDevice();
   await device.page.route('**/media/*', (route) => route.abort());
   await device.signIn('staff');

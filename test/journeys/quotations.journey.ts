@@ -1,4 +1,5 @@
 import { eventId } from '../support/builders';
+import { createQuotation } from '../support/quotations';
 import { expect, test } from './support/fixtures';
 import { chooseProducts, expectFieldValues, saveQuotation, startQuotation, togglePriced } from './support/quotations';
 
@@ -116,6 +117,7 @@ test('another currency fills in its list prices and asks for the others', async 
   await togglePriced(device, 'Implant');
   await togglePriced(device, 'Zirconium Block');
   await device.fillFields({ 'Unit price: Zirconium Block': '100' });
+  await expect(device.getField(/^(Pieces|Quantity): Zirconium Block$/)).toHaveCount(1);
   await device.tap(device.getByRole('radio', 'TRY'));
   await device.tap('Change currency');
   await expectFieldValues(device, { [IMPLANT_PRICE]: '4495.00', 'Unit price: Zirconium Block': '' });
@@ -155,6 +157,54 @@ test('two offline devices of one user issue different numbers', async ({ openDev
   expect(numbers[0]).not.toBe(numbers[1]);
 });
 
+test('no number of taps at the position of Save marks a quotation as sent', async ({ openDevice }) => {
+  const device = await openDevice('staff');
+  await device.goOffline();
+  await startQuotation(device, [IMPLANT]);
+  const { x, y, width, height } = await device.getButton('Save').boundingBox();
+  const tapSavePosition = () => device.page.mouse.click(x + width / 2, y + height / 2);
+
+  await tapSavePosition();
+  await device.getButton('Revise').waitFor();
+  await expect(device.getButton('PDF')).toBeDisabled();
+  await expect(device.getButton('PDF')).toBeEnabled();
+  await tapSavePosition();
+  await device.getButton('Not yet').hover();
+  await tapSavePosition();
+  await expect(device.getText('Mark as sent?')).toBeHidden();
+  await expect(device.getButton('Edit')).toBeVisible();
+});
+
+test('unsaved work on a quotation is offered again, with a notice once it is outdated', async ({
+  openDevice,
+  server,
+}) => {
+  const quotation = await createQuotation(await server.signIn('staff'));
+  const device = await openDevice('staff');
+  await device.openTab('Quotes');
+  await device.tap(/Elif Aydın/);
+  for (const [action, price] of [
+    ['Edit', '50'],
+    ['Revise', '60'],
+  ]) {
+    await device.tap(action);
+    await device.fillFields({ [IMPLANT_PRICE]: price });
+    await device.tap('Back');
+  }
+  await expect(device.getText(/^Your changes are not saved yet/)).toBeVisible();
+  await device.tap('Revise');
+  await expectFieldValues(device, { [IMPLANT_PRICE]: '60.00' });
+  await device.tap('Back');
+  await device.tap('Back');
+  await expect(device.getText(/^Not saved yet/)).toHaveText([
+    `Not saved yet: Elif Aydın · ${quotation.number} · New revision`,
+    `Not saved yet: Elif Aydın · ${quotation.number} · Revision 1`,
+  ]);
+
+  await device.tap(device.getButton('Continue').last());
+  await expectFieldValues(device, { [IMPLANT_PRICE]: '50.00' });
+});
+
 test('a refused quotation is corrected under Needs attention and keeps its number', async ({ openDevice, server }) => {
   const device = await openDevice('staff');
   await device.goOffline();
@@ -180,6 +230,7 @@ test('catalog products go into a new quotation and into a saved one, in the bran
   await device.tap(/Surgical Kit/);
   await device.tap('Add to quotation');
   await device.tap('New quote');
+  await expect(device.getRows('person-row').first()).toBeVisible();
   await device.fillFields({ 'Or find someone you know': 'Samuel' });
   await device.tap(/Samuel Mueller/);
   await saveQuotation(device);

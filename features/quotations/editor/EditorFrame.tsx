@@ -20,14 +20,16 @@ function SectionsError({ form }: { form: QuotationForm }) {
   return message ? <Notice tone="error" message={message} /> : null;
 }
 
-interface EditorFrameProps extends ReturnType<typeof useQuotationForm> {
+interface EditorFrameProps extends Pick<ReturnType<typeof useQuotationForm>, 'form' | 'saver' | 'submitForm'> {
+  /** Stays above Save, wherever the form is scrolled to. */
+  notice?: ReactNode;
   /** Undefined before the first save. */
   number: string | undefined;
   currency: string;
   children: ReactNode;
 }
 
-export function EditorFrame({ form, saver, submitForm, number, currency, children }: EditorFrameProps) {
+export function EditorFrame({ form, saver, submitForm, notice, number, currency, children }: EditorFrameProps) {
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TWO_BUTTONS;
   const pdfButtonProps = { label: t('quotations.pdf'), onPress: () => submitForm('share') };
@@ -38,6 +40,7 @@ export function EditorFrame({ form, saver, submitForm, number, currency, childre
   );
   const footer = (
     <>
+      {notice}
       <SectionsError form={form} />
       <SaveBar saver={saver} onSave={submitForm}>
         <LiveTotal form={form} currency={currency} />

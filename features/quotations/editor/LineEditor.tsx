@@ -23,10 +23,11 @@ interface LineEditorProps {
   line: Pick<LineValues, 'componentName' | 'ruleType' | 'factor'>;
   /** Undefined while the main quantity is invalid. */
   ruleQuantity: number | undefined;
+  hasQuantityField: boolean;
   currency: string;
 }
 
-export function LineEditor({ form, path, section, line, ruleQuantity, currency }: LineEditorProps) {
+export function LineEditor({ form, path, section, line, ruleQuantity, hasQuantityField, currency }: LineEditorProps) {
   const { t, i18n } = useTranslation();
   const { records } = useWorkspace().engine;
   const fieldWidth = useFieldWidth();
@@ -71,14 +72,16 @@ export function LineEditor({ form, path, section, line, ruleQuantity, currency }
         {isPriced && <Amount variant="label" amount={pricedLine && computeLineTotal(pricedLine)} currency={currency} />}
       </Row>
       <Row wrap align="flex-start">
-        <View style={{ width: fieldWidth }}>
-          <NumberField
-            {...quantityProps}
-            label={`${t('quotations.quantity')}: ${name}`}
-            value={quantity}
-            onChange={setManualQuantity}
-          />
-        </View>
+        {hasQuantityField && (
+          <View style={{ width: fieldWidth }}>
+            <NumberField
+              {...quantityProps}
+              label={`${t('quotations.quantity')}: ${name}`}
+              value={quantity}
+              onChange={setManualQuantity}
+            />
+          </View>
+        )}
         <View style={{ paddingTop: 2 }}>
           <Chip
             role="switch"

@@ -6,7 +6,13 @@ import { Card, Divider, IconButton, ListRowContent, offscreenStyles } from '@/co
 import { createStylesHook, spacing } from '@/theme';
 import { LineEditor } from './LineEditor';
 import { MainQuantityField } from './MainQuantityField';
-import { deriveQuantities, type QuotationForm, type SectionPath, type SectionValues } from './quotationForm';
+import {
+  deriveQuantities,
+  getVisibleQuantities,
+  type QuotationForm,
+  type SectionPath,
+  type SectionValues,
+} from './quotationForm';
 import { SectionFooter } from './SectionFooter';
 
 /** The others start below the viewport, so they are mounted after the screen is drawn. */
@@ -28,6 +34,8 @@ export function SectionEditor({ form, path, section, currency, onRemove }: Secti
   // Deferred, because the main quantity changes every line and the total must not wait for them.
   const mainQuantity = useDeferredValue(useWatch({ control: form.control, name: `${path}.mainQty` }));
   const quantities = deriveQuantities(lines, mainQuantity);
+  const isFirstLineManual = useWatch({ control: form.control, name: `${path}.lines.0.qtyManual` });
+  const { hasMainQuantity, hasLineQuantities } = getVisibleQuantities(lines, isFirstLineManual);
   const mountedLineCount = useDeferredValue(lines.length, FIRST_SCREEN_LINE_COUNT);
   const removeButton = (
     <IconButton icon="delete-bin-line" label={t('quotations.remove', { name: productName })} onPress={onRemove} />
@@ -35,7 +43,7 @@ export function SectionEditor({ form, path, section, currency, onRemove }: Secti
   return (
     <Card testID="quotation-section" style={styles.card}>
       <ListRowContent title={productName} details={[brandName]} trailingIcon={removeButton} />
-      <MainQuantityField form={form} path={path} section={section} />
+      {hasMainQuantity && <MainQuantityField form={form} path={path} section={section} />}
       <View style={offscreenStyles.container}>
         {lines.slice(0, mountedLineCount).map((line, index) => (
           <View key={index} style={[styles.line, offscreenStyles.item]}>
@@ -45,6 +53,7 @@ export function SectionEditor({ form, path, section, currency, onRemove }: Secti
               section={section}
               line={line}
               ruleQuantity={quantities[index]}
+              hasQuantityField={hasLineQuantities}
               currency={currency}
             />
           </View>

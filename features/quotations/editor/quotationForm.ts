@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { listRuleQuantities, type PricedLine, type PricedSection } from '@/domain/quotations/arithmetic';
+import { isSingleItem, listRuleQuantities, type PricedLine, type PricedSection } from '@/domain/quotations/arithmetic';
 import { discountField, mainQuantityField, sectionsField } from '@/domain/quotations/fields';
 import type { Line, Section } from '@/domain/quotations/schema';
 import { LANGUAGES } from '@/domain/users/schema';
@@ -38,14 +38,23 @@ export type SectionPath = `sections.${number}`;
 export type LinePath = `${SectionPath}.lines.${number}`;
 export type NumberPath = `${SectionPath}.${'mainQty' | 'discountPct'}` | `${LinePath}.${'qty' | 'unitPrice'}`;
 
+/** A single item has one quantity field. That is the line's only if it was stored with a manual quantity. */
+export function getVisibleQuantities(lines: LineValues[], isFirstLineManual: boolean | undefined) {
+  if (!isSingleItem(lines)) return { hasMainQuantity: true, hasLineQuantities: true };
+  return { hasMainQuantity: !isFirstLineManual, hasLineQuantities: Boolean(isFirstLineManual) };
+}
+
 /** Returns the visible number fields from top to bottom. */
 export function listNumberPaths(sections: SectionValues[]): NumberPath[] {
   return sections.flatMap(({ lines }, sectionIndex): NumberPath[] => {
-    const linePaths = lines.flatMap((line, lineIndex): NumberPath[] => {
+    const { hasMainQuantity, hasLineQuantities } = getVisibleQuantities(lines, lines[0]?.qtyManual);
+    const paths: NumberPath[] = hasMainQuantity ? [`sections.${sectionIndex}.mainQty`] : [];
+    for (const [lineIndex, line] of lines.entries()) {
       const path: LinePath = `sections.${sectionIndex}.lines.${lineIndex}`;
-      return line.priced ? [`${path}.qty`, `${path}.unitPrice`] : [`${path}.qty`];
-    });
-    return [`sections.${sectionIndex}.mainQty`, ...linePaths, `sections.${sectionIndex}.discountPct`];
+      if (hasLineQuantities) paths.push(`${path}.qty`);
+      if (line.priced) paths.push(`${path}.unitPrice`);
+    }
+    return [...paths, `sections.${sectionIndex}.discountPct`];
   });
 }
 

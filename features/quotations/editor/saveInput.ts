@@ -47,6 +47,11 @@ function describeRevision(records: LocalReader, parent: Quotation, clientRequest
   };
 }
 
+/** A record that is sent or was changed while the form was open stays as it is; the form becomes its next revision. */
+export function isBaseOutdated(stored: Quotation, baseEditIds: string[]): boolean {
+  return stored.status === 'sent' || !isBasedOn(stored, baseEditIds);
+}
+
 interface Edit {
   editId: string;
   /** The issue date of a new record. */
@@ -64,8 +69,7 @@ export function buildSaveInput(
 ) {
   const { baseEditIds } = fields;
   const stored = records.get('quotations', quotationId);
-  // A record that is sent or was changed while the form was open stays as it is; the form becomes its next revision.
-  if (stored && !isReplacingWrite && (stored.status === 'sent' || !isBasedOn(stored, baseEditIds))) {
+  if (stored && !isReplacingWrite && isBaseOutdated(stored, baseEditIds)) {
     return {
       ...buildDocument(records, fields, undefined, today),
       ...describeRevision(records, stored, editId),

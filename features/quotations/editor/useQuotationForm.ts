@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
 import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '@/domain/people/schema';
 import { saveQuotation } from '@/domain/quotations/commands';
 import { findRecordWithEdit } from '@/domain/quotations/editHistory';
+import { getRevisionLabel, type Quotation } from '@/domain/quotations/schema';
 import { isSameDocument } from '@/domain/quotations/snapshot';
 import { runReading } from '@/domain/records/reading';
 import type { Language } from '@/domain/users/schema';
@@ -15,7 +17,8 @@ import { createId } from '@/services/ids';
 import { issueQuotationNumber } from '@/services/quotationNumbers';
 import type { CatalogItem, QuotationParams } from '@/types/navigation/quotations';
 import { quotationFormSchema, type QuotationFields, type QuotationValues } from './quotationForm';
-import { buildDocument, buildSaveInput, type EditorTarget } from './saveInput';
+import { getDraftKey } from '../quotationDrafts';
+import { buildDocument, buildSaveInput, isBaseOutdated, type EditorTarget } from './saveInput';
 
 export interface QuotationEditorProps extends EditorTarget, Partial<CatalogItem> {
   buyer: Person;
@@ -40,20 +43,41 @@ function useInitialValues({ quotationId, parent, buyer }: QuotationEditorProps):
   };
 }
 
+/** Tells apart the drafts for one buyer. */
+function describeDraft(
+  values: QuotationValues,
+  stored: Quotation | undefined,
+  parent: Quotation | undefined,
+  t: TFunction,
+): string[] {
+  if (stored) return [stored.number, t('quotations.revisionLabel', { revision: getRevisionLabel(stored) })];
+  if (parent) return [parent.number, t('quotations.newRevision')];
+  return values.sections.slice(0, 1).map((section) => section.productName);
+}
+
 export function useQuotationForm(props: QuotationEditorProps) {
-  const { quotationId, buyer, onSaved } = props;
+  const { quotationId, parent, buyer, onSaved } = props;
+  const { t } = useTranslation();
+  const current = useRecord('quotations', quotationId);
   const navigation = useStackNavigation();
   const { account, drafts, engine } = useWorkspace();
   const { event } = useCurrentStand();
   const [saveLock] = useState(() => new Mutex());
   const subject = getDisplayName(buyer);
-  const draftKey = `quotation/${quotationId}`;
+  const draftKey = getDraftKey(quotationId);
   const { form, saver } = useDraftForm({
     schema: quotationFormSchema,
     initialValues: useInitialValues(props),
     draftKey,
-    getSubject: () => subject,
+    getSubject: (values) => [subject, ...describeDraft(values, current, parent, t)].join(' · '),
   });
+
+  const [isCorrection] = useState(() => Boolean(drafts.find(draftKey)?.replacedWriteId));
+  const [hasOutdatedBase, setHasOutdatedBase] = useState(false);
+  const isOutdatedNow =
+    !isCorrection && current !== undefined && isBaseOutdated(current, form.getValues('baseEditIds'));
+  // During a save the record shows that save's own pending result, which is no change by someone else.
+  if (saver.status === 'idle' && isOutdatedNow !== hasOutdatedBase) setHasOutdatedBase(isOutdatedNow);
 
   /** Resolves to the id of the record that holds `fields`, or to null if they were not saved. */
   async function saveFields(fields: QuotationFields): Promise<string | null> {
@@ -91,10 +115,10 @@ export function useQuotationForm(props: QuotationEditorProps) {
     const saveAndOpen = form.handleSubmit(async (fields) => {
       // The draft has the previous personId if the user went back and chose another buyer.
       const savedId = await saveFields({ ...fields, personId: buyer.id }).catch(showErrorToast);
-      if (savedId) onSaved({ quotationId: savedId, action });
+      if (savedId) onSaved({ quotationId: savedId, action, isJustSaved: true });
     });
     await saveLock.runExclusive(() => saveAndOpen());
   }
 
-  return { form, saver, submitForm };
+  return { form, saver, submitForm, hasOutdatedBase };
 }
