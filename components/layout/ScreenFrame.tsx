@@ -15,16 +15,26 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   toolbar?: ReactNode;
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** The tab bar then reserves the space of the home indicator. */
+  isAboveTabBar?: boolean;
 }
 
 /** The frame of every screen. */
-export function ScreenFrame({ children, layout = 'scroll', toolbar, footer, ...headerProps }: ScreenFrameProps) {
+export function ScreenFrame({
+  children,
+  layout = 'scroll',
+  toolbar,
+  footer,
+  isAboveTabBar,
+  ...headerProps
+}: ScreenFrameProps) {
   useSplashDismissal();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const [isInputLocked, setInputLocked] = useState(false);
-  const scrollPadding = { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) };
+  const scrollPadding = { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) };
   return (
     <View style={styles.page}>
       <ScreenHeader {...headerProps} />
@@ -42,7 +52,7 @@ export function ScreenFrame({ children, layout = 'scroll', toolbar, footer, ...h
           </KeyboardScrollView>
         )}
         {footer && (
-          <KeyboardFooter style={[styles.footer, { paddingBottom: insets.bottom }]}>
+          <KeyboardFooter style={[styles.footer, { paddingBottom: bottomInset }]}>
             <View style={styles.footerContent} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
               <SetInputLockedContext value={setInputLocked}>{footer}</SetInputLockedContext>
             </View>

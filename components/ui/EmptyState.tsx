@@ -21,7 +21,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
   const isCompact = useIsViewportShort();
   return (
     <Stack align="center" style={[styles.container, isCompact && styles.compact]}>
-      {!isCompact && <IconBox icon={icon} tone={tone} size={56} />}
+      {!isCompact && <IconBox icon={icon} tone={tone} size="large" />}
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, TONE_COLORS, useTheme, type Tone } from '@/theme';
+import { radii, spacing, TONE_COLORS, useBackgroundStyles, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -26,11 +26,7 @@ export function Notice({ message, tone = 'primary', icon = TONE_ICONS[tone], act
   return (
     <Stack
       gap="none"
-      style={[
-        styles.notice,
-        Boolean(actions) && styles.withActions,
-        { backgroundColor: useTheme().colors[background] },
-      ]}
+      style={[styles.notice, Boolean(actions) && styles.withActions, useBackgroundStyles()[background]]}
     >
       <Row align="flex-start">
         <Icon name={icon} color={foreground} />

@@ -4,7 +4,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { CONTROL_HEIGHT, createStylesHook, radii, spacing, typography, useTheme } from '@/theme';
 import { Field, useFieldBoxStyle, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import type { Option } from './options';
+import { findOptionLabel, type Option } from './options';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -25,7 +25,7 @@ export function SelectField<Value extends string>({
   const styles = useStyles();
   const { colors } = useTheme();
   const boxStyle = useFieldBoxStyle({ error: fieldProps.error });
-  const valueLabel = options.find((option) => option.value === value)?.label ?? t('common.choose');
+  const valueLabel = findOptionLabel(options, value) ?? t('common.choose');
   return (
     <Field {...fieldProps}>
       <Dropdown

@@ -1,5 +1,6 @@
 // The dropdown library opens a dialog that cannot be given an accessible name, which a browser requires.
 import { ChoiceSheet } from './ChoiceSheet';
+import { findOptionLabel } from './options';
 import type { SelectFieldProps } from './SelectField';
 import { SheetField } from './SheetField';
 
@@ -12,7 +13,7 @@ export function SelectField<Value extends string>({
   return (
     <SheetField
       {...fieldProps}
-      valueLabel={options.find((option) => option.value === value)?.label}
+      valueLabel={findOptionLabel(options, value)}
       renderSheet={(onClose) => (
         <ChoiceSheet
           title={fieldProps.label}

@@ -11,7 +11,6 @@ export * from './ChoiceSheet';
 export * from './ConfirmSheet';
 export * from './CountBadge';
 export * from './DateTimeField';
-export * from './Deferred';
 export * from './DetailItem';
 export * from './EmptyState';
 export * from './Field';

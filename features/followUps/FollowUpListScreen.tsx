@@ -85,8 +85,16 @@ export function FollowUpListScreen() {
       <DraftNotices routeNames={['NewFollowUp', 'EditFollowUp']} />
     </>
   );
+  const footer = selectedIds && (
+    <SelectionBar
+      criteria={criteria}
+      selectedIds={selectedIds}
+      onSelect={setSelectedIds}
+      onDone={() => setSelectedIds(null)}
+    />
+  );
   return (
-    <TabScreen title={t('tabs.followUps')} layout="fill" toolbar={toolbar}>
+    <TabScreen title={t('tabs.followUps')} layout="fill" toolbar={toolbar} footer={footer}>
       <CardList
         data={items}
         extraData={selectedIds}
@@ -96,14 +104,7 @@ export function FollowUpListScreen() {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyList status={status} />}
       />
-      {selectedIds ? (
-        <SelectionBar
-          criteria={criteria}
-          selectedIds={selectedIds}
-          onSelect={setSelectedIds}
-          onDone={() => setSelectedIds(null)}
-        />
-      ) : (
+      {!selectedIds && (
         <FloatingButton
           label={t('followUps.new')}
           onPress={() => navigation.navigate('NewFollowUp', { followUpId: createId() })}

@@ -4,7 +4,6 @@ import { Button, ChoiceSheet, Row, Toggle } from '@/components/ui';
 import { buildFollowUpFilter, type FollowUpCriteria } from '@/domain/followUps/filters';
 import { useMemberOptions } from '@/features/members';
 import { useRecords } from '@/hooks';
-import { createStylesHook, spacing } from '@/theme';
 import { useFollowUpActions } from './useFollowUpActions';
 import { useOverdueCutoff } from './useOverdue';
 
@@ -18,7 +17,6 @@ interface SelectionBarProps {
 
 export function SelectionBar({ criteria, selectedIds, onSelect, onDone }: SelectionBarProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const memberOptions = useMemberOptions();
   const { reopenAll, reassignAll } = useFollowUpActions();
   const [isChoosingMember, setIsChoosingMember] = useState(false);
@@ -27,7 +25,7 @@ export function SelectionBar({ criteria, selectedIds, onSelect, onDone }: Select
   const selection = followUps.filter(({ id }) => selectedIdSet.has(id));
   const action = criteria.status === 'completed' ? 'reopen' : 'reassign';
   return (
-    <Row wrap gap="md" style={styles.bar}>
+    <Row wrap gap="md">
       <Toggle
         role="checkbox"
         label={t('common.all')}
@@ -51,13 +49,3 @@ export function SelectionBar({ criteria, selectedIds, onSelect, onDone }: Select
     </Row>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  bar: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));

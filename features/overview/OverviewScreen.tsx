@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred, EmptyState, IconBox, ListRow, SingleChoiceChips, Text } from '@/components/ui';
+import { EmptyState, IconBox, ListRow, SingleChoiceChips, Text } from '@/components/ui';
 import { LoadedGate, Screen } from '@/features/shell';
 import { useCurrentStand, useRecordSelector, useStackNavigation } from '@/hooks';
 import { BreakdownCard } from './charts/BreakdownCard';
@@ -20,6 +20,8 @@ function Figures() {
   const [day, setDay] = useState<string>();
   const overview = useRecordSelector(selectOverview, event.id, { timeZone: event.timeZone, day });
   const { counts } = overview;
+  // The last cards start below the viewport, so they are mounted after the screen is drawn.
+  const isDrawn = useDeferredValue(true, false);
   // Latest first, so that today is in view without scrolling.
   const days = Object.keys(counts.day).sort().reverse();
   const periodOptions = [
@@ -47,12 +49,11 @@ function Figures() {
       )}
       <HourCard counts={counts.hour} day={day} />
       <BreakdownCard figure="stage" counts={counts.stage} day={day} />
-      <Deferred>
-        {!day && <BreakdownCard figure="day" counts={counts.day} />}
-        {RANKED_FIGURES.map((figure) => (
+      {isDrawn && !day && <BreakdownCard figure="day" counts={counts.day} />}
+      {isDrawn &&
+        RANKED_FIGURES.map((figure) => (
           <BreakdownCard key={figure} figure={figure} counts={counts[figure]} day={day} />
         ))}
-      </Deferred>
     </>
   );
 }

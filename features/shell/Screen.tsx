@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { HeaderButton, ScreenFrame, type ScreenFrameProps } from '@/components/layout';
 import { canManageTeam } from '@/domain/access/permissions';
 import { useActor, useStackNavigation } from '@/hooks';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { DownloadProgress } from './DownloadProgress';
 import { StandChip } from './StandChip';
 import { SyncButton } from './SyncButton';
@@ -18,6 +18,7 @@ export function Screen(props: ScreenFrameProps) {
 export function TabScreen({ children, ...props }: Omit<ScreenFrameProps, 'actions' | 'onBack'>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { isWide } = useLayout();
   const isManager = canManageTeam(useActor());
   const actions = (
     <>
@@ -40,7 +41,7 @@ export function TabScreen({ children, ...props }: Omit<ScreenFrameProps, 'action
     </>
   );
   return (
-    <ScreenFrame chip={<StandChip />} actions={actions} {...props}>
+    <ScreenFrame chip={<StandChip />} actions={actions} isAboveTabBar={!isWide} {...props}>
       <DownloadProgress />
       {children}
     </ScreenFrame>

@@ -32,7 +32,7 @@ function StatusCard({ preparation: { status, totals } }: { preparation: Preparat
   return (
     <Card>
       <Stack align="center" gap="sm">
-        <IconBox {...STATUS_ICONS[status]} size={48} />
+        <IconBox {...STATUS_ICONS[status]} size="medium" />
         <Text role="status" aria-live="polite" variant="heading" align="center">
           {t(`catalog.prepare.statuses.${status}.title`)}
         </Text>

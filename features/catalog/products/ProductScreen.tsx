@@ -27,7 +27,7 @@ export function ProductScreen({ route, navigation }: ScreenProps<'CatalogProduct
       <ListRow
         title={product.name}
         details={[product.category]}
-        leading={<IconBox icon={GROUP_ICONS[product.group]} size={48} />}
+        leading={<IconBox icon={GROUP_ICONS[product.group]} size="medium" />}
       />
       {!product.active && <Notice tone="warning" message={t('catalog.product.inactive')} />}
       {brand ? (

@@ -4,7 +4,6 @@ import { IconBox, Row, Stack, Text, Touchable } from '@/components/ui';
 import { MAX_QUANTITY } from '@/domain/numbers/decimals';
 import { mainQuantityField } from '@/domain/quotations/fields';
 import { NumberField } from '@/features/shell';
-import { MIN_TOUCH_SIZE } from '@/theme';
 import { FieldErrorText } from './FieldErrorText';
 import type { QuotationForm, SectionPath, SectionValues } from './quotationForm';
 import { useFieldWidth } from './useFieldWidth';
@@ -34,7 +33,7 @@ export function MainQuantityField({ form, path, section: { productName, group } 
             disabled={quantity === 0}
             onPress={() => fieldProps.onChange(quantity - 1)}
           >
-            <IconBox icon="subtract-line" size={MIN_TOUCH_SIZE} />
+            <IconBox icon="subtract-line" size="medium" />
           </Touchable>
           <View style={{ width: fieldWidth }}>
             <NumberField {...fieldProps} label={`${label}: ${productName}`} inputMode="numeric" textAlign="center" />
@@ -44,7 +43,7 @@ export function MainQuantityField({ form, path, section: { productName, group } 
             disabled={quantity === MAX_QUANTITY}
             onPress={() => fieldProps.onChange(quantity + 1)}
           >
-            <IconBox icon="add-line" size={MIN_TOUCH_SIZE} />
+            <IconBox icon="add-line" size="medium" />
           </Touchable>
         </Row>
       </Row>
