@@ -7,6 +7,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 const MAX_CONTENT_WIDTH = 760;
 export const SIDE_RAIL_BREAKPOINT = 900;
+export const LARGE_TEXT_SCALE = 1.4;
 
 /** Centers content and keeps it readable on wide screens. */
 export const contentColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;

@@ -1,8 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { SIDE_RAIL_BREAKPOINT } from './metrics';
+import { LARGE_TEXT_SCALE, SIDE_RAIL_BREAKPOINT } from './metrics';
 import { APPLIED_TEXT_SCALE } from './textScale';
-
-const LARGE_TEXT_SCALE = 1.4;
 
 export function useLayout() {
   const { width, fontScale } = useWindowDimensions();

@@ -26,7 +26,7 @@ export function Chip({ label, role = 'button', isSelected = false, icon, ...prop
     >
       <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
-        <Text variant={isSelected ? 'label' : 'small'} color={color}>
+        <Text variant={isSelected ? 'label' : 'small'} color={color} style={styles.label}>
           {label}
         </Text>
       </Row>
@@ -35,7 +35,14 @@ export function Chip({ label, role = 'button', isSelected = false, icon, ...prop
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  touchArea: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', paddingVertical: (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2 },
+  touchArea: {
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2,
+    borderRadius: radii.control,
+    // Keeps a browser's focus ring inside a scrolling row.
+    outlineOffset: -1,
+  },
   chip: {
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md,
@@ -44,5 +51,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  // A browser would otherwise keep the width of the longest word, even beyond the chip.
+  label: { minWidth: 0 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useLayout } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { addEmailBreakPoints } from './lineBreaks';
 import { Text } from './Text';
 
 export interface ListRowProps {
@@ -25,7 +26,7 @@ type ContentProps = Omit<ListRowProps, 'onPress' | 'testID'> & { hasChevron?: bo
 /** The children of a horizontal container. They nest only as deep as they must, because lists render many of them. */
 function RowItems({ title, details = [], leading, trailing, trailingIcon, badges, hasChevron }: ContentProps) {
   const { hasLargeText } = useLayout();
-  const subtitle = details.filter(Boolean).join(' · ');
+  const subtitle = addEmailBreakPoints(details.filter(Boolean).join(' · '));
   const heading = (
     <>
       <View style={styles.texts}>

@@ -1,5 +1,15 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { APPLIED_TEXT_SCALE, typography, useTextColorStyles, type ColorName, type TextVariant } from '@/theme';
+import { PixelRatio, Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  APPLIED_TEXT_SCALE,
+  LARGE_TEXT_SCALE,
+  typography,
+  useTextColorStyles,
+  type ColorName,
+  type TextVariant,
+} from '@/theme';
+
+/** Hyphenation slows Android's text layout, and only large text makes a word wider than its line. */
+const HYPHENATION_FREQUENCY = PixelRatio.getFontScale() >= LARGE_TEXT_SCALE ? 'normal' : 'none';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,6 +30,7 @@ export function Text({ variant = 'body', color = 'text', align = 'left', maxScal
   const colorStyle = useTextColorStyles()[color];
   return (
     <NativeText
+      android_hyphenationFrequency={HYPHENATION_FREQUENCY}
       maxFontSizeMultiplier={maxScale}
       style={[styles.text, styles[variant], styles[align], colorStyle, limitTextSize(variant, maxScale), style]}
       {...props}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { addEmailBreakPoints } from './lineBreaks';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,11 +34,11 @@ export function Toggle({ role = 'switch', label, description, value = false, onC
       )}
       <Stack gap="none" style={styles.texts}>
         <Text variant={role === 'switch' ? 'label' : 'body'}>{label}</Text>
-        {Boolean(description) && (
+        {description ? (
           <Text variant="caption" color="caption">
-            {description}
+            {addEmailBreakPoints(description)}
           </Text>
-        )}
+        ) : null}
       </Stack>
     </Touchable>
   );

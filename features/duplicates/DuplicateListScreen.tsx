@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, EmptyState, GroupHeading, Icon, Row, Stack, Text } from '@/components/ui';
+import { addEmailBreakPoints, Badge, Card, EmptyState, GroupHeading, Icon, Row, Stack, Text } from '@/components/ui';
 import { canManageTeam } from '@/domain/access/permissions';
 import { duplicatePageSchema, type DuplicatePair } from '@/domain/duplicates/schema';
 import { formatPhone } from '@/domain/people/phone';
@@ -17,7 +17,7 @@ function PersonSummary({ person }: { person: Person }) {
         {person.company}
       </Text>
       <Text variant="caption" color="caption">
-        {person.email ?? formatPhone(person.phone ?? '')}
+        {person.email ? addEmailBreakPoints(person.email) : formatPhone(person.phone ?? '')}
       </Text>
     </Stack>
   );

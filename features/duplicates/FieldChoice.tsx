@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Stack, Text, Touchable } from '@/components/ui';
+import { addEmailBreakPoints, Icon, Stack, Text, Touchable } from '@/components/ui';
 import type { ContactField } from '@/domain/people/schema';
 import { formatContactValue } from '@/features/people';
 import { CONTROL_HEIGHT, createStylesHook, radii, spacing } from '@/theme';
@@ -39,7 +39,7 @@ function ValueOption({ field, value, chosenValue, onChoose }: ChoiceProps & { va
         color={isChosen ? 'primary' : 'fieldBorder'}
       />
       <Text variant="small" style={styles.value}>
-        {formatContactValue(field, value, i18n.language)}
+        {addEmailBreakPoints(formatContactValue(field, value, i18n.language))}
       </Text>
     </Touchable>
   );

@@ -54,7 +54,7 @@ export const TAB_CASES = {
 
 export const SIGNED_IN_CASES = {
   Accounts: { text: 'Deniz Kaya' },
-  Account: { getParams: ({ userId }) => ({ userId }), text: /staff@standbook.test/ },
+  Account: { getParams: ({ userId }) => ({ userId }), text: /staff\u200B@standbook/ },
   InviteAccount: { getParams: () => ({ userId: randomUUID() }), label: 'Email' },
   EditAccount: { getParams: ({ userId }) => ({ userId }), value: 'Deniz Kaya' },
   ServerCode: { text: /127\.0\.0\.1/ },
@@ -125,13 +125,13 @@ export const SIGNED_IN_CASES = {
   Duplicates: { text: 'Marco Bellini' },
   MergePeople: {
     getParams: ({ duplicateIds: [personId, duplicateId] }) => ({ personId, duplicateId }),
-    text: /marco@studiobellini/,
+    text: /marco\u200B@studiobellini/,
   },
   PersonalDataSearch: { text: 'Who is asking about their data?' },
   PersonalData: { getParams: ({ personId }) => ({ personId }), text: 'j.mueller@praxisamdom.example' },
   AuditLog: { text: /Event exported: Dental Expo/ },
 
-  Settings: { text: /admin@standbook.test/ },
+  Settings: { text: /admin\u200B@standbook/ },
   ChangePassword: { label: 'Current password' },
   ChooseStand: { text: /F-08/ },
   Sync: { text: /Last sync/ },
