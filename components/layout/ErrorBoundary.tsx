@@ -12,7 +12,13 @@ export function FailureScreen({ onRetry, onBack }: { onRetry: () => void; onBack
   const { t } = useTranslation();
   return (
     <PlainFrame>
-      <EmptyState icon="error-warning-line" tone="error" title={t('failure.title')} message={t('failure.message')}>
+      <EmptyState
+        headingLevel={1}
+        icon="error-warning-line"
+        tone="error"
+        title={t('failure.title')}
+        message={t('failure.message')}
+      >
         <Button label={t('common.tryAgain')} onPress={onRetry} />
         {onBack && <Button variant="link" label={t('common.back')} onPress={onBack} />}
       </EmptyState>

@@ -22,6 +22,6 @@ export function HeaderButton({ icon, label, onPress, badge }: HeaderButtonProps)
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  touchArea: { padding: spacing.xs },
+  touchArea: { padding: spacing.xs, borderRadius: radii.pill },
   circle: { width: 36, height: 36, borderRadius: radii.pill, backgroundColor: colors.onHeader },
 }));

@@ -24,6 +24,12 @@ export function HeaderChip({ icon, label, ...props }: HeaderChipProps) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  touchArea: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  touchArea: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+  },
   chip: { minHeight: 28, paddingHorizontal: spacing.md, borderRadius: radii.pill, backgroundColor: colors.headerChip },
 }));

@@ -74,6 +74,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
+    // A browser's focus ring would be lost against the fill.
+    outlineOffset: 2,
   },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
   secondary: { backgroundColor: colors.tint, borderColor: colors.primary },

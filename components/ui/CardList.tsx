@@ -3,6 +3,7 @@ import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { SCROLL_VIEW_TAB_INDEX } from './scrollFocus';
 
 const MIN_DRAW_DISTANCE = 50;
 /** FlashList's default on phones. */
@@ -49,8 +50,7 @@ export function CardList<Item extends { id: string }>({ paging, ...props }: Card
       overrideProps={OVERRIDE_PROPS}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}
-      // Focusable in a browser, so that a list without controls can be scrolled from the keyboard.
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      tabIndex={SCROLL_VIEW_TAB_INDEX}
       keyboardShouldPersistTaps="handled"
       // The keyboard covers the last search results. A browser would blur the input on any scroll event.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -13,6 +13,7 @@ interface ConfirmSheetProps {
   isBusy?: boolean;
   onConfirm: () => unknown;
   onClose: () => void;
+  errorNotice?: ReactNode;
   children?: ReactNode;
 }
 
@@ -25,6 +26,7 @@ export function ConfirmSheet({
   isBusy,
   onConfirm,
   onClose,
+  errorNotice,
   children,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
@@ -41,7 +43,7 @@ export function ConfirmSheet({
     </>
   );
   return (
-    <BottomSheet title={title} onClose={onClose} footer={buttons}>
+    <BottomSheet title={title} onClose={onClose} footer={buttons} errorNotice={errorNotice}>
       <Text color="secondaryText">{message}</Text>
       {children}
     </BottomSheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing, type Tone } from '@/theme';
+import { contentColumn, spacing, type Tone } from '@/theme';
 import { useIsViewportShort } from '../layout/useIsViewportShort';
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
@@ -14,15 +14,17 @@ interface EmptyStateProps {
   title: string;
   /** Says what to do next. */
   message?: string;
+  /** 1 on a page that has no header. */
+  headingLevel?: 1 | 2;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, tone, title, message, headingLevel = 2, children }: EmptyStateProps) {
   const isCompact = useIsViewportShort();
   return (
     <Stack align="center" style={[styles.container, isCompact && styles.compact]}>
       {!isCompact && <IconBox icon={icon} tone={tone} size="large" />}
-      <Text role="heading" aria-level={2} variant="heading" align="center">
+      <Text role="heading" aria-level={headingLevel} variant="heading" align="center">
         {title}
       </Text>
       {Boolean(message) && (
@@ -44,6 +46,6 @@ export function NoMatchesState({ message }: Pick<EmptyStateProps, 'message'>) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingVertical: 1.5 * spacing.xl },
+  container: { ...contentColumn, maxWidth: 480, paddingHorizontal: spacing.lg, paddingVertical: 1.5 * spacing.xl },
   compact: { paddingVertical: spacing.sm },
 });

@@ -7,6 +7,7 @@ const BUTTON_SIZE = 58;
 /** The bottom padding that keeps the end of a list clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * spacing.lg;
 
+/** Render it before its list, so that the keyboard and screen readers reach it without passing every row. */
 export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }) {
   const styles = useStyles();
   return (
@@ -19,6 +20,7 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
 const useStyles = createStylesHook(({ colors }) => ({
   button: {
     position: 'absolute',
+    zIndex: 1,
     right: spacing.lg,
     bottom: spacing.lg,
     width: BUTTON_SIZE,
@@ -28,5 +30,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
     boxShadow: '0 4px 10px rgba(0, 0, 0, 0.3)',
+    outlineOffset: 2,
   },
 }));

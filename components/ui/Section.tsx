@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.section}>
       <Text role="heading" aria-level={2} variant="heading">
         {title}
       </Text>
@@ -21,3 +23,6 @@ export function GroupHeading({ label }: { label: string }) {
     </Text>
   );
 }
+
+// A heading stands closer to its own content than to the content above it.
+const styles = StyleSheet.create({ section: { marginTop: spacing.xs } });

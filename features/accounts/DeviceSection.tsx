@@ -42,9 +42,8 @@ function SignOutSheet({ device, name, onClose }: { device: SignedInDevice; name:
       isBusy={signOut.isPending}
       onConfirm={() => signOut.mutate()}
       onClose={onClose}
-    >
-      <RequestErrorNotice error={signOut.error} />
-    </ConfirmSheet>
+      errorNotice={signOut.error && <RequestErrorNotice error={signOut.error} />}
+    />
   );
 }
 

@@ -32,6 +32,7 @@ export function DisableSheet({ user, onClose }: { user: User; onClose: () => voi
       onClose();
     },
   });
+  const error = disabling.error ?? workload.error;
 
   return (
     <ConfirmSheet
@@ -42,8 +43,8 @@ export function DisableSheet({ user, onClose }: { user: User; onClose: () => voi
       isBusy={disabling.isPending || workload.isPending}
       onConfirm={() => disabling.mutate()}
       onClose={onClose}
+      errorNotice={error && <RequestErrorNotice error={error} />}
     >
-      <RequestErrorNotice error={disabling.error ?? workload.error} />
       {isOwnAccount && <Notice tone="warning" message={t('accounts.disable.ownAccount')} />}
       {workload.data && workload.data.eventIds.length > 0 && (
         <>

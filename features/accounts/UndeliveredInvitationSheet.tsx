@@ -24,8 +24,7 @@ export function UndeliveredInvitationSheet({ userId, problem, onClose }: Undeliv
       isBusy={resend.isPending}
       onConfirm={() => resend.mutate(undefined, { onSuccess: (user) => user.mailDelivery === 'sent' && onClose() })}
       onClose={onClose}
-    >
-      <ResendFailureNotice resend={resend} />
-    </ConfirmSheet>
+      errorNotice={(resend.isError || resend.isSuccess) && <ResendFailureNotice resend={resend} />}
+    />
   );
 }

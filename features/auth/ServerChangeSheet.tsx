@@ -30,9 +30,9 @@ export function ServerChangeSheet({ serverUrl, onClose }: { serverUrl: string; o
       isBusy={healthCheck.isPending}
       onConfirm={() => healthCheck.mutate(undefined, { onSuccess: switchServer })}
       onClose={onClose}
+      errorNotice={healthCheck.isError && <Notice tone="error" message={t('server.noAnswer')} />}
     >
       <ListRow title={formatServerUrl(serverUrl)} leading={<IconBox icon="server-line" />} />
-      {healthCheck.isError && <Notice tone="error" message={t('server.noAnswer')} />}
     </ConfirmSheet>
   );
 }

@@ -53,6 +53,9 @@ export function ConversationListScreen() {
   );
   return (
     <TabScreen title={t('conversations.title')} layout="fill" toolbar={toolbar}>
+      <HiddenDuringSearch query={query}>
+        <FloatingButton label={t('conversations.new')} onPress={startCapture} />
+      </HiddenDuringSearch>
       <CardList
         data={items}
         getItemType={(item) => item.kind}
@@ -63,9 +66,6 @@ export function ConversationListScreen() {
         }
         ListEmptyComponent={<EmptyList isFiltered={query !== '' || type !== undefined} />}
       />
-      <HiddenDuringSearch query={query}>
-        <FloatingButton label={t('conversations.new')} onPress={startCapture} />
-      </HiddenDuringSearch>
     </TabScreen>
   );
 }

@@ -95,6 +95,12 @@ export function FollowUpListScreen() {
   );
   return (
     <TabScreen title={t('tabs.followUps')} layout="fill" toolbar={toolbar} footer={footer}>
+      {!selectedIds && (
+        <FloatingButton
+          label={t('followUps.new')}
+          onPress={() => navigation.navigate('NewFollowUp', { followUpId: createId() })}
+        />
+      )}
       <CardList
         data={items}
         extraData={selectedIds}
@@ -104,12 +110,6 @@ export function FollowUpListScreen() {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyList status={status} />}
       />
-      {!selectedIds && (
-        <FloatingButton
-          label={t('followUps.new')}
-          onPress={() => navigation.navigate('NewFollowUp', { followUpId: createId() })}
-        />
-      )}
     </TabScreen>
   );
 }

@@ -63,6 +63,9 @@ export function LeadListScreen() {
   );
   return (
     <TabScreen title={t('tabs.leads')} layout="fill" toolbar={toolbar}>
+      <HiddenDuringSearch query={filters.q}>
+        <FloatingButton label={t('leads.new')} onPress={startCapture} />
+      </HiddenDuringSearch>
       <CardList
         data={rows}
         renderItem={({ item }) => <LeadRow row={item} />}
@@ -74,9 +77,6 @@ export function LeadListScreen() {
           </LoadedGate>
         }
       />
-      <HiddenDuringSearch query={filters.q}>
-        <FloatingButton label={t('leads.new')} onPress={startCapture} />
-      </HiddenDuringSearch>
     </TabScreen>
   );
 }

@@ -28,7 +28,7 @@ export function ExportSheet({ event, onClose }: { event: FairEvent; onClose: () 
     <BottomSheet
       title={t('exports.title')}
       onClose={onClose}
-      header={download.error && <RequestErrorNotice error={download.error} />}
+      errorNotice={download.error && <RequestErrorNotice error={download.error} />}
     >
       {SPREADSHEET_FORMATS.map((format) => (
         <Card key={format}>

@@ -35,8 +35,8 @@ function ErasureSheet({ person, sentQuotationCount, onClose }: ErasureProps & { 
       isBusy={erasure.isPending}
       onConfirm={() => erasure.mutate()}
       onClose={onClose}
+      errorNotice={erasure.error && <RequestErrorNotice error={erasure.error} />}
     >
-      <RequestErrorNotice error={erasure.error} />
       {sentQuotationCount > 0 && (
         <Notice tone="warning" message={t('personalData.erasure.sentQuotations', { count: sentQuotationCount })} />
       )}

@@ -42,6 +42,9 @@ export function QuotationListScreen() {
       layout="fill"
       toolbar={<SearchField placeholder={t('quotations.searchPlaceholder')} value={query} onChange={setQuery} />}
     >
+      <HiddenDuringSearch query={query}>
+        <FloatingButton label={t('quotations.new')} onPress={startCapture} />
+      </HiddenDuringSearch>
       <CardList
         data={items}
         getItemType={(item) => item.kind}
@@ -50,9 +53,6 @@ export function QuotationListScreen() {
         ListHeaderComponent={<DraftNotices routeNames={['NewQuotation', 'EditQuotation', 'ReviseQuotation']} />}
         ListEmptyComponent={<LoadedGate>{emptyState}</LoadedGate>}
       />
-      <HiddenDuringSearch query={query}>
-        <FloatingButton label={t('quotations.new')} onPress={startCapture} />
-      </HiddenDuringSearch>
     </TabScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Button, ScrollableNotice } from '@/components/ui';
 import { describeError, formatRefusal, type FormRequest } from '@/hooks';
 
 /** Shows why a request to the server failed. Renders nothing without an `error`. */
@@ -7,7 +7,7 @@ export function RequestErrorNotice({ error, onRetry }: { error: Error | null; on
   const { t } = useTranslation();
   if (!error) return null;
   const retryButton = onRetry && <Button variant="link" label={t('common.tryAgain')} onPress={onRetry} />;
-  return <Notice tone="error" message={formatRefusal(describeError(error))} actions={retryButton} />;
+  return <ScrollableNotice tone="error" message={formatRefusal(describeError(error))} actions={retryButton} />;
 }
 
 /** The footer of a form that needs the server. */

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Row, useInputLock } from '@/components/ui';
+import { Button, Row, ScrollableNotice, useInputLock } from '@/components/ui';
 import { formatRefusal, type Saver } from '@/hooks';
 
 /** Shows why a save failed, or offers to stop waiting for a slow one. */
 export function SaveFeedback({ saver }: { saver: Saver }) {
   const { t } = useTranslation();
   useInputLock(saver.status !== 'idle');
-  if (saver.error) return <Notice tone="error" message={formatRefusal(saver.error)} />;
+  if (saver.error) return <ScrollableNotice tone="error" message={formatRefusal(saver.error)} />;
   if (saver.status !== 'slow') return null;
   return (
-    <Notice
+    <ScrollableNotice
       message={t('saving.slow')}
       actions={<Button variant="link" label={t('saving.continue')} onPress={saver.stopWaiting} />}
     />

@@ -21,13 +21,19 @@ export function StorageGate({ children, onClaimed }: { children: ReactNode; onCl
     <PlainFrame>
       {isError ? (
         <EmptyState
+          headingLevel={1}
           icon="lock-line"
           tone="error"
           title={t('startup.unsupportedTitle')}
           message={t('startup.unsupportedMessage')}
         />
       ) : (
-        <EmptyState icon="window-line" title={t('startup.otherTabTitle')} message={t('startup.otherTabMessage')}>
+        <EmptyState
+          headingLevel={1}
+          icon="window-line"
+          title={t('startup.otherTabTitle')}
+          message={t('startup.otherTabMessage')}
+        >
           <Button label={t('startup.takeOver')} onPress={() => claim({ takeOver: true })} />
         </EmptyState>
       )}

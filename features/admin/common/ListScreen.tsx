@@ -37,6 +37,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
     <Screen title={title} layout="fill" toolbar={toolbar}>
       {/* No tab bar lies below these lists to keep them clear of the home indicator. */}
       <Stack fill gap="none" style={{ marginBottom: insets.bottom }}>
+        {createAction && <FloatingButton {...createAction} />}
         <CardList
           data={items}
           renderItem={({ item }) => renderRow(item)}
@@ -44,7 +45,6 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
           ListHeaderComponent={header}
           ListEmptyComponent={emptyContent}
         />
-        {createAction && <FloatingButton {...createAction} />}
       </Stack>
     </Screen>
   );

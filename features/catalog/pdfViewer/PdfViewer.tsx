@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, EmptyState, LoadingState, Stack } from '@/components/ui';
+import { Button, EmptyState, LoadingState, SCROLL_VIEW_TAB_INDEX, Stack } from '@/components/ui';
 import type { StoredFile } from '@/services/files/types';
 import { spacing } from '@/theme';
 import type { FailureReason } from './protocol';
@@ -47,7 +47,7 @@ export function PdfViewer(props: PdfViewerProps) {
   const [failure, setFailure] = useState<FailureReason | null>(null);
   if (!failure) return <ViewerContent {...props} onFailure={setFailure} />;
   return (
-    <ScrollView>
+    <ScrollView tabIndex={SCROLL_VIEW_TAB_INDEX} contentContainerStyle={styles.failure}>
       <EmptyState
         icon={failure === 'passwordProtected' ? 'lock-line' : 'file-damage-line'}
         tone="warning"
@@ -62,4 +62,4 @@ export function PdfViewer(props: PdfViewerProps) {
   );
 }
 
-const styles = StyleSheet.create({ pages: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ pages: { paddingTop: spacing.sm }, failure: { padding: spacing.lg } });
