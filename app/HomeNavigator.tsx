@@ -14,7 +14,8 @@ import { FirstStandScreen } from '@/features/stands';
 import { CurrentStandContext } from '@/hooks';
 import { playHapticTap } from '@/services/haptics';
 import { useLayout } from '@/theme';
-import type { TabParams } from '@/types/navigation';
+import type { RouteName, TabParams } from '@/types/navigation';
+import { signedInRoutes } from './routes';
 import { TabContainer } from './TabContainer';
 import { TabPreloader } from './TabPreloader';
 import { useTabs, type Tab } from './tabs';
@@ -53,6 +54,12 @@ export function HomeNavigator() {
   );
 }
 
+/** After a link or a reload, the screens of Admin are open above the first tab. */
+function findActiveTabKey({ routes: [homeRoute, openedRoute] }: NavigationState): string | undefined {
+  if (openedRoute && signedInRoutes[openedRoute.name as RouteName]?.path.startsWith('admin/')) return 'Admin';
+  return homeRoute && getFocusedRouteNameFromRoute(homeRoute);
+}
+
 interface SideRailLayoutProps {
   state: NavigationState;
   navigation: NavigationHelpers<ParamListBase>;
@@ -63,8 +70,7 @@ interface SideRailLayoutProps {
 export function SideRailLayout({ state, navigation, children }: SideRailLayoutProps) {
   const tabs = useTabs();
   const hasRail = useLayout().isWide && use(CurrentStandContext) !== null;
-  const [homeRoute] = state.routes;
-  const activeKey = (homeRoute && getFocusedRouteNameFromRoute(homeRoute)) ?? tabs[0]?.key;
+  const activeKey = findActiveTabKey(state) ?? tabs[0]?.key;
   return (
     <Row fill gap="none" align="stretch">
       {hasRail && (

@@ -1,7 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
-import { CountBadge, Icon, Text, Touchable, type IconName } from '../ui';
+import { AppMark, CountBadge, Icon, Row, Text, Touchable, type IconName } from '../ui';
 
 const BAR_HEIGHT = 60;
 const RAIL_WIDTH = 220;
@@ -51,6 +52,18 @@ function TabButton<Item extends TabItem>({ item, isActive, onSelect, isRail }: T
   );
 }
 
+function RailHeading() {
+  const { t } = useTranslation();
+  return (
+    <Row style={useStyles().railHeading}>
+      <AppMark size={36} />
+      <Text variant="title" color="primary" maxScale={1.1}>
+        {t('common.appName')}
+      </Text>
+    </Row>
+  );
+}
+
 export function TabBar<Item extends TabItem>({ items, activeKey, onSelect, isRail }: TabBarProps<Item>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -61,6 +74,7 @@ export function TabBar<Item extends TabItem>({ items, activeKey, onSelect, isRai
         isRail ? [styles.rail, { paddingTop: insets.top + spacing.lg }] : [styles.bar, { paddingBottom: insets.bottom }]
       }
     >
+      {isRail && <RailHeading />}
       <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
         {items.map((item) => (
           <TabButton key={item.key} item={item} isActive={item.key === activeKey} onSelect={onSelect} isRail={isRail} />
@@ -89,6 +103,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRightColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  railHeading: { marginBottom: spacing.xl, paddingHorizontal: spacing.sm },
   railTabs: { gap: spacing.xs },
   railTab: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { ProductScreen } from './products/ProductScreen';
 
 export { CatalogScreen } from './CatalogScreen';
 export { useOfflineCopyRefresh } from './files/useOfflineCopyRefresh';
+export { GROUP_ICONS } from './products/productDetails';
 
 export const catalogRoutes: Routes = {
   CatalogFile: { component: CatalogFileScreen, path: 'catalog/files/:catalogFileId' },

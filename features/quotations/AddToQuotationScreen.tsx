@@ -32,7 +32,11 @@ export function AddToQuotationScreen({ route, navigation }: ScreenProps<'AddToQu
     <Screen
       title={t('quotations.addTo')}
       layout="fill"
-      toolbar={<Text color="secondaryText">{t('quotations.addToMessage', { name: product.name })}</Text>}
+      toolbar={
+        quotations.length > 0 && (
+          <Text color="secondaryText">{t('quotations.addToMessage', { name: product.name })}</Text>
+        )
+      }
       footer={<Button icon="add-line" label={t('quotations.new')} onPress={startQuotation} />}
     >
       <CardList

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/ui';
 import { buildProductFilter } from '@/domain/products/filters';
 import type { Product } from '@/domain/products/schema';
+import { GROUP_ICONS } from '@/features/catalog';
 import { usePaging, useRecords, useStackNavigation } from '@/hooks';
 import { useBrands } from '../brands/useBrands';
 import { ListScreen } from '../common/ListScreen';
@@ -17,7 +18,7 @@ function ProductRow({ product }: { product: Product }) {
     <RecordRow
       collection="products"
       id={product.id}
-      icon="box-3-line"
+      icon={GROUP_ICONS[product.group]}
       title={product.name}
       details={[product.category, brands.map((brand) => brand.name).join(', ')]}
       inactiveLabel={!product.active && t('admin.inactive')}

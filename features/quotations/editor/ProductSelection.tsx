@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HiddenDuringSearch } from '@/components/layout';
 import { BottomSheet, Button, SearchField, Text } from '@/components/ui';
 import type { Section } from '@/domain/quotations/schema';
 import { StepIndicator } from '@/features/capture';
@@ -41,6 +42,7 @@ function useSelectionStep({ productIds, onChange, onAdd }: ProductSelectionProps
   return {
     step: PRODUCT_STEP,
     title: t('quotations.chooseProducts'),
+    query,
     searchField: <SearchField placeholder={t('quotations.productSearch')} value={query} onChange={setQuery} />,
     content: <ProductChoices query={query} productIds={productIds} onChange={onChange} />,
     button: <Button fill label={label} disabled={count === 0} onPress={() => setIsChoosingBrand(true)} />,
@@ -50,7 +52,7 @@ function useSelectionStep({ productIds, onChange, onAdd }: ProductSelectionProps
 
 /** Steps 2 and 3 of a new quotation. */
 export function ProductSelectionScreen({ buyerLabel, ...props }: ProductSelectionProps & { buyerLabel: string }) {
-  const { step, title, searchField, content, button, showProducts } = useSelectionStep(props);
+  const { step, title, query, searchField, content, button, showProducts } = useSelectionStep(props);
   const navigation = useStackNavigation();
   usePreventRemove(step === BRAND_STEP, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) showProducts();
@@ -58,7 +60,9 @@ export function ProductSelectionScreen({ buyerLabel, ...props }: ProductSelectio
   });
   return (
     <Screen title={title} actions={<StepIndicator purpose="quotation" step={step} />} footer={button}>
-      <Text variant="label">{buyerLabel}</Text>
+      <HiddenDuringSearch query={query}>
+        <Text variant="label">{buyerLabel}</Text>
+      </HiddenDuringSearch>
       {searchField}
       {content}
     </Screen>

@@ -7,7 +7,7 @@ import { Badge, Button, Row, showToast, Stack, Text } from '@/components/ui';
 import { getRevisionLabel, type Section } from '@/domain/quotations/schema';
 import { getDisplayName } from '@/features/people';
 import { useRecord, useWorkspace } from '@/hooks';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { CurrencyField, repriceSection } from './CurrencyField';
 import { EditorFrame } from './EditorFrame';
 import { LiveRounding } from './LiveTotals';
@@ -23,6 +23,7 @@ const WITHOUT_FOCUS = { shouldFocus: false };
 function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotationForm>) {
   const { quotationId, parent, buyer, form, saver, submitForm } = props;
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { records } = useWorkspace().engine;
   const stored = useRecord('quotations', quotationId);
   const currency = useWatch({ control: form.control, name: 'currency' });
@@ -69,15 +70,15 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
       currency={currency}
     >
       <Row wrap justify="space-between" style={styles.heading}>
-        <Stack gap="none" style={styles.buyer}>
+        <Stack gap="none" fill={!hasLargeText} style={styles.buyer}>
+          <Text variant="heading">{getDisplayName(buyer)}</Text>
           <Row wrap style={styles.heading}>
-            <Text variant="heading">{getDisplayName(buyer)}</Text>
+            <Text variant="caption" color="caption">
+              {buyer.company}
+            </Text>
             {stored && <Badge label={t('quotations.revisionLabel', { revision: getRevisionLabel(stored) })} />}
             {!stored && parent && <Badge label={t('quotations.newRevision')} />}
           </Row>
-          <Text variant="caption" color="caption">
-            {buyer.company}
-          </Text>
         </Stack>
         <QuotationLanguageSwitch form={form} />
       </Row>
