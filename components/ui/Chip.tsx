@@ -40,8 +40,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: '100%',
     paddingVertical: (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2,
     borderRadius: radii.control,
-    // Keeps a browser's focus ring inside a scrolling row.
-    outlineOffset: -1,
   },
   chip: {
     minHeight: CHIP_HEIGHT,
