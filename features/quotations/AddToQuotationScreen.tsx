@@ -25,7 +25,11 @@ export function AddToQuotationScreen({ route, navigation }: ScreenProps<'AddToQu
 
   const emptyState = (
     <LoadedGate>
-      <EmptyState icon="file-list-3-line" title={t('quotations.noneOpen')} message={t('quotations.noneOpenMessage')} />
+      <EmptyState
+        icon="file-list-3-line"
+        title={t('quotations.noneOpen')}
+        message={t('quotations.noneOpenMessage', { name: product.name })}
+      />
     </LoadedGate>
   );
   return (
