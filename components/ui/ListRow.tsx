@@ -26,7 +26,9 @@ type ContentProps = Omit<ListRowProps, 'onPress' | 'testID'> & { hasChevron?: bo
 /** The children of a horizontal container. They nest only as deep as they must, because lists render many of them. */
 function RowItems({ title, details = [], leading, trailing, trailingIcon, badges, hasChevron }: ContentProps) {
   const { hasLargeText } = useLayout();
-  const subtitle = addEmailBreakPoints(details.filter(Boolean).join(' · '));
+  const detailText = details.filter(Boolean).join(' · ');
+  // Only where an address may not fit, because a browser lets the user copy this text.
+  const subtitle = hasLargeText ? addEmailBreakPoints(detailText) : detailText;
   const heading = (
     <>
       <View style={styles.texts}>

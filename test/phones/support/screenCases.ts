@@ -54,7 +54,7 @@ export const TAB_CASES = {
 
 export const SIGNED_IN_CASES = {
   Accounts: { text: 'Deniz Kaya' },
-  Account: { getParams: ({ userId }) => ({ userId }), text: /staff\u200B@standbook/ },
+  Account: { getParams: ({ userId }) => ({ userId }), text: /staff@standbook.test/ },
   InviteAccount: { getParams: () => ({ userId: randomUUID() }), label: 'Email' },
   EditAccount: { getParams: ({ userId }) => ({ userId }), value: 'Deniz Kaya' },
   ServerCode: { text: /127\.0\.0\.1/ },
@@ -131,7 +131,7 @@ export const SIGNED_IN_CASES = {
   PersonalData: { getParams: ({ personId }) => ({ personId }), text: 'j.mueller@praxisamdom.example' },
   AuditLog: { text: /Event exported: Dental Expo/ },
 
-  Settings: { text: /admin\u200B@standbook/ },
+  Settings: { text: /admin@standbook.test/ },
   ChangePassword: { label: 'Current password' },
   ChooseStand: { text: /F-08/ },
   Sync: { text: /Last sync/ },
