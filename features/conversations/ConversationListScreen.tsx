@@ -5,7 +5,7 @@ import { CardList, EmptyState, FloatingButton, NoMatchesState, SearchField, Sing
 import { CONVERSATION_TYPES, type ConversationType } from '@/domain/conversations/schema';
 import { useStartCapture } from '@/features/capture';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
-import { useCurrentStand, usePaging, useRecordSelector } from '@/hooks';
+import { useCurrentStand, useOwnCreation, usePaging, useRecordSelector } from '@/hooks';
 import { selectConversationList } from './conversationList';
 import { ConversationRow, DayHeading } from './ConversationRow';
 
@@ -33,7 +33,11 @@ export function ConversationListScreen() {
   const [query, setQuery] = useState('');
   const [type, setType] = useState<ConversationType>();
   const criteria = { eventId: event.id, standId: stand.id, type, q: query };
-  const paging = usePaging(criteria);
+  const createdId = useOwnCreation('conversations', () => {
+    setQuery('');
+    setType(undefined);
+  });
+  const paging = usePaging({ criteria, createdId });
   const items = useRecordSelector(selectConversationList, criteria, paging.limit);
 
   const typeOptions = CONVERSATION_TYPES.map((value) => ({ value, label: t(`conversationTypes.${value}`) }));

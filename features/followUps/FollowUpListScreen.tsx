@@ -4,7 +4,15 @@ import { Button, CardList, EmptyState, FloatingButton, GroupHeading, Row, Single
 import { canManageTeam } from '@/domain/access/permissions';
 import { FOLLOW_UP_STATUSES, type FollowUpStatus } from '@/domain/followUps/schema';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
-import { useActor, useCurrentStand, usePaging, useRecordSelector, useStackNavigation } from '@/hooks';
+import {
+  useActor,
+  useCurrentStand,
+  useOwnCreation,
+  usePaging,
+  useRecordSelector,
+  useStackNavigation,
+  useWorkspace,
+} from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
 import { createId } from '@/services/ids';
 import { spacing } from '@/theme';
@@ -13,13 +21,13 @@ import { FollowUpRow, SelectableFollowUpRow } from './FollowUpRow';
 import { SelectionBar } from './SelectionBar';
 import { useOverdueCutoff } from './useOverdue';
 
-function EmptyList({ status }: { status: FollowUpStatus }) {
+function EmptyList({ status, isMineOnly }: { status: FollowUpStatus; isMineOnly: boolean }) {
   const { t } = useTranslation();
   return (
     <LoadedGate>
       <EmptyState
         icon="calendar-check-line"
-        title={t(`followUps.emptyTitles.${status}`)}
+        title={isMineOnly ? t(`followUps.ownEmptyTitles.${status}`) : t(`followUps.emptyTitles.${status}`)}
         message={t(`followUps.emptyMessages.${status}`)}
       />
     </LoadedGate>
@@ -31,13 +39,19 @@ export function FollowUpListScreen() {
   const { formatDay } = useDateFormatter();
   const actor = useActor();
   const navigation = useStackNavigation();
+  const { records } = useWorkspace().engine;
   const { event } = useCurrentStand();
   const [status, setStatus] = useState<FollowUpStatus>('open');
-  const [isMineOnly, setIsMineOnly] = useState(true);
+  const [isMineOnly, setIsMineOnly] = useState(!canManageTeam(actor));
   // Null outside of selection mode.
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const criteria = { eventId: event.id, status, assigneeId: isMineOnly ? actor.id : undefined };
   const cutoff = useOverdueCutoff();
+  // The list is sorted by due time, so it keeps its scroll position.
+  useOwnCreation('followUps', (id) => {
+    setStatus('open');
+    if (records.get('followUps', id)?.assigneeId !== actor.id) setIsMineOnly(false);
+  });
   const paging = usePaging(criteria);
   const items = useRecordSelector(selectFollowUpList, criteria, cutoff, paging.limit);
   const counts = useRecordSelector(selectStatusCounts, criteria, cutoff);
@@ -108,7 +122,7 @@ export function FollowUpListScreen() {
         renderItem={renderItem}
         paging={paging}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<EmptyList status={status} />}
+        ListEmptyComponent={<EmptyList status={status} isMineOnly={isMineOnly} />}
       />
     </TabScreen>
   );

@@ -6,7 +6,7 @@ import { canManageTeam } from '@/domain/access/permissions';
 import type { LeadCriteria } from '@/domain/leads/filters';
 import { useStartCapture } from '@/features/capture';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
-import { useActor, useCurrentStand, usePaging, useRecordSelector } from '@/hooks';
+import { useActor, useCurrentStand, useOwnCreation, usePaging, useRecordSelector } from '@/hooks';
 import { spacing } from '@/theme';
 import { OrderToggle, OwnerFilter, StageFilter } from './LeadFilters';
 import { selectLeadList } from './leadList';
@@ -31,7 +31,8 @@ export function LeadListScreen() {
   const startCapture = useStartCapture('lead');
   const [filters, setFilters] = useState<Partial<LeadCriteria>>({});
   const criteria = { ...filters, eventId: event.id };
-  const paging = usePaging(criteria);
+  const createdId = useOwnCreation('leads', () => setFilters({}));
+  const paging = usePaging({ criteria, createdId });
   const rows = useRecordSelector(selectLeadList, criteria, paging.limit);
   const changeFilters = (patch: Partial<LeadCriteria>) => setFilters((previous) => ({ ...previous, ...patch }));
 

@@ -5,7 +5,7 @@ import { HiddenDuringSearch } from '@/components/layout';
 import { CardList, EmptyState, FloatingButton, NoMatchesState, SearchField } from '@/components/ui';
 import { useStartCapture } from '@/features/capture';
 import { DraftNotices, LoadedGate, TabScreen } from '@/features/shell';
-import { useCurrentStand, usePaging, useRecordSelector, useStackNavigation } from '@/hooks';
+import { useCurrentStand, useOwnCreation, usePaging, useRecordSelector, useStackNavigation } from '@/hooks';
 import { spacing } from '@/theme';
 import { selectQuotationList, type QuotationListItem } from './quotationList';
 import { QuotationRow, RevisionRow } from './QuotationRows';
@@ -27,7 +27,8 @@ export function QuotationListScreen() {
   const startCapture = useStartCapture('quotation');
   const [query, setQuery] = useState('');
   const criteria = { eventId: event.id, q: query };
-  const paging = usePaging(criteria);
+  const createdId = useOwnCreation('quotations', () => setQuery(''));
+  const paging = usePaging({ criteria, createdId });
   const items = useRecordSelector(selectQuotationList, criteria, paging.limit);
 
   const emptyState =
