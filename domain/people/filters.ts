@@ -14,9 +14,13 @@ export function matchAccessiblePeople(actor: Actor): ConditionOf<Person>[] {
   return isAdministrator(actor) ? [] : [matchAttendees(actor.eventIds)];
 }
 
-export function buildPeopleFilter({ eventId, q }: { eventId: string; q?: string }): FilterOf<Person> {
+export function buildAttendeeFilter(eventIds: string[], q: string | undefined): FilterOf<Person> {
   return {
-    where: [...matchSearch(q, [matchOwnText]), { field: 'erasedAt', equals: null }, matchAttendees([eventId])],
+    where: [...matchSearch(q, [matchOwnText]), { field: 'erasedAt', equals: null }, matchAttendees(eventIds)],
     orderBy: { field: 'searchText', direction: 'asc' },
   };
+}
+
+export function buildPeopleFilter({ eventId, q }: { eventId: string; q?: string }): FilterOf<Person> {
+  return buildAttendeeFilter([eventId], q);
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { HiddenDuringSearch } from '@/components/layout';
 import { ActionTiles, Button, Notice, SearchField, Section, Text } from '@/components/ui';
 import { buildPeopleFilter } from '@/domain/people/filters';
+import type { Person } from '@/domain/people/schema';
 import { KnownPersonCard } from '@/features/people';
 import { DraftNotices, LoadedGate, Screen } from '@/features/shell';
 import { useActor, useCurrentStand, useRecords, useRecordSelector } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import type { Capture } from '@/types/navigation/capture';
 import { findDraftPerson } from './captureDraft';
+import { OtherEventSearch } from './OtherEventSearch';
 import { selectRecentPeople } from './recentPeople';
 import { StepIndicator } from './StepIndicator';
 import { useCaptureDraft, useCaptureDraftActions } from './useCaptureDraft';
@@ -66,7 +68,16 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
   const flow = useCaptureFlow(capture);
   useCaptureRenewal(capture);
   const [query, setQuery] = useState('');
+  const draftActions = useCaptureDraftActions(capture);
+  const hasOtherEvents = useActor().eventIds.length > 1;
   const openPersonForm = () => navigation.navigate('NewPerson', capture);
+
+  /** Saving the form joins its values into `person` on the server and links them to this event. */
+  function openReturningVisitor(person: Person) {
+    draftActions.storePerson(person);
+    openPersonForm();
+  }
+
   return (
     <Screen title={t('capture.title')} actions={<StepIndicator purpose={capture.purpose} step={1} />}>
       <HiddenDuringSearch query={query}>
@@ -96,6 +107,9 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
       {query.trim() !== '' && (
         <>
           <SearchResults query={query} onChoose={(personId) => flow.openNextStep(personId)} />
+          {hasOtherEvents && (
+            <OtherEventSearch query={query} maxResultCount={MAX_RESULT_COUNT} onChoose={openReturningVisitor} />
+          )}
           <Button variant="secondary" icon="user-add-line" label={t('capture.addPerson')} onPress={openPersonForm} />
         </>
       )}

@@ -1,5 +1,5 @@
 import type { Contact } from '@/domain/contacts/contact';
-import { getFullName } from '@/domain/people/schema';
+import { getFullName, type Person } from '@/domain/people/schema';
 import { createPatch } from '@/domain/records/patch';
 import { toPersonFormValues, type PersonFormValues } from '@/features/people';
 import { reportDraftError, useCurrentStand, useObservable, useWorkspace } from '@/hooks';
@@ -55,6 +55,13 @@ export function useCaptureDraftActions(capture: Capture) {
       const values = getValues();
       const isRepeatedScan = Object.keys(createPatch(values, { ...values, ...scannedValues })).length === 0;
       if (!isRepeatedScan) saveDraft(getValuesWithCode(scannedValues), undefined);
+    },
+
+    /** Keeps a pending badge. The consent boxes are never ticked in advance, and a join withdraws no consent. */
+    storePerson(person: Person): void {
+      const { id, badgeId } = getValues();
+      const values = toPersonFormValues({ ...person, privacyNotice: null, marketingConsent: null });
+      saveDraft({ ...values, id, badgeId, source: 'search' }, undefined);
     },
 
     storeCard(card: ScannedCard): void {

@@ -41,6 +41,16 @@ describeContract('people', (context) => {
     expect((await context.newcomer.sendRequest(method, `/people/${person.id}`, body)).status).toBe(404);
   });
 
+  it.each([
+    ['staff', 'event', 0],
+    ['staff', 'own_events', 1],
+    ['manager', 'own_events', 0],
+  ])('a search by %s in the scope %s finds %i people of another event of the staff', async (role, scope, count) => {
+    const fair = await createFair(context.admin, ['staff']);
+    const { email } = await createPerson(context.staff, { eventId: fair.eventId });
+    expect(await context[role].list('/people', { eventId, scope, q: email })).toHaveLength(count);
+  });
+
   it('searches without case and accents, in any word order', async () => {
     const { id } = await createPerson(context.staff, {
       firstName: 'İpek',

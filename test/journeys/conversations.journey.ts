@@ -1,4 +1,4 @@
-import { createConversation, createPerson, eventId } from '../support/builders';
+import { buildPerson, createConversation, createFair, createPerson, eventId } from '../support/builders';
 import { logConversation, startConversation, VISITOR_FIELDS, VISITOR_VCARD } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
@@ -62,6 +62,52 @@ test('the person form offers the same person, who receives what was typed', asyn
   expect(await manager.list('/people', { eventId })).toMatchObject([
     { phone: '+905321234567', marketingConsent: { at: expect.any(String) }, alternateValues: [] },
   ]);
+});
+
+test('a visitor of another event is found, and their form waits as a draft when the event changes', async ({
+  openDevice,
+  server,
+}) => {
+  const fair = await createFair(await server.signIn('admin'), ['staff']);
+  const client = await server.signIn('staff');
+  const person = await createPerson(client, { eventId: fair.eventId });
+  const device = await openDevice('staff');
+  await device.tap('New conversation');
+  await device.fillFields({ 'Or find someone you know': 'elif' });
+  await device.tap('Search your other events');
+  await device.tap(/^Elif Aydın/);
+  await device.tap('Save and continue');
+
+  await device.tap(/Change event or stand/);
+  await device.tap(device.getByRole('radio', /Istanbul Dental Show/));
+  await device.tap('B-12');
+  await expect(device.getText(/kept as a draft at Dental Expo/)).toBeVisible();
+
+  await device.tap(/Change event or stand/);
+  await device.tap(device.getByRole('radio', /Dental Expo/));
+  await device.tap(/Hall 4, C-20/);
+  await device.tap('Continue');
+  await device.tap('Save and continue');
+  await device.tap('Save');
+  await expect.poll(() => client.list('/conversations', { eventId })).toMatchObject([{ personId: person.id }]);
+});
+
+test('a saved conversation comes into view in a list that was filtered and scrolled', async ({
+  openDevice,
+  server,
+}) => {
+  const client = await server.signIn('staff');
+  const buildFields = () => ({ type: 'advertising', person: buildPerson({ firstName: 'Earlier' }) });
+  await Promise.all(Array.from({ length: 20 }, () => createConversation(client, buildFields())));
+  const device = await openDevice('staff');
+  await device.tap(device.getByRole('radio', 'Advertising'));
+  const topRow = device.getRows('conversation-row').first();
+  await topRow.hover();
+  await device.page.mouse.wheel(0, 1000);
+  await expect(device.getText(/^Today/)).not.toBeInViewport();
+  await logConversation(device);
+
+  await expect(device.getButton(/^Elif Aydın/)).toBeInViewport();
 });
 
 test('a new person can be corrected from the second step', async ({ openDevice }) => {
