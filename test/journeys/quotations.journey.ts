@@ -1,5 +1,5 @@
 import { eventId } from '../support/builders';
-import { createQuotation } from '../support/quotations';
+import { createQuotation, putQuotation } from '../support/quotations';
 import { expect, test } from './support/fixtures';
 import { chooseProducts, expectFieldValues, saveQuotation, startQuotation, togglePriced } from './support/quotations';
 
@@ -203,6 +203,11 @@ test('unsaved work on a quotation is offered again, with a notice once it is out
 
   await device.tap(device.getButton('Continue').last());
   await expectFieldValues(device, { [IMPLANT_PRICE]: '50.00' });
+  await expect(device.getText(/^Changed meanwhile/)).toBeHidden();
+  const sections = [{ ...quotation.sections[0], discountPct: 50 }];
+  await putQuotation(await server.signIn('manager'), { ...quotation, sections });
+  await expect(device.getText(/^Changed meanwhile, now €200\.00/)).toBeVisible();
+  await expect(device.getText(/^New revision$/)).toBeVisible();
 });
 
 test('a refused quotation is corrected under Needs attention and keeps its number', async ({ openDevice, server }) => {

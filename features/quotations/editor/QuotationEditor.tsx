@@ -11,6 +11,7 @@ import { spacing, useLayout } from '@/theme';
 import { CurrencyField, repriceSection } from './CurrencyField';
 import { EditorFrame } from './EditorFrame';
 import { LiveRounding } from './LiveTotals';
+import { OutdatedBaseNotice } from './OutdatedBaseNotice';
 import { ProductSelectionScreen, ProductSelectionSheet } from './ProductSelection';
 import { QuotationLanguageProvider, QuotationLanguageSwitch } from './QuotationLanguage';
 import { SectionEditor } from './SectionEditor';
@@ -21,7 +22,7 @@ import { useQuotationForm, type QuotationEditorProps } from './useQuotationForm'
 const WITHOUT_FOCUS = { shouldFocus: false };
 
 function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotationForm>) {
-  const { quotationId, parent, buyer, form, saver, submitForm } = props;
+  const { quotationId, parent, buyer, form, saver, submitForm, hasOutdatedBase } = props;
   const { t } = useTranslation();
   const { hasLargeText } = useLayout();
   const { records } = useWorkspace().engine;
@@ -56,6 +57,7 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
     });
   }
 
+  const isNewRevision = stored ? hasOutdatedBase : parent !== undefined;
   const selectionProps = { productIds: selectedProductIds ?? [], onChange: setSelectedProductIds, onAdd: addSections };
   if (isFirstSelection) {
     return <ProductSelectionScreen {...selectionProps} buyerLabel={`${getDisplayName(buyer)} · ${buyer.company}`} />;
@@ -66,6 +68,7 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
       form={form}
       saver={saver}
       submitForm={submitForm}
+      notice={stored && hasOutdatedBase && <OutdatedBaseNotice stored={stored} />}
       number={(stored ?? parent)?.number}
       currency={currency}
     >
@@ -76,8 +79,10 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
             <Text variant="caption" color="caption">
               {buyer.company}
             </Text>
-            {stored && <Badge label={t('quotations.revisionLabel', { revision: getRevisionLabel(stored) })} />}
-            {!stored && parent && <Badge label={t('quotations.newRevision')} />}
+            {stored && !isNewRevision && (
+              <Badge label={t('quotations.revisionLabel', { revision: getRevisionLabel(stored) })} />
+            )}
+            {isNewRevision && <Badge label={t('quotations.newRevision')} />}
           </Row>
         </Stack>
         <QuotationLanguageSwitch form={form} />
