@@ -53,7 +53,7 @@ export function* createIdentity(
 
 /**
  * Returns the revision of the record that `input` gets by diverging from `stored`. It keeps the label that it may have
- * been printed with, and a record that has this label becomes the next revision. Only a sent record never gives way.
+ * been printed with, and a record that has this label becomes the next revision. A sent record is never renumbered.
  */
 export function* claimDivergedRevision(
   { installationCode = null }: QuotationInput,
@@ -62,6 +62,8 @@ export function* claimDivergedRevision(
 ): Reading<number> {
   const label = getRevisionLabel({ ...stored, installationCode });
   const revisions = yield* listRevisions(stored);
+  // Renumbering a superseded record would make it the latest revision, which lists and totals use.
+  if (revisions.some(({ revision }) => revision > stored.revision)) return stored.revision;
   const labelOwner = revisions.find((other) => getRevisionLabel(other) === label);
   if (labelOwner?.status === 'sent') return getNextRevision(revisions);
   if (labelOwner) changes.put('quotations', { ...labelOwner, revision: getNextRevision(revisions) });

@@ -116,6 +116,16 @@ describeContract('quotations on devices that are apart', (context) => {
     expect(await listSummaries(quotation)).toEqual(['1 sent original', '2 saved edited']);
   });
 
+  it.each(['edit', 'sending'])('keeps the latest revision when an earlier one diverges after the %s', async (first) => {
+    const quotation = await createQuotation(context.staff, { ...FROM_FIRST_DEVICE, generalNote: 'original' });
+    const saves = [buildEdit(quotation, { generalNote: 'edited' }), buildEdit(quotation, { status: 'sent' })];
+    const [firstSave, lateSave] = first === 'edit' ? saves : saves.toReversed();
+    const { body: parent } = await putQuotation(context.staff, firstSave);
+    await putQuotation(context.staff, buildRevision(parent, { generalNote: 'revised', status: 'saved' }));
+    await putQuotation(context.staff, lateSave);
+    expect(await listSummaries(quotation)).toEqual(['1 saved edited', '1 sent original', '2 saved revised']);
+  });
+
   it('makes the correction of a refused save the next revision when later saves are queued', async () => {
     const creation = await buildCreation();
     const device = await openTestDevice(context, 'staff');
@@ -191,7 +201,7 @@ describeContract('quotations on devices that are apart', (context) => {
     const quotation = await createQuotation(context.manager, FROM_FIRST_DEVICE);
     const edit = buildEdit(quotation, { generalNote: 'edited' });
     const sending = buildEdit(edit, { status: 'sent' });
-    await putQuotation(context.staff, sending);
+    expect((await putQuotation(context.staff, sending)).body.code).toBe('not_found');
     await putQuotation(context.manager, edit);
     await putQuotation(context.staff, sending);
     expect(await listSummaries(quotation)).toEqual(['1 sent edited']);

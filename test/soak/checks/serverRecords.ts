@@ -134,6 +134,16 @@ function checkCommittedSaves(world, tables, saves) {
   }
 }
 
+/** Leaves out erased people, whose latest revisions are removed unless they were sent. */
+function listLatestLabels(tables) {
+  const getKey = ({ eventId, personId, number }) => `${eventId}/${personId}/${number}`;
+  const isSuperseded = (quotation) =>
+    tables.quotations.some((other) => getKey(other) === getKey(quotation) && other.revision > quotation.revision);
+  return tables.quotations
+    .filter((quotation) => !isSuperseded(quotation) && !findRecord(tables, 'people', quotation.personId).erasedAt)
+    .map((quotation) => `${getKey(quotation)}/${getRevisionLabel(quotation)}`);
+}
+
 function checkTables(world, tables) {
   for (const [name, records] of Object.entries(tables)) {
     if (DERIVED_COLLECTIONS.includes(name)) continue;
@@ -142,9 +152,7 @@ function checkTables(world, tables) {
   }
   const leadKeys = tables.leads.map((lead) => `${lead.eventId}/${findRecord(tables, 'people', lead.personId).id}`);
   if (new Set(leadKeys).size < leadKeys.length) world.reportViolation('duplicate_lead', { name: 'leads' });
-  const labels = tables.quotations.map(
-    (quotation) => `${quotation.personId}/${quotation.number}/${getRevisionLabel(quotation)}`,
-  );
+  const labels = listLatestLabels(tables);
   if (new Set(labels).size < labels.length) world.reportViolation('duplicate_label', { name: 'quotations' });
   for (const { id, memberIds } of tables.events) {
     const expectedIds = USERS.map((user) => user.id).filter((userId) => isMember(world.model, id, userId));
