@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { HiddenDuringSearch } from '@/components/layout';
 import { ActionTiles, Button, Notice, SearchField, Section, Text } from '@/components/ui';
 import { buildPeopleFilter } from '@/domain/people/filters';
-import type { Person } from '@/domain/people/schema';
 import { KnownPersonCard } from '@/features/people';
 import { DraftNotices, LoadedGate, Screen } from '@/features/shell';
 import { useActor, useCurrentStand, useRecords, useRecordSelector } from '@/hooks';
@@ -68,15 +67,8 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
   const flow = useCaptureFlow(capture);
   useCaptureRenewal(capture);
   const [query, setQuery] = useState('');
-  const draftActions = useCaptureDraftActions(capture);
   const hasOtherEvents = useActor().eventIds.length > 1;
   const openPersonForm = () => navigation.navigate('NewPerson', capture);
-
-  /** Saving the form joins its values into `person` on the server and links them to this event. */
-  function openReturningVisitor(person: Person) {
-    draftActions.storePerson(person);
-    openPersonForm();
-  }
 
   return (
     <Screen title={t('capture.title')} actions={<StepIndicator purpose={capture.purpose} step={1} />}>
@@ -108,7 +100,11 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
         <>
           <SearchResults query={query} onChoose={(personId) => flow.openNextStep(personId)} />
           {hasOtherEvents && (
-            <OtherEventSearch query={query} maxResultCount={MAX_RESULT_COUNT} onChoose={openReturningVisitor} />
+            <OtherEventSearch
+              query={query}
+              maxResultCount={MAX_RESULT_COUNT}
+              onChoose={flow.continueWithReturningVisitor}
+            />
           )}
           <Button variant="secondary" icon="user-add-line" label={t('capture.addPerson')} onPress={openPersonForm} />
         </>

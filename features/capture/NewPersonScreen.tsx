@@ -62,7 +62,6 @@ export function NewPersonScreen({ route: { params: capture }, navigation }: Scre
     getSubject: getFullName,
   });
   const [focusedField] = useState(() => findFieldToFocus(form.getValues()));
-  const [isReturningVisitor] = useState(() => form.getValues('source') === 'search');
   useEffect(() => {
     // The card camera, or this form opened again from the next step, changes the draft meanwhile.
     return navigation.addListener('focus', () => {
@@ -103,7 +102,7 @@ export function NewPersonScreen({ route: { params: capture }, navigation }: Scre
   );
   return (
     <Screen
-      title={t(isReturningVisitor ? 'capture.checkPerson' : 'capture.newPerson')}
+      title={t('capture.newPerson')}
       actions={<StepIndicator purpose={capture.purpose} step={1} />}
       footer={footer}
     >

@@ -11,7 +11,7 @@ const personPageSchema = z.object({ items: z.array(personSchema) });
 interface OtherEventSearchProps {
   query: string;
   maxResultCount: number;
-  onChoose: (person: Person) => void;
+  onChoose: (person: Person) => unknown;
 }
 
 /** Asks the server on demand, because the device has only the selected event in memory. */

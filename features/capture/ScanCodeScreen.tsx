@@ -12,7 +12,7 @@ import { useCurrentStand, useWorkspace } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { selectSamePerson } from './captureDraft';
 import { CameraAlternatives, CardProgress, useCardScan } from './cardScan';
-import { useCaptureDraftActions, type ScannedValues } from './useCaptureDraft';
+import { createBlankPerson, useCaptureDraftActions, type ScannedValues } from './useCaptureDraft';
 import { useCaptureFlow } from './useCaptureFlow';
 
 export function ScanCodeScreen({ route: { params: capture } }: ScreenProps<'ScanCode'>) {
@@ -31,7 +31,8 @@ export function ScanCodeScreen({ route: { params: capture } }: ScreenProps<'Scan
 
   function handleContact(contact: Contact) {
     const person = selectSamePerson(records, contact);
-    const values = draftActions.getValuesWithCode(contact);
+    // Leaves out the draft, whose typed values and consents may be those of another visitor.
+    const values = { ...createBlankPerson(), ...contact, source: 'qr' };
     const details = person && newPersonSchema.safeParse({ ...values, company: values.company || person.company }).data;
     // A known person's code with an invalid value opens the form too, where the user corrects it.
     if (!person || !details) return openPersonForm(contact);

@@ -17,3 +17,17 @@ export async function queueJoin(
   const patch = createPatch(person, joinPeople(person, buildPerson(details.id, details, authorship)));
   if (Object.keys(patch).length > 0) await engine.submit(createPerson, details, { subject: getFullName(person) });
 }
+
+/**
+ * Queues the unchanged fields of `person` as a new attendee, whom the server joins into `person`. Returns the id by
+ * which the device knows them until then.
+ */
+export async function queueReturningVisitor(
+  engine: SyncEngine,
+  person: Person,
+  ids: { id: string; eventId: string },
+): Promise<string> {
+  const { firstName, lastName, company, jobTitle, email, phone, country } = person;
+  const input = { ...ids, firstName, lastName, company, jobTitle, email, phone, country, source: 'search' } as const;
+  return (await engine.submit(createPerson, input, { subject: getFullName(person) })).recordId;
+}

@@ -1,5 +1,5 @@
 import type { Contact } from '@/domain/contacts/contact';
-import { getFullName, type Person } from '@/domain/people/schema';
+import { getFullName } from '@/domain/people/schema';
 import { createPatch } from '@/domain/records/patch';
 import { toPersonFormValues, type PersonFormValues } from '@/features/people';
 import { reportDraftError, useCurrentStand, useObservable, useWorkspace } from '@/hooks';
@@ -41,27 +41,14 @@ export function useCaptureDraftActions(capture: Capture) {
     ]).catch(reportDraftError);
   }
 
-  /** Keeps what was typed. An earlier code or card may have been somebody else's, so it is replaced. */
-  function getValuesWithCode(scannedValues: ScannedValues): PersonFormValues {
-    const values = getValues();
-    const keptValues = values.source === 'manual' ? values : { ...createBlankPerson(), id: values.id };
-    return { ...keptValues, ...scannedValues, source: 'qr' };
-  }
-
   return {
-    getValuesWithCode,
-
+    /** Keeps what was typed. An earlier code or card may have been somebody else's, so it is replaced. */
     storeCode(scannedValues: ScannedValues): void {
       const values = getValues();
       const isRepeatedScan = Object.keys(createPatch(values, { ...values, ...scannedValues })).length === 0;
-      if (!isRepeatedScan) saveDraft(getValuesWithCode(scannedValues), undefined);
-    },
-
-    /** Keeps a pending badge. The consent boxes are never ticked in advance, and a join withdraws no consent. */
-    storePerson(person: Person): void {
-      const { id, badgeId } = getValues();
-      const values = toPersonFormValues({ ...person, privacyNotice: null, marketingConsent: null });
-      saveDraft({ ...values, id, badgeId, source: 'search' }, undefined);
+      if (isRepeatedScan) return;
+      const keptValues = values.source === 'manual' ? values : { ...createBlankPerson(), id: values.id };
+      saveDraft({ ...keptValues, ...scannedValues, source: 'qr' }, undefined);
     },
 
     storeCard(card: ScannedCard): void {

@@ -6,7 +6,7 @@ import type { RouteName } from '@/types/navigation';
 import type { Capture, CapturePurpose } from '@/types/navigation/capture';
 import { queueAttachments } from './attachments';
 import { getCaptureDraftKey } from './captureDraft';
-import { queueJoin } from './queueJoin';
+import { queueJoin, queueReturningVisitor } from './queueJoin';
 
 type NavigationMethod = 'navigate' | 'replace';
 
@@ -47,6 +47,13 @@ export function useCaptureFlow({ purpose, captureId }: Capture) {
       // The id becomes an alias. That of the draft stays unused, because the user can return to the form.
       return queueJoin(engine, person, { ...details, id: createId(), eventId: event.id }).then(() => {
         if (navigation.isFocused()) openNextStep(person.id, method);
+      }, showErrorToast);
+    },
+
+    /** `person` belongs to another event, so the device does not hold them yet. */
+    continueWithReturningVisitor(person: Person): Promise<unknown> {
+      return queueReturningVisitor(engine, person, { id: createId(), eventId: event.id }).then((personId) => {
+        if (navigation.isFocused()) openNextStep(personId);
       }, showErrorToast);
     },
 
