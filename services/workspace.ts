@@ -39,6 +39,7 @@ export interface Workspace {
 async function clearCachedRecords(reason: SignOutReason = 'requested'): Promise<void> {
   await (reason === 'expired' ? clearPersonalDownloads() : clearDownloads());
   await clearReplica(await getDatabase());
+  clearTemporaryFiles();
 }
 
 /** Deletes what a killed app left behind. The files are listed at once, before a form can add one. */
