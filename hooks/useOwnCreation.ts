@@ -14,10 +14,13 @@ function isCreationIn(collection: CollectionName, write: QueuedWrite): boolean {
  * clear the filters that hide it. Returns the id of that record; passed to `usePaging`, it scrolls the list to its top.
  */
 export function useOwnCreation(collection: CollectionName, revealRecord: (id: string) => void): string | undefined {
-  const { writes } = useWorkspace().engine.queue;
+  const { queue, records } = useWorkspace().engine;
+  const { writes } = queue;
   const navigation = useNavigation();
   const [createdId, setCreatedId] = useState<string>();
   const handleReturn = useEffectEvent((id: string) => {
+    // The write may have been refused.
+    if (!records.get(collection, id)) return;
     setCreatedId(id);
     revealRecord(id);
   });

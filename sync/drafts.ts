@@ -43,7 +43,7 @@ function hasInput(draft: Draft): boolean {
   );
 }
 
-function isWorthKeeping(draft: Draft): boolean {
+function hasUnsavedInput(draft: Draft): boolean {
   return hasInput(draft) && !draft.isUnchangedCopy;
 }
 
@@ -101,7 +101,7 @@ export class DraftStore {
 
   /** Whether closing the open forms would leave a draft behind. */
   hasOpenInput(): boolean {
-    return this.all.get().some((draft) => draft.isOpen && isWorthKeeping(draft));
+    return this.all.get().some((draft) => draft.isOpen && hasUnsavedInput(draft));
   }
 
   /** A stand that is chosen while a form is open applies to that form. */
@@ -113,7 +113,7 @@ export class DraftStore {
   /** Records that the user left the form. A draft without any input is removed. */
   async close(key: string): Promise<void> {
     const draft = this.find(key);
-    if (draft) await (isWorthKeeping(draft) ? this.save({ ...draft, isOpen: false }) : this.remove(key));
+    if (draft) await (hasUnsavedInput(draft) ? this.save({ ...draft, isOpen: false }) : this.remove(key));
   }
 
   remove(key: string): Promise<void> {

@@ -48,6 +48,7 @@ export function ScrollableNotice(props: NoticeProps) {
   return (
     <ScrollView
       nestedScrollEnabled
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       tabIndex={SCROLL_VIEW_TAB_INDEX}
       style={[styles.scrollView, { maxHeight }]}

@@ -1,4 +1,4 @@
-import { hasEnoughDigits } from '../people/phone';
+import { getSignificantDigits, hasEnoughDigits } from '../people/phone';
 import type { Person } from '../people/schema';
 import { matchFields, type ConditionOf, type FilterOf } from '../records/query';
 import { matchOwnText, matchSearch } from '../text/search';
@@ -7,7 +7,7 @@ const PHONE_QUERY_PATTERN = /^[\d\s()+/.-]+$/;
 
 function matchQuery(query: string): ConditionOf<Person>[] {
   // Without its trunk or international prefix, a number is a substring of its E.164 form.
-  const digits = query.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '');
+  const digits = getSignificantDigits(query.replace('(0)', ''));
   if (!PHONE_QUERY_PATTERN.test(query) || !hasEnoughDigits(digits)) return matchSearch(query, [matchOwnText]);
   const phoneConditions = [digits, query].map((hasSubstring) => ({ field: 'phone', hasSubstring }) as const);
   return [{ anyOf: [...phoneConditions, matchOwnText(query)] }];

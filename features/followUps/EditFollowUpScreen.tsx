@@ -15,7 +15,7 @@ import { FollowUpFields } from './FollowUpFields';
 import { followUpFormSchema } from './followUpForm';
 import { FollowUpDetails } from './FollowUpScreen';
 
-const getDraftKey = (followUpId: string) => `followUp/${followUpId}`;
+const getFollowUpDraftKey = (followUpId: string) => `followUp/${followUpId}`;
 
 function EditFollowUpForm({ followUp }: { followUp: FollowUp }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ function EditFollowUpForm({ followUp }: { followUp: FollowUp }) {
   const { form, baseValues, saver } = useDraftForm({
     schema: followUpFormSchema,
     initialValues: { ...toLocalDue(dueAt), title, assigneeId, note },
-    draftKey: getDraftKey(id),
+    draftKey: getFollowUpDraftKey(id),
     getSubject: (values) => values.title,
   });
 
@@ -48,7 +48,9 @@ function EditFollowUpForm({ followUp }: { followUp: FollowUp }) {
 function FollowUpEditor({ followUp }: { followUp: FollowUp }) {
   const { drafts } = useWorkspace();
   // Decided once, so that typed text stays on screen when a colleague completes the follow-up meanwhile.
-  const [isReadOnly] = useState(() => followUp.status === 'completed' && !drafts.find(getDraftKey(followUp.id)));
+  const [isReadOnly] = useState(
+    () => followUp.status === 'completed' && !drafts.find(getFollowUpDraftKey(followUp.id)),
+  );
   return isReadOnly ? <FollowUpDetails followUp={followUp} /> : <EditFollowUpForm followUp={followUp} />;
 }
 

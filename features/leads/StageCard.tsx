@@ -34,11 +34,12 @@ function MoveSheet({ leadId, personName, stage, onClose }: MoveSheetProps) {
   const { t } = useTranslation();
   const { drafts } = useWorkspace();
   const draftKey = `stageMove/${leadId}/${stage}`;
+  const title = t('leads.moveTo', { stage: t(`leadStages.${stage}`) });
   const { form, saver } = useDraftForm({
     schema: moveFormSchema,
     initialValues: { reason: '' },
     draftKey,
-    getSubject: () => personName,
+    getSubject: () => `${personName} · ${title}`,
   });
 
   const saveMove = form.handleSubmit(async ({ reason }) => {
@@ -53,8 +54,9 @@ function MoveSheet({ leadId, personName, stage, onClose }: MoveSheetProps) {
 
   return (
     <BottomSheet
-      title={t('leads.moveTo', { stage: t(`leadStages.${stage}`) })}
+      title={title}
       onClose={leaveSheet}
+      header={<SaveFeedback saver={saver} />}
       footer={<Button fill label={t('common.save')} isBusy={saver.status !== 'idle'} onPress={() => saveMove()} />}
     >
       <FormTextField
@@ -64,7 +66,6 @@ function MoveSheet({ leadId, personName, stage, onClose }: MoveSheetProps) {
         label={t('common.optional', { label: t('leads.reason') })}
         hint={t('leads.reasonHint')}
       />
-      <SaveFeedback saver={saver} />
     </BottomSheet>
   );
 }

@@ -20,7 +20,7 @@ export function MarkAsSentSheet({ quotation, onClose }: { quotation: Quotation; 
     );
   }
 
-  // The bottom row covers Save and PDF, so a repeated tap on either must find the harmless answer there.
+  // The bottom row covers Save and PDF, so it holds the reversible choice, which a repeated tap then hits.
   const buttons = (
     <Stack fill gap="sm">
       <Button label={t('quotations.markAsSent')} onPress={markAsSent} />

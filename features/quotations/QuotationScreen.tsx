@@ -85,27 +85,25 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
     },
   ];
   const footer = (
-    <>
-      {editDraft && <DraftNotice draft={editDraft} message={t('quotations.unsavedEdit')} />}
-      <Row wrap gap="md">
-        <FooterTotal amount={quotation.total} currency={currency} />
-        {status !== 'draft' && (
-          <Button
-            fill
-            icon="share-2-line"
-            label={t('quotations.pdf')}
-            disabled={isJustSaved}
-            isBusy={sharing.isPending}
-            onPress={sharePdf}
-          />
-        )}
-      </Row>
-    </>
+    <Row wrap gap="md">
+      <FooterTotal amount={quotation.total} currency={currency} />
+      {status !== 'draft' && (
+        <Button
+          fill
+          icon="share-2-line"
+          label={t('quotations.pdf')}
+          disabled={isJustSaved}
+          isBusy={sharing.isPending}
+          onPress={sharePdf}
+        />
+      )}
+    </Row>
   );
   return (
     <Screen title={quotation.number} footer={footer}>
       <RevisionNotice quotation={quotation} revisions={revisions} onOpen={openRevision} />
       {status === 'draft' && <Notice message={t('quotations.draftMessage')} />}
+      {editDraft && <DraftNotice draft={editDraft} message={t('quotations.unsavedEdit')} />}
       {revisionDraft && <DraftNotice draft={revisionDraft} message={t('quotations.unsavedRevision')} />}
       <QuotationHeading quotation={quotation} />
       <ActionTiles actions={actions.filter((tile) => tile !== false)} />

@@ -2,7 +2,7 @@ import { useObservable, useWorkspace } from '@/hooks';
 import type { Draft } from '@/sync/drafts';
 import type { QuotationParams } from '@/types/navigation/quotations';
 
-export function getDraftKey(quotationId: string): string {
+export function getQuotationDraftKey(quotationId: string): string {
   return `quotation/${quotationId}`;
 }
 
@@ -16,7 +16,7 @@ function isRevisionOf({ route, replacedWriteId }: Draft, parentId: string): bool
 export function useQuotationDrafts(quotationId: string) {
   const drafts = useObservable(useWorkspace().drafts.closed);
   return {
-    editDraft: drafts.find((draft) => draft.key === getDraftKey(quotationId)),
+    editDraft: drafts.find((draft) => draft.key === getQuotationDraftKey(quotationId)),
     revisionDraft: drafts.find((draft) => isRevisionOf(draft, quotationId)),
   };
 }

@@ -17,7 +17,7 @@ import { createId } from '@/services/ids';
 import { issueQuotationNumber } from '@/services/quotationNumbers';
 import type { CatalogItem, QuotationParams } from '@/types/navigation/quotations';
 import { quotationFormSchema, type QuotationFields, type QuotationValues } from './quotationForm';
-import { getDraftKey } from '../quotationDrafts';
+import { getQuotationDraftKey } from '../quotationDrafts';
 import { buildDocument, buildSaveInput, isBaseOutdated, type EditorTarget } from './saveInput';
 
 export interface QuotationEditorProps extends EditorTarget, Partial<CatalogItem> {
@@ -43,7 +43,7 @@ function useInitialValues({ quotationId, parent, buyer }: QuotationEditorProps):
   };
 }
 
-/** Tells apart the drafts for one buyer. */
+/** Returns a subject that distinguishes the drafts for one buyer. */
 function describeDraft(
   values: QuotationValues,
   stored: Quotation | undefined,
@@ -64,7 +64,7 @@ export function useQuotationForm(props: QuotationEditorProps) {
   const { event } = useCurrentStand();
   const [saveLock] = useState(() => new Mutex());
   const subject = getDisplayName(buyer);
-  const draftKey = getDraftKey(quotationId);
+  const draftKey = getQuotationDraftKey(quotationId);
   const { form, saver } = useDraftForm({
     schema: quotationFormSchema,
     initialValues: useInitialValues(props),

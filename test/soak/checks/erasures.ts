@@ -33,9 +33,9 @@ export async function checkErasures(world, tables) {
     world.countEvent('erasure.checked');
     for (const save of saves) {
       const markers = [save.text, `"${name}"`, ...(save.file ? [save.file.id] : [])];
-      const isIn = (dump) => markers.some((marker) => dump.includes(marker));
-      if (isIn(serverDump)) world.reportViolation('erased_data_on_server', save);
-      if (isIn(await dumpAccount(world, save.account))) world.reportViolation('erased_data_on_device', save);
+      const containsMarker = (dump) => markers.some((marker) => dump.includes(marker));
+      if (containsMarker(serverDump)) world.reportViolation('erased_data_on_server', save);
+      if (containsMarker(await dumpAccount(world, save.account))) world.reportViolation('erased_data_on_device', save);
     }
   }
 }
