@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   testDir: 'test/journeys',
   testMatch: '**/*.journey.ts',
+  globalSetup: './test/support/createTemplate.ts',
   outputDir: '.cache/playwright',
   fullyParallel: true,
   forbidOnly: true,

@@ -16,7 +16,16 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'isolated', include: [MOCKING_TESTS] } },
       // Loads the server's modules once for each worker instead of once for each file.
-      { extends: true, test: { name: 'shared', include: ['**/*.test.ts'], exclude: [MOCKING_TESTS], isolate: false } },
+      {
+        extends: true,
+        test: {
+          name: 'shared',
+          globalSetup: 'test/support/createTemplate.ts',
+          include: ['**/*.test.ts'],
+          exclude: [MOCKING_TESTS],
+          isolate: false,
+        },
+      },
     ],
   },
 });

@@ -1,6 +1,6 @@
+import { hash as hashWithArgon2 } from '@node-rs/argon2';
 import type { Role, User } from '@/domain/users/schema';
 import { buildUser } from '@/domain/users/userRecord';
-import { hashPassword } from '@/server/auth/passwords';
 import { commitChanges } from '@/server/feed/commit';
 import type { Store } from '@/server/store/store';
 
@@ -23,7 +23,8 @@ export type DevUserName = keyof typeof DEV_USERS;
 
 /** Adds the test logins and returns true, unless the store already has any account. */
 export async function seedAccounts(store: Store): Promise<boolean> {
-  const hash = await hashPassword(DEV_PASSWORD);
+  // The password is public, so it gets the lowest cost, which speeds up every sign-in of a test.
+  const hash = await hashWithArgon2(DEV_PASSWORD, { memoryCost: 8, timeCost: 1 });
   return commitChanges(store, async (changes, reader) => {
     if ((await reader.find('users', { limit: 1 })).length > 0) return false;
     for (const user of Object.values(DEV_USERS)) {

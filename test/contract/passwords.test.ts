@@ -27,6 +27,12 @@ describeContract('passwords', (context) => {
     expect((await postLogin(context, { ...colleague, password: NEW_PASSWORD })).status).toBe(200);
   });
 
+  it('stores a password as an Argon2id hash with 19 MiB of memory and two iterations', async () => {
+    const { id } = await createColleague(context);
+    const [password] = await context.store.find('passwords', { where: [{ field: 'id', equals: id }] });
+    expect(password.hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,/);
+  });
+
   it('a reset signs all devices out', async () => {
     const colleague = await createColleagueWithResetCode();
     await postReset(colleague);

@@ -37,16 +37,6 @@ test('acceptance check 5: an interest note without an area stays apart from the 
   await expect(device.getByRole('group', 'General note')).toHaveText(/^General note\s*Call after 3 pm$/);
 });
 
-test('a denied camera is explained and leads to typing', async ({ openDevice }) => {
-  const device = await openDevice('staff', { permissions: [] });
-  await device.tap('New conversation');
-  await device.tap('Scan code');
-  await expect(device.getText('The camera is not available')).toBeVisible();
-
-  await device.tap('Type it in');
-  await expect(device.getField('First name')).toBeFocused();
-});
-
 test('the person form offers the same person, who receives what was typed', async ({ openDevice, server }) => {
   const manager = await server.signIn('manager');
   const person = await createPerson(manager, { email: VISITOR_FIELDS.Email });

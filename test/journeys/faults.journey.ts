@@ -18,7 +18,7 @@ async function signOut(device) {
 
 test('40 offline captures with photos survive a restart and all arrive', async ({ openDevice, server }) => {
   test.slow();
-  const device = await openDevice('staff', { permissions: [] });
+  const device = await openDevice('staff');
   const picture = await sharp(await renderCardPicture([]))
     .resize(640, 40)
     .toBuffer();
@@ -26,7 +26,7 @@ test('40 offline captures with photos survive a restart and all arrive', async (
   await device.goOffline();
   for (const name of names) {
     await openReader(device, 'Read card');
-    await choosePicture(device, 'Choose a card photo', picture);
+    await choosePicture(device, 'Gallery', picture);
     await device.fillFields({ ...VISITOR_FIELDS, 'First name': name });
     await device.tap('Save and continue');
     await device.fillFields({ 'General note': name });

@@ -19,9 +19,9 @@ export async function startTestServer({
   hasOpenIdProvider = false,
   overrides = {},
   databaseSql = undefined,
-  templateName = undefined,
   ...serverOptions
 } = {}) {
+  const templateName = databaseSql ? undefined : process.env.TEST_TEMPLATE_NAME;
   const database = storeKind === 'postgres' ? await createTestDatabase(templateName) : undefined;
   if (databaseSql) await runSql(database.url, databaseSql);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'standbook-media-'));

@@ -2,9 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
-import { openPostgresStore } from '@/server/store/postgres/postgresStore';
 import { CHROMIUM_ARGUMENTS, findChromium } from '../../support/chromium';
-import { createTestDatabase } from '../../support/database';
 import { startTestServer } from '../../support/testServer';
 import { createCamera } from './camera';
 import { Device } from './device';
@@ -16,7 +14,6 @@ const PHONE_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
-  permissions: ['camera'],
   serviceWorkers: 'block',
 };
 
@@ -31,6 +28,9 @@ export const test = baseTest.extend({
   /** Passed to `startTestServer`; override with `test.use`. */
   serverOptions: [{ sample: 'fair' }, { option: true }],
 
+  /** A launch flag, because the headless shell ignores the camera permission of a context; override with `test.use`. */
+  isCameraDenied: [false, { option: true, scope: 'worker' }],
+
   camera: [
     async ({ browserName }, provide) => {
       const directory = await mkdtemp(join(tmpdir(), `standbook-camera-${browserName}-`));
@@ -43,33 +43,22 @@ export const test = baseTest.extend({
   ],
 
   launchOptions: [
-    ({ camera }, provide) =>
+    ({ camera, isCameraDenied }, provide) =>
       provide({
         executablePath: findChromium(),
         args: [
           ...CHROMIUM_ARGUMENTS,
           '--use-fake-device-for-media-stream',
+          `--use-fake-ui-for-media-stream${isCameraDenied ? '=deny' : ''}`,
           `--use-file-for-fake-video-capture=${camera.filePath}`,
         ],
       }),
     { scope: 'worker' },
   ],
 
-  /** Copying a migrated database takes a third of the time of migrating an empty one. */
-  templateName: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
-    async ({}, provide) => {
-      const template = await createTestDatabase();
-      await (await openPostgresStore(template.url)).close();
-      await provide(template.name);
-      await template.drop();
-    },
-    { scope: 'worker' },
-  ],
-
   /** The real server on its own PostgreSQL database, serving the exported web app. */
-  async server({ serverOptions, templateName }, provide) {
-    const server = await startTestServer({ ...serverOptions, templateName, webAppDirectory: resolve('dist/web') });
+  async server({ serverOptions }, provide) {
+    const server = await startTestServer({ ...serverOptions, webAppDirectory: resolve('dist/web') });
     await provide(server);
     await server.stop();
   },
