@@ -103,7 +103,7 @@ export function IdentifyVisitorScreen({ route: { params: capture }, navigation }
             <OtherEventSearch
               query={query}
               maxResultCount={MAX_RESULT_COUNT}
-              onChoose={flow.continueWithReturningVisitor}
+              onChoose={(person) => flow.continueWithReturningVisitor(person)}
             />
           )}
           <Button variant="secondary" icon="user-add-line" label={t('capture.addPerson')} onPress={openPersonForm} />

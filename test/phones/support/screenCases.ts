@@ -104,7 +104,7 @@ export const SIGNED_IN_CASES = {
   NewQuotation: { getParams: continueCapture, text: 'Surgical Kit' },
   AddToQuotation: {
     getParams: ({ productId, brandId }) => ({ productId, brandId }),
-    text: /quotation for Two Stage Implant/,
+    text: /quotation with Two Stage Implant/,
   },
   Quotation: { getParams: ({ quotationId }) => ({ quotationId }), text: /Messepreis/ },
   EditQuotation: { getParams: ({ quotationId }) => ({ quotationId }), value: /Messepreis/ },
