@@ -75,6 +75,8 @@ export function visitAccounts(world, handleQueue = async () => undefined) {
         const otherAccount = device.accounts.find((account) => account !== device.account && usedAccounts.has(account));
         if (!otherAccount) continue;
         await runUserTask(world, device, device.switchAccount(otherAccount));
+        // After a restore, the first poll only restarts the feeds; a later one purges erased people.
+        await settleDevices(world, [device]);
         await runUserTask(world, device, handleQueue(device));
       }
       if (countCommits(world) > commitCount) await settleDevices(world);
