@@ -16,3 +16,6 @@ const nodeBuffer = globalThis.Buffer;
 globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = nodeBuffer;
+
+// React captures a stack trace for each element, and Jest raises this limit to 100 frames.
+Error.stackTraceLimit = 10;
