@@ -53,6 +53,18 @@ it('applies a queued stage move to the kept lead', async () => {
   expect(leads).toMatchObject([{ id: keptLead.id, stage: 'won' }]);
 });
 
+it('shows a pending follow-up while the device lacks the person that its lead was merged into', async () => {
+  const followUp = buildFollowUp({ id: randomUUID(), leadId: mergedLead.id });
+  await device.submit(moveLeadStage, { id: mergedLead.id, stage: 'won', moveId: randomUUID() });
+  await device.submit(createFollowUp, followUp);
+  const newPerson = await createPerson(admin);
+  await admin.create(`/people/${newPerson.id}/merge`, { duplicateId: mergedLead.personId });
+  device.network = (request, forward) => (request.path === '/followups' ? null : forward(request));
+  await device.engine.sendWrites();
+  await device.restart();
+  expect(device.engine.records.get('followUps', followUp.id)).toMatchObject({ personId: newPerson.id });
+});
+
 it('gives a queued follow-up to the kept lead', async () => {
   const input = buildFollowUp({ id: randomUUID(), leadId: mergedLead.id });
   expect(await submitBeforeMerge(createFollowUp, input)).toMatchObject([{ leadId: keptLead.id }]);

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { requireEvent, requireEventRecord } from '../access/eventRecords';
 import { canEditRecord, type Actor } from '../access/permissions';
-import { createFieldRefusal } from '../commands/refusal';
-import { requirePerson } from '../people/lookup';
-import type { Reading } from '../records/reading';
+import { createFieldRefusal, Refusal } from '../commands/refusal';
+import { getRecord, type Reading } from '../records/reading';
 import { idField } from '../validation/fields';
 import type { FollowUp } from './schema';
 
@@ -36,6 +35,10 @@ export function* resolveLinks(
   if (lead && conversation && lead.personId !== conversation.personId) {
     throw createFieldRefusal('conversationId', 'different_person');
   }
-  const person = linkedRecord && (yield* requirePerson(linkedRecord.personId, actor));
-  return { eventId, personId: person?.id ?? null };
+  if (!linkedRecord) return { eventId, personId: null };
+
+  // After a merge, the answer to another write can give a device the linked record before the feed gives it the person.
+  const person = yield* getRecord('people', linkedRecord.personId);
+  if (person?.erasedAt) throw new Refusal(410, 'person_erased');
+  return { eventId, personId: person?.id ?? linkedRecord.personId };
 }
