@@ -64,6 +64,17 @@ function assertOnlyMarksAsSent(input: QuotationInput, stored: Quotation, isUncha
   assertAllowed(!isBasedOn(stored, input.baseEditIds));
 }
 
+/** After a restore, the edits of an author can be part of a colleague's diverged record, which the author may not edit. */
+function* findEditedRecord(
+  { eventId, baseEditIds }: QuotationInput,
+  addressed: Quotation | undefined,
+  { actor }: CommandContext,
+): Reading<Quotation | undefined> {
+  const followed = yield* followEdit(addressed, eventId, baseEditIds.at(-1));
+  const isEditable = (record?: Quotation) => record !== undefined && canEditRecord(actor, record.createdBy);
+  return isEditable(addressed) && !isEditable(followed) ? addressed : followed;
+}
+
 /** An edit that diverged from `stored` gets a record of its own under the same number. */
 function* resolveEditIdentity(
   input: QuotationInput,
@@ -97,7 +108,7 @@ export const saveQuotation = defineCommand({
 
     const addressed = yield* getRecord('quotations', input.clientRequestId);
     if (addressed && addressed.eventId !== eventId) throw new Refusal(409, 'id_in_use');
-    const stored = yield* followEdit(addressed, eventId, input.baseEditIds.at(-1));
+    const stored = yield* findEditedRecord(input, addressed, context);
 
     const buyer = yield* resolveBuyer(input, stored, context);
     const personId = buyer.id;

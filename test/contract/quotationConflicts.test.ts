@@ -207,6 +207,15 @@ describeContract('quotations on devices that are apart', (context) => {
     expect(await listSummaries(quotation)).toEqual(['1 sent edited']);
   });
 
+  it("accepts the author's edit when a colleague's diverged record holds the edit before it", async () => {
+    const quotation = await createQuotation(context.staff, FROM_FIRST_DEVICE);
+    const lostEdit = buildEdit(quotation, { generalNote: 'lost in a restore' });
+    await putQuotation(context.manager, buildEdit(quotation, { generalNote: 'first', installationCode: 'BBBB' }));
+    await putQuotation(context.manager, buildEdit(lostEdit, { generalNote: 'second', installationCode: 'CCCC' }));
+    await putQuotation(context.staff, buildEdit(lostEdit, { generalNote: 'author' }));
+    expect(await listSummaries(quotation)).toEqual(['1 saved author', '1-BBBB saved first', '1-CCCC saved second']);
+  });
+
   it('ends with the last edit when saves are replayed out of order', async () => {
     const creation = await buildCreation();
     const firstEdit = buildEdit(creation, { generalNote: 'first' });
