@@ -16,6 +16,8 @@ export const LONG_MESSAGE_DURATION_MS = 7000;
 export const UNDO_DURATION_MS = 5000;
 /** Clears the tab bar and a form's footer, so that a toast never covers the next action. */
 const BOTTOM_OFFSET = 82;
+/** Sliding in from below, a toast would pass over Save and take a tap that was meant for it. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastContent {
   message: string;
@@ -61,6 +63,7 @@ export function ToastHost() {
       position="bottom"
       bottomOffset={BOTTOM_OFFSET + insets.bottom}
       swipeable={false}
+      animationConfig={NO_ANIMATION}
     />
   );
 }
