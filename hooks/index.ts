@@ -3,6 +3,7 @@ export { BackgroundCheckContext, subscribeToRecords } from './recordRefresh';
 export * from './useDraftForm';
 export * from './useFormRequest';
 export * from './useIsMounted';
+export * from './useOpenDraftForm';
 export * from './useOwnCreation';
 export * from './useRecords';
 export * from './useRefreshingApi';

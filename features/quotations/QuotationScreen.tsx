@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTiles, Button, Card, DetailItem, Notice, Row, Section, type TileAction } from '@/components/ui';
@@ -8,7 +7,7 @@ import { listRevisions } from '@/domain/quotations/revisions';
 import type { Quotation } from '@/domain/quotations/schema';
 import { runReading } from '@/domain/records/reading';
 import { DraftNotice, MissingRecordScreen, Screen } from '@/features/shell';
-import { useActor, useRecord, useRecordSelector } from '@/hooks';
+import { useActor, useOpenDraftForm, useRecord, useRecordSelector } from '@/hooks';
 import { createId } from '@/services/ids';
 import type { LocalReader } from '@/sync/localRecords';
 import type { ScreenProps } from '@/types/navigation';
@@ -36,6 +35,7 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
   const buyer = useRecord('people', quotation.personId);
   const revisions = useRecordSelector(selectRevisions, id);
   const { editDraft, revisionDraft } = useQuotationDrafts(id);
+  const openDraftForm = useOpenDraftForm();
   const sharing = useSharePdf();
   /** The state that the user is asked about; a sync may change `quotation` while the share sheet is open. */
   const [quotationToMark, setQuotationToMark] = useState<Quotation>();
@@ -49,7 +49,7 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
   const sharePdf = () => sharing.mutate(id, { onSuccess: (shared) => canMarkAsSent && setQuotationToMark(shared) });
 
   function openRevisionForm() {
-    if (revisionDraft) navigation.dispatch(StackActions.push(revisionDraft.route.name, revisionDraft.route.params));
+    if (revisionDraft) openDraftForm(revisionDraft.route);
     else navigation.navigate('ReviseQuotation', { quotationId: createId(), parentId: id });
   }
 

@@ -1,8 +1,7 @@
-import { StackActions } from '@react-navigation/native';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice, Stack } from '@/components/ui';
-import { CurrentStandContext, reportDraftError, useObservable, useStackNavigation, useWorkspace } from '@/hooks';
+import { CurrentStandContext, reportDraftError, useObservable, useOpenDraftForm, useWorkspace } from '@/hooks';
 import type { Draft } from '@/sync/drafts';
 import { spacing } from '@/theme';
 import type { RouteName } from '@/types/navigation';
@@ -10,17 +9,13 @@ import type { RouteName } from '@/types/navigation';
 /** `message` replaces the one that names the draft's subject. */
 export function DraftNotice({ draft, message }: { draft: Draft; message?: string }) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const openDraftForm = useOpenDraftForm();
   const { drafts } = useWorkspace();
   const [isConfirming, setIsConfirming] = useState(false);
   const actions = (
     <>
       <Button variant="link" label={t('common.discard')} onPress={() => setIsConfirming(true)} />
-      <Button
-        variant="link"
-        label={t('common.continue')}
-        onPress={() => navigation.dispatch(StackActions.push(draft.route.name, draft.route.params))}
-      />
+      <Button variant="link" label={t('common.continue')} onPress={() => openDraftForm(draft.route)} />
     </>
   );
   return (

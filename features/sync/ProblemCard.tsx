@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ConfirmSheet, IconBox, ListRowContent, Notice, Row, Text } from '@/components/ui';
@@ -10,7 +9,7 @@ import {
   showErrorToast,
   useObservable,
   useRecord,
-  useStackNavigation,
+  useOpenDraftForm,
   useWorkspace,
 } from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
@@ -45,7 +44,7 @@ function DiscardSheet({ write, onClose }: { write: QueuedWrite; onClose: () => v
 export function ProblemCard({ write, problem }: { write: QueuedWrite; problem: RefusalBody }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
-  const navigation = useStackNavigation();
+  const openDraftForm = useOpenDraftForm();
   const { engine, drafts } = useWorkspace();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const event = useRecord('events', write.eventId);
@@ -57,7 +56,7 @@ export function ProblemCard({ write, problem }: { write: QueuedWrite; problem: R
     drafts
       .save({ ...fields, route, isOpen: true, replacedWriteId: write.id, isUnchangedCopy: true })
       .catch(reportDraftError);
-    navigation.dispatch(StackActions.push(route.name, route.params));
+    openDraftForm(route);
   }
 
   return (
