@@ -16,18 +16,20 @@ export function useDateFormatter() {
 
   const formatTime = (instant: Instant) => toLocalDate(instant).format('HH:mm');
   const formatDate = (instant: Instant) => toLocalDate(instant).format(t('dates.fullPattern'));
+  const formatShortDate = (instant: Instant) => toLocalDate(instant).format(t('dates.shortPattern'));
 
   /** Returns "Today", "Yesterday", "Tomorrow", or the date, with its year only if that is not the current one. */
   function formatDay(instant: Instant): string {
     const day = toLocalDate(instant);
     const relativeDay = RELATIVE_DAYS[day.startOf('day').diff(today, 'day') + 1];
     if (relativeDay) return t(`dates.${relativeDay}`);
-    return day.year() === dayjs(today).year() ? day.format(t('dates.shortPattern')) : formatDate(instant);
+    return day.year() === dayjs(today).year() ? formatShortDate(instant) : formatDate(instant);
   }
 
   return {
     formatTime,
     formatDate,
+    formatShortDate,
     formatDay,
     formatDayAndTime: (instant: Instant) => `${formatDay(instant)}, ${formatTime(instant)}`,
     formatDateRange: (start: Instant, end: Instant) => [...new Set([formatDate(start), formatDate(end)])].join(' – '),

@@ -1,19 +1,20 @@
-import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEventClock } from '@/domain/overview/eventClock';
 import { useCurrentStand } from '@/hooks';
+import { useDateFormatter } from '@/i18n/dates';
 import { subscribeToClock } from '@/i18n/useCurrentTime';
 
 /** Formats in the app's language and the event's time zone. */
 export function useEventTime() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { formatShortDate } = useDateFormatter();
   const clock = getEventClock(useCurrentStand().event.timeZone);
   const today = useSyncExternalStore(subscribeToClock, () => clock.getDayAndHour(new Date().toISOString()).day);
 
   /** `day` is YYYY-MM-DD. */
   function formatDay(day: string): string {
-    return day === today ? t('dates.today') : dayjs(day).locale(i18n.language).format(t('dates.shortPattern'));
+    return day === today ? t('dates.today') : formatShortDate(day);
   }
 
   function formatDayAndTime(timestamp: string, separator = ', '): string {
