@@ -33,6 +33,33 @@ describeContract('product import', (context) => {
     expect((await readProduct(context.store, name)).group).toBe('implant');
   });
 
+  it('infers a kit from one named component, so that its factor is quoted', async () => {
+    await importRows([buildRow({ Factor: '6' })]);
+    expect((await readProduct(context.store, name)).group).toBe('kit');
+  });
+
+  it('shows no quantity rule for a single item', async () => {
+    const { entries } = await previewRows([buildRow({ Component: '', Factor: '100', EUR: '9' })]);
+    expect(entries[0].notes.filter((note) => note.includes(name))).toEqual([`Novadent · ${name}: €9.00`]);
+  });
+
+  it('shows the factor of an implant as per implant', async () => {
+    const { entries } = await previewRows([buildRow({ Group: 'Implant', Factor: '2' })]);
+    expect(entries[0].notes).toContain('Novadent · Drill: 2 per implant');
+  });
+
+  it('skips a second component of a single item', async () => {
+    await importRows([buildRow({ Component: '', EUR: '900' })]);
+    const { entries } = await previewRows([buildRow({ Component: 'Tip', EUR: '20' })]);
+    expect(entries).toMatchObject([{ outcome: 'skipped', notes: [expect.stringContaining('is a single item')] }]);
+  });
+
+  it('applies the price of a single item that was a kit to the component that is quoted', async () => {
+    await importRows([buildRow(), buildRow({ Component: 'Tray' })]);
+    await importRows([buildRow({ Group: 'Single item', Component: '', EUR: '40' })]);
+    expect((await readComponents())[0].listPrices).toEqual({ EUR: 40 });
+  });
+
   it('changes nothing for the same file a second time', async () => {
     await importRows(PRODUCT_ROWS);
     expect(await previewRows(PRODUCT_ROWS)).toMatchObject({ counts: { unchanged: 2 }, batches: [] });

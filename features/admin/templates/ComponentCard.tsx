@@ -59,7 +59,7 @@ export function ComponentCard({ form, group, ...actionProps }: ComponentCardProp
   return (
     <Card>
       <Stack role="group" aria-label={title}>
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="heading">{title}</Text>
           {componentCount > 1 && <ComponentActions {...actionProps} />}
         </Row>
@@ -90,5 +90,5 @@ export function ComponentCard({ form, group, ...actionProps }: ComponentCardProp
 
 const styles = StyleSheet.create({
   // The touch areas extend into the card's padding, so the icons align with its content.
-  actions: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  actions: { marginVertical: -spacing.sm, marginLeft: 'auto', marginRight: -spacing.md },
 });

@@ -34,12 +34,12 @@ function PreviewLines({ components, mainQuantity, currency }: PreviewLinesProps)
       {lines.map(({ name, quantity, amount }, index) => (
         <Row key={index} testID="template-preview-line" align="flex-start">
           <Text variant="label" align="right" style={styles.quantity}>{`${formatNumber(quantity, language)} ×`}</Text>
-          <Text variant="small" style={styles.name}>
-            {name || t('admin.templates.component', { number: index + 1 })}
-          </Text>
-          <Text variant="small" color={amount === null ? 'caption' : 'text'}>
-            {amount === null ? t('admin.templates.noPrice') : formatMoney(amount, currency, language)}
-          </Text>
+          <Row fill wrap>
+            <Text variant="small">{name || t('admin.templates.component', { number: index + 1 })}</Text>
+            <Text variant="small" color={amount === null ? 'caption' : 'text'} style={styles.amount}>
+              {amount === null ? t('admin.templates.noPrice') : formatMoney(amount, currency, language)}
+            </Text>
+          </Row>
         </Row>
       ))}
       {total !== null && (
@@ -93,4 +93,4 @@ export function PreviewCard({ form, product }: { form: TemplateForm; product: Pr
   );
 }
 
-const styles = StyleSheet.create({ quantity: { minWidth: 36, flexShrink: 0 }, name: { flex: 1 } });
+const styles = StyleSheet.create({ quantity: { minWidth: 36, flexShrink: 0 }, amount: { marginLeft: 'auto' } });

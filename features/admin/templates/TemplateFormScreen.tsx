@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, IconBox, ListRow, Notice, Row } from '@/components/ui';
+import { Button, IconBox, ListRow, Notice, Row, showToast } from '@/components/ui';
 import { createTemplate, updateTemplate } from '@/domain/products/commands';
 import type { Brand, Product, Template } from '@/domain/products/schema';
 import { matchFields } from '@/domain/records/query';
@@ -49,6 +49,16 @@ function TemplateEditor({ templateId: id, productId, brandId, mode, product, bra
       : saver.save(updateTemplate, { id: template?.id ?? id, components }, { subject });
   }
 
+  function copyComponents(source: Template) {
+    const previousValues = form.getValues();
+    form.reset(toTemplateValues(source.components, usedCurrencies));
+    showToast({
+      tone: 'neutral',
+      message: t('admin.templates.copied'),
+      action: { label: t('admin.undo'), onPress: () => form.reset(previousValues) },
+    });
+  }
+
   return (
     <FormScreen
       title={t(isNew ? 'admin.templates.new' : 'admin.templates.edit')}
@@ -67,11 +77,7 @@ function TemplateEditor({ templateId: id, productId, brandId, mode, product, bra
       {isNew && otherBrandTemplates.length > 0 && (
         <Row wrap>
           {otherBrandTemplates.map((source) => (
-            <CopyButton
-              key={source.id}
-              source={source}
-              onPress={() => form.reset(toTemplateValues(source.components, usedCurrencies))}
-            />
+            <CopyButton key={source.id} source={source} onPress={() => copyComponents(source)} />
           ))}
         </Row>
       )}

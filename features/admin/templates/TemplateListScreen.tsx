@@ -34,6 +34,10 @@ function TemplateRow({ id, product, brand }: ProductVariant) {
   const ids = { productId: product.id, brandId: brand.id };
   const [template] = useRecords('templates', { where: matchFields(ids) });
   const currencies = new Set(template?.components.flatMap((component) => Object.keys(component.listPrices)));
+  const contentsLabel =
+    product.group === 'single'
+      ? t('admin.products.groups.single')
+      : t('admin.templates.componentCount', { count: template?.components.length ?? 0 });
 
   function openForm() {
     const mode = template ? 'edit' : 'new';
@@ -46,13 +50,7 @@ function TemplateRow({ id, product, brand }: ProductVariant) {
       id={template?.id ?? id}
       icon={template ? 'stack-line' : 'add-line'}
       title={product.name}
-      details={[
-        brand.name,
-        template
-          ? t('admin.templates.componentCount', { count: template.components.length })
-          : t('admin.templates.none'),
-        [...currencies].sort().join(', '),
-      ]}
+      details={[brand.name, template ? contentsLabel : t('admin.templates.none'), [...currencies].sort().join(', ')]}
       inactiveLabel={!(product.active && brand.active) && t('admin.inactive')}
       onPress={openForm}
     />

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listQuotedComponents } from '@/domain/products/quotedComponents';
 import { convertFactorToPercent, convertPercentToFactor } from '@/domain/products/templatePreview';
 import {
   componentFieldsSchema,
@@ -85,9 +86,5 @@ const previewSchema = z.array(componentFieldsSchema.extend({ name: z.string() })
 /** Returns the components as typed so far, named or not, or undefined while any number is invalid. */
 export function parsePreviewComponents(values: TemplateValues, product: Product): TemplateComponent[] | undefined {
   const components = previewSchema.safeParse(toComponentInputs(values)).data;
-  if (product.group !== 'single') return components;
-  // A quotation gives a single item one line and takes only the list prices from its template.
-  return components
-    ?.slice(0, 1)
-    .map(({ listPrices }) => ({ name: product.name, ruleType: 'perKit', factor: 1, listPrices }));
+  return components && listQuotedComponents(product, components);
 }

@@ -1,15 +1,16 @@
 import { formatMoney, formatNumber } from '@/domain/numbers/formatNumber';
-import { componentsField, MAX_COMPONENT_COUNT, type Template } from '@/domain/products/schema';
+import { componentsField, MAX_COMPONENT_COUNT, type Product, type Template } from '@/domain/products/schema';
 import { parseRowInput, RowError, type Note } from '../notes';
 import { NameIndex } from './nameIndex';
 import type { BrandItem } from './productItem';
 
 type Component = Template['components'][number];
 
-function createRuleNote(name: string, { ruleType, factor }: Component): Note {
+function createRuleNote(name: string, { ruleType, factor }: Component, group: Product['group']): Note {
+  const ruleKey = ruleType === 'perKit' && group === 'implant' ? 'perImplant' : ruleType;
   const style = ruleType === 'share' ? 'percent' : 'decimal';
   return {
-    key: `imports.changes.${ruleType}`,
+    key: `imports.changes.${ruleKey}`,
     values: (language) => ({ name, factor: formatNumber(factor, language, { style }) }),
   };
 }
@@ -22,10 +23,16 @@ function createPriceNote(name: string, currency: string, oldPrice: number | unde
   };
 }
 
-function listChanges(brandName: string, stored: Component | undefined, component: Component): Note[] {
+function listChanges(
+  group: Product['group'],
+  brandName: string,
+  stored: Component | undefined,
+  component: Component,
+): Note[] {
   const name = `${brandName} · ${component.name}`;
   const isRuleChanged = stored?.ruleType !== component.ruleType || stored.factor !== component.factor;
-  const notes = isRuleChanged ? [createRuleNote(name, component)] : [];
+  // A single item is quoted as quantity × unit price, whatever its rule.
+  const notes = isRuleChanged && group !== 'single' ? [createRuleNote(name, component, group)] : [];
   for (const [currency, price] of Object.entries(component.listPrices)) {
     const oldPrice = stored?.listPrices[currency];
     if (oldPrice !== price) notes.push(createPriceNote(name, currency, oldPrice, price));
@@ -43,15 +50,17 @@ function createComponent(name: string, factor = 1): Component {
 }
 
 /** Returns the name of the component that a row without one refers to. */
-function getImpliedName(productName: string, stored: Component[], componentsByName: NameIndex<Component>): string {
+function getImpliedName(product: Product, stored: Component[], componentsByName: NameIndex<Component>): string {
   const [firstComponent] = stored;
-  if (!firstComponent || componentsByName.get(productName)) return productName;
+  if (!firstComponent) return product.name;
+  if (product.group === 'single') return firstComponent.name;
+  if (componentsByName.get(product.name)) return product.name;
   if (stored.length > 1) throw new RowError({ key: 'imports.reasons.missingComponent' });
   return firstComponent.name;
 }
 
 /** Updates the `stored` components by name and appends new ones. Those that the file omits stay. */
-export function applyComponents(productName: string, brand: BrandItem, stored: Component[]) {
+export function applyComponents(product: Product, brand: BrandItem, stored: Component[]) {
   const cell = { field: 'brand', text: brand.name } as const;
   if (brand.components.length > MAX_COMPONENT_COUNT) {
     throw new RowError({ ...cell, key: 'validation.too_many', values: { limit: MAX_COMPONENT_COUNT } });
@@ -62,19 +71,22 @@ export function applyComponents(productName: string, brand: BrandItem, stored: C
 
   const appliedComponents = new Set<Component>();
   for (const item of brand.components) {
-    const name = item.name ?? getImpliedName(productName, stored, componentsByName);
+    const name = item.name ?? getImpliedName(product, stored, componentsByName);
     const component = componentsByName.getOrInsert(name, createComponent(name, item.factor));
     // A row without a component name can stand for one that another row names.
     if (appliedComponents.has(component))
       throw new RowError({ key: 'validation.duplicate_component', field: 'component', text: name });
     appliedComponents.add(component);
     if (!components.includes(component)) components.push(component);
+    // A quotation reads only the first component of a single item.
+    if (product.group === 'single' && component !== components[0])
+      throw new RowError({ key: 'imports.reasons.componentOfSingleItem', field: 'component', text: name });
     component.ruleType = item.ruleType ?? component.ruleType;
     component.factor = item.factor ?? component.factor;
     Object.assign(component.listPrices, item.listPrices);
   }
   return {
     components: parseRowInput(componentsField, components, cell),
-    notes: components.flatMap((component, index) => listChanges(brand.name, stored[index], component)),
+    notes: components.flatMap((component, index) => listChanges(product.group, brand.name, stored[index], component)),
   };
 }

@@ -16,10 +16,10 @@ interface AppliedProduct {
   records: CatalogRecords;
 }
 
-function inferGroup({ brands }: ProductItem): Product['group'] {
+function inferGroup({ name: productName, brands }: ProductItem): Product['group'] {
   const allComponents = brands.flatMap(({ components }) => components);
   if (allComponents.some(({ ruleType, factor }) => (ruleType ?? inferRuleType(factor)) === 'share')) return 'implant';
-  return brands.some(({ components }) => components.length > 1) ? 'kit' : 'single';
+  return allComponents.some(({ name }) => name && !haveSameSpelling(name, productName)) ? 'kit' : 'single';
 }
 
 function buildProduct(item: ProductItem, stored: Product | undefined, catalog: Catalog): Product {
@@ -71,7 +71,7 @@ export function applyProductItem(item: ProductItem, catalog: Catalog): AppliedPr
     if (brandItem.components.length === 0) continue;
 
     const template = catalog.findTemplate(product.id, brand.id);
-    const { components, notes: componentNotes } = applyComponents(product.name, brandItem, template?.components ?? []);
+    const { components, notes: componentNotes } = applyComponents(product, brandItem, template?.components ?? []);
     if (componentNotes.length === 0) continue;
     const id = template?.id ?? randomUUID();
     records.templates.push({ id, version: UNCOMMITTED_VERSION, productId: product.id, brandId: brand.id, components });
