@@ -25,6 +25,7 @@ function RunProgress({ source, run }: RunStepProps) {
   );
   return (
     <ImportFrame kind={source.kind} footer={footer}>
+      {run.error && <Notice tone="error" message={formatRefusal(describeError(run.error))} />}
       <Card>
         <ListRowContent title={title} details={[source.file.name]} leading={<IconBox icon="upload-2-line" />} />
         <ProgressBar label={title} fraction={run.sentItemCount / run.itemCount} />
@@ -33,7 +34,6 @@ function RunProgress({ source, run }: RunStepProps) {
           {t(isRunning ? 'imports.runningMessage' : 'imports.pausedMessage')}
         </Text>
       </Card>
-      {run.error && <Notice tone="error" message={formatRefusal(describeError(run.error))} />}
     </ImportFrame>
   );
 }

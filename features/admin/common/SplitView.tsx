@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardScrollView } from '@/components/layout/keyboard';
 import { Row } from '@/components/ui';
 import { CONTROL_HEIGHT, spacing } from '@/theme';
@@ -11,16 +11,16 @@ const SAVE_BAR_CLEARANCE = CONTROL_HEIGHT + 2 * spacing.xl;
 export function SplitView({ aside, children }: { aside: ReactNode; children: ReactNode }) {
   return (
     <Row fill gap="none" align="stretch">
-      <KeyboardScrollView
-        bottomOffset={SAVE_BAR_CLEARANCE}
-        style={styles.main}
-        contentContainerStyle={styles.mainContent}
-      >
-        {children}
-      </KeyboardScrollView>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.aside} contentContainerStyle={styles.asideContent}>
-        {aside}
-      </ScrollView>
+      <View style={styles.main}>
+        <KeyboardScrollView bottomOffset={SAVE_BAR_CLEARANCE} contentContainerStyle={styles.mainContent}>
+          {children}
+        </KeyboardScrollView>
+      </View>
+      <View style={styles.aside}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.asideContent}>
+          {aside}
+        </ScrollView>
+      </View>
     </Row>
   );
 }

@@ -12,7 +12,7 @@ export function BarRows({ bars }: { bars: Bar[] }) {
     <View>
       {bars.map((bar) => (
         <Touchable key={bar.group} aria-label={bar.description} style={styles.row} onPress={bar.openList}>
-          <Row justify="space-between" align="flex-end">
+          <Row wrap gap="none" align="flex-end">
             <Text variant="small">{bar.label}</Text>
             <Text variant="label" color={bar.count > 0 ? 'text' : 'caption'} style={styles.count}>
               {bar.countText}
@@ -29,7 +29,7 @@ export function BarRows({ bars }: { bars: Bar[] }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-  count: { flexShrink: 0 },
+  count: { marginLeft: 'auto', paddingLeft: spacing.sm },
   track: { height: BAR_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.raised },
   bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

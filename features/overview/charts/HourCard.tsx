@@ -28,7 +28,7 @@ export function HourCard({ counts, day }: { counts: Counts; day?: string }) {
   return (
     <Card style={styles.card}>
       <Row justify="space-between" style={styles.titleRow}>
-        <Text role="heading" aria-level={2} variant="heading">
+        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
           {t('overview.breakdowns.hour')}
         </Text>
         <IconButton
@@ -45,4 +45,5 @@ export function HourCard({ counts, day }: { counts: Counts; day?: string }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0 },
   titleRow: { marginRight: -spacing.md },
+  title: { paddingVertical: spacing.sm },
 });
