@@ -4,7 +4,7 @@ import { signedInRoutes } from '@/app/routes';
 import { TAB_PATHS } from '@/app/tabs';
 import { signedOutRoutes } from '@/features/auth';
 import { createCodeChallenge } from '@/services/codeVerifier';
-import { launchApp, openLink, openRoute, signInAsAdministrator } from './support/phone';
+import { goBackNatively, launchApp, openLink, openRoute, signInAsAdministrator } from './support/phone';
 import { findSampleIds, SIGNED_IN_CASES, SIGNED_OUT_CASES, TAB_CASES } from './support/screenCases';
 
 const consoleError = jest.spyOn(console, 'error');
@@ -44,16 +44,23 @@ describe('signed in', () => {
     sampleIds = findSampleIds(workspace.engine.records);
   });
   afterAll(() => act(() => workspace.signOut()));
-  afterEach(() => openLink(TAB_PATHS.Conversations));
 
-  test.each(Object.entries(TAB_CASES))('the %s tab shows its content', async (name, screenCase) => {
-    await openLink(TAB_PATHS[name]);
-    if (screenCase.filter) fireEvent.press(screen.getByText(screenCase.filter));
-    expect(await findContent(screenCase)).not.toHaveLength(0);
+  describe('tabs', () => {
+    afterEach(() => openLink(TAB_PATHS.Conversations));
+
+    test.each(Object.entries(TAB_CASES))('%s shows its content', async (name, screenCase) => {
+      await openLink(TAB_PATHS[name]);
+      if (screenCase.filter) fireEvent.press(screen.getByText(screenCase.filter));
+      expect(await findContent(screenCase)).not.toHaveLength(0);
+    });
   });
 
-  test.each(Object.entries(SIGNED_IN_CASES))('%s shows its content', async (name, screenCase) => {
-    await openRoute(name, screenCase.getParams?.(sampleIds));
-    expect(await findContent(screenCase)).not.toHaveLength(0);
+  describe('screens above the tabs', () => {
+    afterEach(goBackNatively);
+
+    test.each(Object.entries(SIGNED_IN_CASES))('%s shows its content', async (name, screenCase) => {
+      await openRoute(name, screenCase.getParams?.(sampleIds));
+      expect(await findContent(screenCase)).not.toHaveLength(0);
+    });
   });
 });

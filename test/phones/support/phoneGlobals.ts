@@ -17,5 +17,8 @@ globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = nodeBuffer;
 
+// The preset's mock would record each of React's calls.
+performance.now = Date.now;
+
 // React captures a stack trace for each element, and Jest raises this limit to 100 frames.
 Error.stackTraceLimit = 10;
