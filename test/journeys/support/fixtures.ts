@@ -48,6 +48,8 @@ export const test = baseTest.extend({
         executablePath: findChromium(),
         args: [
           ...CHROMIUM_ARGUMENTS,
+          // Each new context would otherwise optimize SQLite's WebAssembly again, for a few dozen statements.
+          '--js-flags=--wasm-tiering-budget=200000000',
           '--use-fake-device-for-media-stream',
           `--use-fake-ui-for-media-stream${isCameraDenied ? '=deny' : ''}`,
           `--use-file-for-fake-video-capture=${camera.filePath}`,
