@@ -3,6 +3,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['test/**', '**/*.test.ts', '**/*.test.tsx'];
+/** These run without React, so they have no components or hooks. */
+const NON_REACT_FILES = ['{dev,domain,scripts,server,sync}/**/*.ts', 'test/!(phones)/**/*.ts'];
 const LEAF_LAYERS = ['theme', 'i18n', 'types', 'assets'];
 const SHARED_LAYERS = [...LEAF_LAYERS, 'domain', 'sync', 'services', 'store', 'components'];
 
@@ -33,9 +35,20 @@ const restrictImports = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
 });
 
+/** The import rules serialize these globals for every import, and no rule for TypeScript files reads them. */
+function limitBrowserGlobalsToJavaScript(entry) {
+  if (entry.languageOptions?.globals?.document === undefined) return entry;
+  const { languageOptions, ...otherOptions } = entry;
+  return [otherOptions, { files: ['**/*.js', '**/*.mjs'], languageOptions }];
+}
+
+function skipReactRulesOutsideApp(entry) {
+  return entry.plugins?.react ? { ...entry, ignores: NON_REACT_FILES } : entry;
+}
+
 module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'public/vendor', 'android', 'ios'] },
-  expoConfig,
+  expoConfig.flatMap(limitBrowserGlobalsToJavaScript).map(skipReactRulesOutsideApp),
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: { eqeqeq: 'error' },
