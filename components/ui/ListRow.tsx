@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   texts: { flexGrow: 1, flexShrink: 1 },
   lines: { flex: 1, gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  time: { flexShrink: 0, alignSelf: 'flex-start', paddingTop: 2 },
+  time: { flexShrink: 0, alignSelf: 'flex-start', marginLeft: 'auto', paddingTop: 2 },
   wrapped: { flexWrap: 'wrap' },
 });

@@ -1,4 +1,5 @@
-import type { Brand, Product, Template } from '../products/schema';
+import { listQuotedComponents } from '../products/quotedComponents';
+import type { Brand, Product } from '../products/schema';
 import { matchFields } from '../records/query';
 import { findRecord, findRecords, getRecord, type Reading } from '../records/reading';
 import { applyQuantityRules } from './arithmetic';
@@ -16,10 +17,7 @@ export function* listCommonBrands(products: readonly Product[]): Reading<Brand[]
 /** A single item, or a product without a template for `brand`, gets one line that follows the main quantity. */
 export function* createSection(product: Product, brand: Brand): Reading<Section> {
   const template = yield* findRecord('templates', matchFields({ productId: product.id, brandId: brand.id }));
-  const components: Template['components'] =
-    template && product.group !== 'single'
-      ? template.components
-      : [{ name: product.name, ruleType: 'perKit', factor: 1, listPrices: {} }];
+  const components = listQuotedComponents(product, template?.components ?? []);
   return applyQuantityRules({
     productName: product.name,
     brandName: brand.name,

@@ -6,11 +6,17 @@ import { useStackNavigation } from '@/hooks';
 import { useDateFormatter } from '@/i18n/dates';
 import type { LeadRowData } from './leadList';
 
-export function LeadRow({ row: { lead, person, ownerName, needsNextStep, syncState } }: { row: LeadRowData }) {
+interface LeadRowProps {
+  row: LeadRowData;
+  /** Replaces the time of the last activity in the device's time zone. */
+  timeLabel?: string;
+}
+
+export function LeadRow({ row: { lead, person, ownerName, needsNextStep, syncState }, timeLabel }: LeadRowProps) {
   const { t } = useTranslation();
   const { formatDay, formatTime } = useDateFormatter();
   const navigation = useStackNavigation();
-  const lastActivity = <TimeLabel label={`${formatDay(lead.lastActivityAt)}\n${formatTime(lead.lastActivityAt)}`} />;
+  const lastActivityLabel = timeLabel ?? `${formatDay(lead.lastActivityAt)}\n${formatTime(lead.lastActivityAt)}`;
   const badges = (
     <>
       <StageBadge stage={lead.stage} />
@@ -23,7 +29,7 @@ export function LeadRow({ row: { lead, person, ownerName, needsNextStep, syncSta
     <PersonCard
       testID="lead-row"
       person={person}
-      trailing={lastActivity}
+      trailing={<TimeLabel label={lastActivityLabel} />}
       badges={badges}
       onPress={() => navigation.navigate('Lead', { leadId: lead.id })}
     />

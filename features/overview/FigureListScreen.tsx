@@ -20,11 +20,12 @@ function FigureListRow({ item }: { item: FigureListItem }) {
     case 'conversation':
       return <ConversationRow row={item.row} timeLabel={formatDayAndTime(item.row.conversation.createdAt, '\n')} />;
     case 'lead':
-      return <LeadRow row={item.row} />;
+      return <LeadRow row={item.row} timeLabel={formatDayAndTime(item.row.lead.lastActivityAt, '\n')} />;
     case 'quotation':
       return (
         <QuotationRow
           quotation={item.quotation}
+          timeLabel={formatDayAndTime(item.quotation.updatedAt)}
           onPress={() => navigation.navigate('Quotation', { quotationId: item.id })}
         />
       );

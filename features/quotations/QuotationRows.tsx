@@ -23,10 +23,12 @@ export function QuotationBadges({ quotation }: { quotation: Quotation }) {
 
 interface QuotationRowProps {
   quotation: Quotation;
+  /** Replaces the time of the last change in the device's time zone. */
+  timeLabel?: string;
   onPress: () => void;
 }
 
-export function QuotationRow({ quotation, onPress }: QuotationRowProps) {
+export function QuotationRow({ quotation, timeLabel, onPress }: QuotationRowProps) {
   const { formatDayAndTime } = useDateFormatter();
   const { hasLargeText } = useLayout();
   const { number, buyer, total, currency, updatedAt } = quotation;
@@ -40,7 +42,7 @@ export function QuotationRow({ quotation, onPress }: QuotationRowProps) {
         <Text variant="small" color="secondaryText">
           {buyer.company}
         </Text>
-        <Text variant="caption" color="caption">{`${number} · ${formatDayAndTime(updatedAt)}`}</Text>
+        <Text variant="caption" color="caption">{`${number} · ${timeLabel ?? formatDayAndTime(updatedAt)}`}</Text>
       </Stack>
       <QuotationBadges quotation={quotation} />
     </Card>
@@ -48,7 +50,7 @@ export function QuotationRow({ quotation, onPress }: QuotationRowProps) {
 }
 
 /** Another revision of a quotation whose number and buyer are already on screen. */
-export function RevisionRow({ quotation, onPress }: QuotationRowProps) {
+export function RevisionRow({ quotation, onPress }: Omit<QuotationRowProps, 'timeLabel'>) {
   return (
     <Card testID="revision-row" onPress={onPress}>
       <Row wrap justify="space-between">

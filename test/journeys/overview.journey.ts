@@ -4,12 +4,16 @@ import { readCsvRows, readSheets } from '../support/exports';
 import { createQuotation } from '../support/quotations';
 import { expect, test } from './support/fixtures';
 
+const formatEventTime = (timestamp) =>
+  new Date(timestamp).toLocaleTimeString('en-GB', { timeZone: 'Europe/Berlin', timeStyle: 'short' });
+
 test("a manager reads the overview in the event's time zone, also offline", async ({ openDevice, server }) => {
   const staff = await server.signIn('staff');
-  const { personId } = await createLead(staff);
-  await createQuotation(staff, { personId });
+  const { id: leadId, personId } = await createLead(staff);
+  const { updatedAt } = await createQuotation(staff, { personId });
   for (const time of ['08:15', '08:45', '12:00'])
     await createConversation(staff, { personId, createdAt: `2026-05-06T${time}:00Z` });
+  const { lastActivityAt } = await staff.read(`/leads/${leadId}`);
   server.clock.offsetMs = 20 * 60_000;
 
   const device = await openDevice('manager', { timezoneId: 'America/New_York' });
@@ -23,10 +27,10 @@ test("a manager reads the overview in the event's time zone, also offline", asyn
   await expect(device.getRows('conversation-row')).toHaveText([/10:45/, /10:15/]);
   await device.tap('Back');
   await device.tap(/^1 lead with no next step/);
-  await expect(device.getRows('lead-row')).toHaveCount(1);
+  await expect(device.getRows('lead-row')).toContainText([formatEventTime(lastActivityAt)]);
   await device.tap('Back');
   await device.tap('€360 Quoted');
-  await expect(device.getRows('quotation-row')).toHaveText([/€360.00/]);
+  await expect(device.getRows('quotation-row')).toHaveText([new RegExp(`€360.00.*${formatEventTime(updatedAt)}`)]);
   await device.tap('Back');
   await device.tap(/^1 of 2 phones up to date/);
   await expect(device.getText('This is the last known state')).toBeVisible();
