@@ -40,7 +40,7 @@ interface DraftBinding {
 }
 
 /** Queues a write and, when it can be sent at once, waits for the answer so that a refusal keeps the form open. */
-export function useSave(form?: DraftBinding): Saver {
+export function useSave(form: DraftBinding): Saver {
   const { engine, drafts } = useWorkspace();
   const [status, setStatus] = useState<Saver['status']>('idle');
   const [error, setError] = useState<RefusalBody | null>(null);
@@ -55,8 +55,8 @@ export function useSave(form?: DraftBinding): Saver {
     { queueRelatedWrites, ...options }: SaveOptions,
     signal: AbortSignal,
   ) {
-    await form?.storeDraft();
-    const draft = form && drafts.find(form.draftKey);
+    await form.storeDraft();
+    const draft = drafts.find(form.draftKey);
     const write = await engine.submit(command, input, { ...options, draft });
     // The write is safe by now, so a failure of the next two steps must not report the save as failed.
     await queueRelatedWrites?.(write).catch(showErrorToast);
@@ -74,7 +74,7 @@ export function useSave(form?: DraftBinding): Saver {
   function showFailure(cause: unknown): null {
     const refusal = describeError(cause);
     setError(refusal);
-    form?.showErrors(refusal);
+    form.showErrors(refusal);
     return null;
   }
 
