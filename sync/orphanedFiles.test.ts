@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { getMediaUrl } from '@/domain/media/mediaUrl';
 import { updatePerson } from '@/domain/people/commands';
 import { createPerson, eventId } from '@/test/support/builders';
@@ -48,4 +48,32 @@ it('keeps the file of an accepted write', async ({ device, manager }) => {
 it('keeps the file of a write that a newer version of the app queued', async ({ device }) => {
   await device.ports.storage.write('queue/1', JSON.stringify({ formatVersion: 99, attachments: [mediaId] }));
   expect(await listFilesAfterRestart(device)).toEqual([mediaId]);
+});
+
+/** Starts the search and returns a function that lets its first read of the accepted writes return no file. */
+function startPausedSearch(device) {
+  let resolveRead;
+  vi.spyOn(device.ports.acceptedWrites, 'listMediaIds').mockReturnValueOnce(
+    new Promise((resolve) => (resolveRead = resolve)),
+  );
+  const search = device.engine.removeOrphanedFiles([mediaId]);
+  return () => {
+    resolveRead([]);
+    return search;
+  };
+}
+
+it('queues a save while it searches', async ({ device, manager }) => {
+  const finishSearch = startPausedSearch(device);
+  await queuePhoto(device, manager);
+  expect(device.listWrites()).toHaveLength(1);
+  await finishSearch();
+});
+
+it('keeps the file of a write that is queued and accepted during the search', async ({ device, manager }) => {
+  const finishSearch = startPausedSearch(device);
+  await queuePhoto(device, manager);
+  await device.sync();
+  await finishSearch();
+  expect([...device.files.keys()]).toEqual([mediaId]);
 });

@@ -56,6 +56,8 @@ export interface AcceptedWriteLog {
   add(entry: AcceptedWrite): Promise<void>;
   /** In the order in which the entries were added. */
   list(filter?: { acceptedBefore: number }): Promise<AcceptedWrite[]>;
+  /** The files of all entries, without the cost of parsing them. */
+  listMediaIds(): Promise<string[]>;
   remove(writeIds: string[]): Promise<void>;
   readLastSequence(): Promise<number>;
   readLastCommitId(): Promise<string | undefined>;

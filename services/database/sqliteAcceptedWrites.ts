@@ -27,6 +27,11 @@ export function createSqliteAcceptedWriteLog(database: SQLiteDatabase, accountKe
         [accountKey, filter?.acceptedBefore ?? Number.MAX_SAFE_INTEGER],
       ),
 
+    async listMediaIds() {
+      const query = "select json_extract(body, '$.write.mediaIds') as body from accepted_writes where account = ?";
+      return (await readJsonRows<string[]>(database, query, [accountKey])).flat();
+    },
+
     remove: (writeIds) =>
       runForAccount(
         'delete from accepted_writes where account = ? and id in (select value from json_each(?))',

@@ -50,6 +50,7 @@ export function createMemoryAcceptedWriteLog() {
   return {
     add: async (entry) => void (entries = [...listOthers([entry.write.id]), entry]),
     list: async ({ acceptedBefore = Infinity } = {}) => entries.filter((entry) => entry.acceptedAt < acceptedBefore),
+    listMediaIds: async () => entries.flatMap((entry) => entry.write.mediaIds),
     remove: async (writeIds) => void (entries = listOthers(writeIds)),
     readLastSequence: async () => Math.max(0, ...entries.map((entry) => entry.write.sequence)),
     readLastCommitId: async () => entries.at(-1)?.commitId,
