@@ -1,4 +1,5 @@
 export * from './describeError';
+export * from './describeKeptDraft';
 export { BackgroundCheckContext, subscribeToRecords } from './recordRefresh';
 export * from './useDraftForm';
 export * from './useFormRequest';

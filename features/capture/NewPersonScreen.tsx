@@ -16,7 +16,14 @@ import { SaveBar, Screen } from '@/features/shell';
 import { useCurrentStand, useDraftForm, useRecordSelector, useWorkspace, type SchemaForm } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { queueAttachments } from './attachments';
-import { findDraftPerson, getCaptureDraftKey, getCaptureTime, PERSON_STEP, selectSamePerson } from './captureDraft';
+import {
+  findDraftPerson,
+  getCaptureDraftKey,
+  getCaptureTime,
+  PERSON_STEP,
+  resolveCompany,
+  selectSamePerson,
+} from './captureDraft';
 import { ScanSummary } from './ScanSummary';
 import { StepIndicator } from './StepIndicator';
 import { createBlankPerson } from './useCaptureDraft';
@@ -89,8 +96,7 @@ export function NewPersonScreen({ route: { params: capture }, navigation }: Scre
   });
 
   function acceptSamePerson(person: Person) {
-    // The offer appears as soon as the name and an email or phone match.
-    if (form.getValues('company').trim() === '') form.setValue('company', person.company);
+    form.setValue('company', resolveCompany(form.getValues('company'), person));
     return form.handleSubmit((details) => flow.continueWithSamePerson(person, details))();
   }
 

@@ -10,7 +10,7 @@ import { CodeScanner } from '@/features/camera';
 import { Screen } from '@/features/shell';
 import { useCurrentStand, useWorkspace } from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
-import { selectSamePerson } from './captureDraft';
+import { resolveCompany, selectSamePerson } from './captureDraft';
 import { CameraAlternatives, CardProgress, useCardScan } from './cardScan';
 import { createBlankPerson, useCaptureDraftActions, type ScannedValues } from './useCaptureDraft';
 import { useCaptureFlow } from './useCaptureFlow';
@@ -33,7 +33,8 @@ export function ScanCodeScreen({ route: { params: capture } }: ScreenProps<'Scan
     const person = selectSamePerson(records, contact);
     // Leaves out the draft, whose typed values and consents may be those of another visitor.
     const values = { ...createBlankPerson(), ...contact, source: 'qr' };
-    const details = person && newPersonSchema.safeParse({ ...values, company: values.company || person.company }).data;
+    const details =
+      person && newPersonSchema.safeParse({ ...values, company: resolveCompany(values.company, person) }).data;
     // A known person's code with an invalid value opens the form too, where the user corrects it.
     if (!person || !details) return openPersonForm(contact);
     draftActions.removeBadge();

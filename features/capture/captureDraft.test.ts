@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getCaptureTime } from './captureDraft';
+import { getCaptureTime, resolveCompany } from './captureDraft';
 
 const MINUTE_MS = 60_000;
 
@@ -10,5 +10,15 @@ describe('getCaptureTime', () => {
 
   it('is the time of the first input for a draft that is continued an hour later', () => {
     expect(getCaptureTime({ createdAt: 0 }, 60 * MINUTE_MS)).toBe(0);
+  });
+});
+
+describe('resolveCompany', () => {
+  it.each(['', ' '])('takes the company of the known person for %j', (company) => {
+    expect(resolveCompany(company, { company: 'Aydın Dental' })).toBe('Aydın Dental');
+  });
+
+  it('keeps a captured company', () => {
+    expect(resolveCompany('Clinic', { company: 'Aydın Dental' })).toBe('Clinic');
   });
 });

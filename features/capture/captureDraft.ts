@@ -48,3 +48,8 @@ export function selectSamePerson(records: LocalReader, values: Partial<PersonFor
   // While a queued write is being edited, its own person is already among the records.
   return samePerson?.id === values.id ? undefined : samePerson;
 }
+
+/** A name with an email or phone identifies `samePerson`, so a capture of them need not repeat the required company. */
+export function resolveCompany(company: string, samePerson: Person): string {
+  return company.trim() === '' ? samePerson.company : company;
+}

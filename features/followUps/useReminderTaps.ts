@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LONG_MESSAGE_DURATION_MS, showToast } from '@/components/ui';
 import { buildStandFilter } from '@/domain/events/filters';
 import { getStandLabel } from '@/domain/events/schema';
-import { useWorkspace } from '@/hooks';
+import { describeKeptDraft, useWorkspace } from '@/hooks';
 import { subscribeToReminderTaps } from '@/services/reminders/notifications';
 import type { Reminder } from '@/services/reminders/reminder';
 import { selectStand, useDeviceDispatch } from '@/store';
@@ -26,8 +26,7 @@ export function useReminderTaps(
     const [stand] = records.find('stands', buildStandFilter({ eventId }));
     if (!event || !stand) return false;
     const previousEvent = selectedEventId && records.get('events', selectedEventId);
-    const draftMessage =
-      previousEvent && drafts.hasOpenInput() && t('drafts.keptInEvent', { event: previousEvent.name });
+    const draftMessage = previousEvent && describeKeptDraft(drafts, previousEvent);
     // The open screens show records of the previous event.
     if (navigation.isReady()) navigation.resetRoot({ routes: [{ name: 'Home' }] });
     dispatch(selectStand({ eventId, standId: stand.id }));

@@ -4,7 +4,14 @@ import { isAdministrator } from '@/domain/access/permissions';
 import type { Stand } from '@/domain/events/schema';
 import { SetupCard } from '@/features/admin';
 import { Screen, TabScreen } from '@/features/shell';
-import { reportDraftError, useActor, useCurrentStand, useStackNavigation, useWorkspace } from '@/hooks';
+import {
+  describeKeptDraft,
+  reportDraftError,
+  useActor,
+  useCurrentStand,
+  useStackNavigation,
+  useWorkspace,
+} from '@/hooks';
 import type { ScreenProps } from '@/types/navigation';
 import { StandPicker } from './StandPicker';
 
@@ -14,10 +21,8 @@ export function ChooseStandScreen({ navigation }: ScreenProps<'ChooseStand'>) {
   const { drafts } = useWorkspace();
 
   function leaveEvent() {
-    if (drafts.hasOpenInput()) {
-      const message = t('drafts.keptInEvent', { event: event.name });
-      showToast({ tone: 'primary', message, durationMs: LONG_MESSAGE_DURATION_MS });
-    }
+    const message = describeKeptDraft(drafts, event);
+    if (message) showToast({ tone: 'primary', message, durationMs: LONG_MESSAGE_DURATION_MS });
     // The screens below this one show records of the previous event.
     navigation.popToTop();
   }
