@@ -98,6 +98,14 @@ export class SyncEngine {
     return this.connection.state.get() === 'online' && this.sender.findNextWrite()?.id === writeId;
   }
 
+  /** Returns the queued writes whose `holdMs` has not passed, oldest first. */
+  listHeldWrites(): { write: QueuedWrite; remainingMs: number }[] {
+    return this.queue.writes
+      .get()
+      .map((write) => ({ write, remainingMs: this.sender.getRemainingHoldMs(write.id) }))
+      .filter(({ remainingMs }) => remainingMs > 0);
+  }
+
   retryWrite(writeId: string): Promise<void> {
     return this.context.storageLock.runExclusive(() => this.queue.update(writeId, { problem: null }));
   }

@@ -39,6 +39,12 @@ export class Sender {
     this.releaseTimesByWriteId.set(writeId, this.context.clock.getMonotonicTime() + durationMs);
   }
 
+  /** Returns 0 for a write that is not held. */
+  getRemainingHoldMs(writeId: string): number {
+    const releaseTime = this.releaseTimesByWriteId.get(writeId);
+    return releaseTime === undefined ? 0 : Math.max(0, releaseTime - this.context.clock.getMonotonicTime());
+  }
+
   /** Whether a request has left the device since the app started, so that the server may have the write. */
   hasAttempted(writeId: string): boolean {
     return this.attemptedWriteIds.has(writeId);
@@ -60,8 +66,7 @@ export class Sender {
   /** Rechecks go last, so they never delay a new save. */
   findNextWrite(): QueuedWrite | undefined {
     const writes = this.context.queue.writes.get();
-    const now = this.context.clock.getMonotonicTime();
-    const mustWait = (write: QueuedWrite) => !write.isUploaded || (this.releaseTimesByWriteId.get(write.id) ?? 0) > now;
+    const mustWait = (write: QueuedWrite) => !write.isUploaded || this.getRemainingHoldMs(write.id) > 0;
     const needsUser = (write: QueuedWrite) => write.problem !== null && !this.recheckPolicy.isDue(write);
     return (
       findFirstSendable(writes, (write) => mustWait(write) || write.problem !== null) ??

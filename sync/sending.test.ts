@@ -80,6 +80,16 @@ it('discards the dependents of a discarded write', async ({ device }) => {
   expect(device.listWrites()).toEqual([independent]);
 });
 
+it('lists a held write until its hold ends', async ({ device }) => {
+  await submitConversation(device);
+  const person = buildPerson({ id: randomUUID(), eventId });
+  const { id } = await device.submit(createPersonCommand, person, { holdMs: 5000 });
+  expect(device.engine.listHeldWrites()).toMatchObject([{ write: { id }, remainingMs: 5000 }]);
+  device.goOffline();
+  await device.sync();
+  expect(device.engine.listHeldWrites()).toEqual([]);
+});
+
 it('does not undo a write whose response was lost', async ({ device }) => {
   const write = await submitConversation(device);
   device.network = (request, forward) => forward(request).then(() => null);

@@ -25,9 +25,23 @@ interface ToastContent {
   action?: { label: string; onPress: () => unknown };
 }
 
-export function showToast({ durationMs, ...content }: ToastContent & { durationMs?: number }): void {
+interface ToastOptions extends ToastContent {
+  /** Names the toast for `isToastVisible`. */
+  id?: string;
+  durationMs?: number;
+}
+
+let visibleToastId: string | undefined;
+
+/** False once the toast has expired, its action was tapped or another toast has replaced it. */
+export function isToastVisible(id: string): boolean {
+  return visibleToastId === id;
+}
+
+export function showToast({ id, durationMs, ...content }: ToastOptions): void {
   const visibilityTime = durationMs ?? (content.action ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
-  Toast.show({ type: 'message', props: content, visibilityTime });
+  visibleToastId = id;
+  Toast.show({ type: 'message', props: content, visibilityTime, onHide: () => (visibleToastId = undefined) });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 

@@ -1,40 +1,36 @@
-import { showToast, UNDO_DURATION_MS } from '@/components/ui';
+import { isToastVisible, showToast, UNDO_DURATION_MS } from '@/components/ui';
+import { completeFollowUp } from '@/domain/followUps/commands';
 import { showErrorToast } from '@/hooks';
 import { i18n } from '@/i18n';
 import type { SyncEngine } from '@/sync/engine';
 
-/** Oldest first. Shared by all rows and screens, because the app shows one toast at a time. */
-let heldCompletions: { writeId: string; releaseTime: number }[] = [];
+const UNDO_TOAST_ID = 'undoCompletions';
 
-async function undoCompletions(engine: SyncEngine): Promise<void> {
-  const completions = heldCompletions;
-  heldCompletions = [];
-  const results = await Promise.all(completions.map(({ writeId }) => engine.discardWrite(writeId)));
+async function undoCompletions(engine: SyncEngine, writeIds: string[]): Promise<void> {
+  const results = await Promise.all(writeIds.map((writeId) => engine.discardWrite(writeId)));
   if (results.includes(false)) showToast({ tone: 'warning', message: i18n.t('followUps.undoTooLate') });
 }
 
 function showUndoToast(engine: SyncEngine): void {
-  const newest = heldCompletions.at(-1);
+  const completions = engine.listHeldWrites().filter(({ write }) => write.command === completeFollowUp.name);
+  const newest = completions.at(-1);
   if (!newest) return;
-  const count = heldCompletions.length;
+  const writeIds = completions.map(({ write }) => write.id);
   showToast({
-    message: i18n.t('followUps.completed', { count }),
-    durationMs: newest.releaseTime - performance.now(),
+    id: UNDO_TOAST_ID,
+    message: i18n.t('followUps.completed', { count: writeIds.length }),
+    durationMs: newest.remainingMs,
     action: {
-      label: i18n.t(count === 1 ? 'followUps.undo' : 'followUps.undoAll'),
-      onPress: () => undoCompletions(engine).catch(showErrorToast),
+      label: i18n.t(writeIds.length === 1 ? 'followUps.undo' : 'followUps.undoAll'),
+      onPress: () => undoCompletions(engine, writeIds).catch(showErrorToast),
     },
   });
 }
 
-/** Offers one Undo for every completion that is still held. The toast counts down as their holds end. */
-export function offerUndo(engine: SyncEngine, writeId: string): void {
-  const completion = { writeId, releaseTime: performance.now() + UNDO_DURATION_MS };
-  heldCompletions = [...heldCompletions, completion];
+/** Call it after each completion. Offers one Undo for all that are held, and counts down as their holds end. */
+export function offerUndo(engine: SyncEngine): void {
   showUndoToast(engine);
   setTimeout(() => {
-    if (!heldCompletions.includes(completion)) return;
-    heldCompletions = heldCompletions.filter((other) => other !== completion);
-    showUndoToast(engine);
+    if (isToastVisible(UNDO_TOAST_ID)) showUndoToast(engine);
   }, UNDO_DURATION_MS);
 }

@@ -21,7 +21,7 @@ export function useFollowUpActions() {
     playHapticTap();
     const write = await queueCommand(completeFollowUp, { id }, { subject: title, holdMs: UNDO_DURATION_MS });
     isCompleting.current = false;
-    if (write) offerUndo(engine, write.id);
+    if (write) offerUndo(engine);
   }
 
   async function reopenAll(followUps: FollowUp[]): Promise<void> {
