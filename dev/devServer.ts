@@ -38,7 +38,6 @@ export async function buildDevServer({
   };
   if (sample !== 'none') await seedSample(dependencies, sample);
   const api = await buildServer(dependencies, serverOptions);
-  api.addHook('onClose', () => dependencies.store.close());
   registerFaults(api, faults);
   return api;
 }

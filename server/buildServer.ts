@@ -11,6 +11,7 @@ import { registerAuthentication } from './http/authentication';
 import { MAX_JSON_BODY_MEGABYTES, sendError } from './http/errorHandler';
 import { buildLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
+import { registerRequestTracking } from './http/shutdown';
 import { registerUploads } from './http/uploads';
 import { registerValidation } from './http/validation';
 import { CONTENT_SECURITY_POLICY, registerWebApp } from './http/webApp';
@@ -41,6 +42,7 @@ export async function buildServer(dependencies: ServerDependencies, options: Ser
   api.setErrorHandler(sendError);
   api.setNotFoundHandler((request, reply) => sendError(new Refusal(404, 'unknown_route'), request, reply));
   registerValidation(api);
+  registerRequestTracking(api);
 
   // Credentials are bearer tokens, which a browser never attaches by itself, so every origin may call.
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: PREFLIGHT_MAX_AGE_SECONDS });

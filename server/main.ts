@@ -33,7 +33,6 @@ async function startServer(): Promise<void> {
       webAppDirectory: existsSync(WEB_APP_DIRECTORY) ? WEB_APP_DIRECTORY : undefined,
     },
   );
-  api.addHook('onClose', () => store.close());
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void closeServer(api, SHUTDOWN_TIMEOUT_MS).catch(exitWithError));
   await api.ready();

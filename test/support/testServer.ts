@@ -3,9 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
 import { attachOpenIdProvider, buildDevServer } from '@/dev/devServer';
+import { closeServer } from '@/server/http/shutdown';
 import { createApiClient } from './apiClient';
 import { createTestDatabase, runSql } from './database';
 import { createMailbox } from './mailbox';
+
+/** Short, because a request that a fault delays is refused afterwards without using the store. */
+const SHUTDOWN_TIMEOUT_MS = 500;
 
 function createAdjustableClock() {
   const clock = { offsetMs: 0, now: () => new Date(Date.now() + clock.offsetMs) };
@@ -60,7 +64,7 @@ export async function startTestServer({
     async stop() {
       openIdProvider?.stop();
       api.server.closeAllConnections();
-      await api.close();
+      await closeServer(api, SHUTDOWN_TIMEOUT_MS);
       await Promise.all([database?.drop(), rm(mediaDirectory, { recursive: true })]);
     },
   };
