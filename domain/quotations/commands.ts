@@ -14,7 +14,7 @@ import { applyQuantityRules, computeTotals } from './arithmetic';
 import { resolveBuyer } from './buyer';
 import { appendEdit, findRecordWithEdit, followEdit, isBasedOn } from './editHistory';
 import { quotationInputSchema, type QuotationInput } from './fields';
-import { claimDivergedRevision, createIdentity, resolveInstallationCode, type QuotationIdentity } from './identity';
+import { claimDivergedLabel, createIdentity, resolveInstallationCode, type QuotationIdentity } from './identity';
 import { documentSchema, type Quotation, type QuotationDocument } from './schema';
 import { isSameDocument, takeSnapshot } from './snapshot';
 
@@ -89,8 +89,8 @@ function* resolveEditIdentity(
     return stored;
   }
   const id = yield* claimId('quotations', input.editId, context);
-  const revision = yield* claimDivergedRevision(input, stored, context);
-  return { ...stored, id, revision, editIds: [], createdBy: context.actor.id, createdAt: context.occurredAt };
+  const labelFields = yield* claimDivergedLabel(input, stored, context);
+  return { ...stored, ...labelFields, id, editIds: [], createdBy: context.actor.id, createdAt: context.occurredAt };
 }
 
 export const saveQuotation = defineCommand({

@@ -1,6 +1,7 @@
 import type { CommandContext } from '../commands/command';
 import { createFieldRefusal, Refusal } from '../commands/refusal';
 import { getRecord, type Reading } from '../records/reading';
+import { INSTALLATION_CODE_ALPHABET, INSTALLATION_CODE_LENGTH } from '../users/signIn';
 import { followEdit } from './editHistory';
 import type { QuotationInput } from './fields';
 import { issueServerNumber } from './numbers';
@@ -10,8 +11,21 @@ import { getRevisionLabel, type Quotation } from './schema';
 /** The fields that the first save of a record decides. */
 export type QuotationIdentity = Pick<
   Quotation,
-  'id' | 'number' | 'serverCounter' | 'revision' | 'parentId' | 'editIds' | 'createdBy' | 'createdAt'
+  | 'id'
+  | 'number'
+  | 'serverCounter'
+  | 'revision'
+  | 'installationCode'
+  | 'parentId'
+  | 'editIds'
+  | 'createdBy'
+  | 'createdAt'
 >;
+
+type LabelFields = Pick<Quotation, 'revision' | 'installationCode'>;
+
+/** "2222", "3333" and so on. They are valid installation codes, because an API client may send a record back. */
+const SPARE_CODES = [...INSTALLATION_CODE_ALPHABET].map((character) => character.repeat(INSTALLATION_CODE_LENGTH));
 
 function* findParent({ eventId, parentId, parentEditId }: QuotationInput): Reading<Quotation | undefined> {
   if (!parentId) return undefined;
@@ -37,13 +51,15 @@ export function* createIdentity(
 
   const revisions = yield* listRevisions({ ...input, number });
   const revision = Math.max(input.revision ?? 1, parent ? parent.revision + 1 : 0);
-  const label = getRevisionLabel({ number, revision, installationCode: input.installationCode ?? null });
+  const installationCode = input.installationCode ?? null;
+  const label = getRevisionLabel({ number, revision, installationCode });
   const isLabelInUse = revisions.some((other) => getRevisionLabel(other) === label);
   return {
     id: input.clientRequestId,
     number,
     serverCounter,
     revision: isLabelInUse ? getNextRevision(revisions) : revision,
+    installationCode,
     parentId: parent?.id ?? null,
     editIds: [],
     createdBy: actor.id,
@@ -51,23 +67,34 @@ export function* createIdentity(
   };
 }
 
+/** Returns a label for `quotation` that none of `revisions` has. */
+function findUnusedLabel(quotation: Quotation, revisions: Quotation[]): LabelFields {
+  const { revision, installationCode } = quotation;
+  const nextRevision = getNextRevision(revisions);
+  if (nextRevision === revision + 1) return { revision: nextRevision, installationCode };
+  // Renumbering a superseded record would make it the latest revision, which lists and totals use.
+  const labels = revisions.map(getRevisionLabel);
+  const spareCode = SPARE_CODES.find(
+    (code) => !labels.includes(getRevisionLabel({ ...quotation, installationCode: code })),
+  );
+  return { revision, installationCode: spareCode ?? installationCode };
+}
+
 /**
- * Returns the revision of the record that `input` gets by diverging from `stored`. It keeps the label that it may have
- * been printed with, and a record that has this label becomes the next revision. A sent record is never renumbered.
+ * Returns the label of the record that `input` gets by diverging from `stored`. It keeps the label that it may have
+ * been printed with, and a record that has this label gets another. A sent record is never relabelled.
  */
-export function* claimDivergedRevision(
+export function* claimDivergedLabel(
   { installationCode = null }: QuotationInput,
   stored: Quotation,
   { changes }: CommandContext,
-): Reading<number> {
-  const label = getRevisionLabel({ ...stored, installationCode });
+): Reading<LabelFields> {
+  const diverged = { ...stored, installationCode };
   const revisions = yield* listRevisions(stored);
-  // Renumbering a superseded record would make it the latest revision, which lists and totals use.
-  if (revisions.some(({ revision }) => revision > stored.revision)) return stored.revision;
-  const labelOwner = revisions.find((other) => getRevisionLabel(other) === label);
-  if (labelOwner?.status === 'sent') return getNextRevision(revisions);
-  if (labelOwner) changes.put('quotations', { ...labelOwner, revision: getNextRevision(revisions) });
-  return stored.revision;
+  const labelOwner = revisions.find((other) => getRevisionLabel(other) === getRevisionLabel(diverged));
+  if (labelOwner?.status === 'sent') return findUnusedLabel(diverged, revisions);
+  if (labelOwner) changes.put('quotations', { ...labelOwner, ...findUnusedLabel(labelOwner, revisions) });
+  return { revision: stored.revision, installationCode };
 }
 
 /** A changed document gets the code of the saving installation, unless a parallel revision already has that label. */
@@ -76,7 +103,7 @@ export function* resolveInstallationCode(
   identity: QuotationIdentity,
   stored: Quotation | undefined,
 ): Reading<string | null> {
-  if (stored?.id !== identity.id) return installationCode;
+  if (stored?.id !== identity.id) return identity.installationCode;
   const label = getRevisionLabel({ ...stored, installationCode });
   const revisions = yield* listRevisions(stored);
   const isLabelInUse = revisions.some((other) => other.id !== stored.id && getRevisionLabel(other) === label);

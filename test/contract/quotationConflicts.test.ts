@@ -123,7 +123,20 @@ describeContract('quotations on devices that are apart', (context) => {
     const { body: parent } = await putQuotation(context.staff, firstSave);
     await putQuotation(context.staff, buildRevision(parent, { generalNote: 'revised', status: 'saved' }));
     await putQuotation(context.staff, lateSave);
-    expect(await listSummaries(quotation)).toEqual(['1 saved edited', '1 sent original', '2 saved revised']);
+    expect(await listSummaries(quotation)).toEqual(['1 sent original', '1-2222 saved edited', '2 saved revised']);
+  });
+
+  it('gives each of three diverged records of a superseded revision its own label', async () => {
+    const quotation = await createQuotation(context.staff, FROM_FIRST_DEVICE);
+    await putQuotation(context.staff, buildRevision(quotation, { generalNote: 'revised' }));
+    for (const generalNote of ['first', 'second', 'third'])
+      await putQuotation(context.staff, buildEdit(quotation, { generalNote }));
+    expect(await listSummaries(quotation)).toEqual([
+      '1 saved third',
+      '1-2222 saved first',
+      '1-3333 saved second',
+      '2 saved revised',
+    ]);
   });
 
   it('makes the correction of a refused save the next revision when later saves are queued', async () => {

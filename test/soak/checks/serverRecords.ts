@@ -134,14 +134,9 @@ function checkCommittedSaves(world, tables, saves) {
   }
 }
 
-/** Leaves out erased people, whose latest revisions are removed unless they were sent. */
-function listLatestLabels(tables) {
+function listLabels(tables) {
   const getKey = ({ eventId, personId, number }) => `${eventId}/${personId}/${number}`;
-  const isSuperseded = (quotation) =>
-    tables.quotations.some((other) => getKey(other) === getKey(quotation) && other.revision > quotation.revision);
-  return tables.quotations
-    .filter((quotation) => !isSuperseded(quotation) && !findRecord(tables, 'people', quotation.personId).erasedAt)
-    .map((quotation) => `${getKey(quotation)}/${getRevisionLabel(quotation)}`);
+  return tables.quotations.map((quotation) => `${getKey(quotation)}/${getRevisionLabel(quotation)}`);
 }
 
 function checkTables(world, tables) {
@@ -152,7 +147,7 @@ function checkTables(world, tables) {
   }
   const leadKeys = tables.leads.map((lead) => `${lead.eventId}/${findRecord(tables, 'people', lead.personId).id}`);
   if (new Set(leadKeys).size < leadKeys.length) world.reportViolation('duplicate_lead', { name: 'leads' });
-  const labels = listLatestLabels(tables);
+  const labels = listLabels(tables);
   if (new Set(labels).size < labels.length) world.reportViolation('duplicate_label', { name: 'quotations' });
   for (const { id, memberIds } of tables.events) {
     const expectedIds = USERS.map((user) => user.id).filter((userId) => isMember(world.model, id, userId));
