@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStylesHook, spacing } from '@/theme';
 import { IsInputLockedContext, SetInputLockedContext } from '../ui';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
+import { RepeatedTapGuard } from './RepeatedTapGuard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useSplashDismissal } from './useSplashDismissal';
 
@@ -15,6 +16,8 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   toolbar?: ReactNode;
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Change it when a tap replaces the action of the footer, so that a double tap does not run both. */
+  footerKey?: string;
   /** The tab bar then reserves the space of the home indicator. */
   isAboveTabBar?: boolean;
 }
@@ -25,6 +28,7 @@ export function ScreenFrame({
   layout = 'scroll',
   toolbar,
   footer,
+  footerKey,
   isAboveTabBar,
   ...headerProps
 }: ScreenFrameProps) {
@@ -53,9 +57,13 @@ export function ScreenFrame({
         )}
         {footer && (
           <KeyboardFooter style={[styles.footer, { paddingBottom: bottomInset }]}>
-            <View style={styles.footerContent} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            <RepeatedTapGuard
+              actionKey={footerKey}
+              style={styles.footerContent}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
               <SetInputLockedContext value={setInputLocked}>{footer}</SetInputLockedContext>
-            </View>
+            </RepeatedTapGuard>
           </KeyboardFooter>
         )}
       </View>

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   CONTROL_HEIGHT,
@@ -21,6 +22,8 @@ const LABEL_COLORS = {
   dangerLink: 'error',
 } satisfies Record<string, ColorName>;
 
+export const AreButtonsDisabledContext = createContext(false);
+
 export interface ButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-label'> {
   label: string;
   variant?: keyof typeof LABEL_COLORS;
@@ -33,6 +36,7 @@ export interface ButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled'
 export function Button({ label, variant = 'primary', icon, isBusy, fill, disabled, ...props }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const areButtonsDisabled = use(AreButtonsDisabledContext);
   // Large text wraps the label, which would leave the icon alone at the edge.
   const { hasLargeText } = useLayout();
   const color = LABEL_COLORS[variant];
@@ -40,7 +44,7 @@ export function Button({ label, variant = 'primary', icon, isBusy, fill, disable
   return (
     <Touchable
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      disabled={disabled || isBusy || areButtonsDisabled}
       style={[styles.base, !isLink && [styles.box, styles[variant]], fill && styles.fill]}
       {...props}
     >

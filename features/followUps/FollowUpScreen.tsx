@@ -63,7 +63,12 @@ export function FollowUpDetails({ followUp }: { followUp: FollowUp }) {
     />
   );
   return (
-    <Screen title={t('followUps.detailTitle')} actions={editButton} footer={completeButton || reopenButton}>
+    <Screen
+      title={t('followUps.detailTitle')}
+      actions={editButton}
+      footer={completeButton || reopenButton}
+      footerKey={followUp.status}
+    >
       {isCompleted && (
         <Notice icon="lock-line" message={canReopen ? t('followUps.reopenToEdit') : t('errors.follow_up_completed')} />
       )}

@@ -20,9 +20,6 @@ import { RevisionRow } from './QuotationRows';
 import { RevisionDifferences } from './RevisionDifferences';
 import { SectionSummary } from './SectionSummary';
 
-/** PDF takes the position of Save, so it ignores the taps that were still meant for Save. */
-const REPEATED_TAP_WINDOW_MS = 1000;
-
 function selectRevisions(records: LocalReader, quotationId: string): Quotation[] {
   const quotation = records.get('quotations', quotationId);
   return quotation ? runReading(records, listRevisions(quotation)) : [];
@@ -53,7 +50,7 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
     else navigation.navigate('ReviseQuotation', { quotationId: createId(), parentId: id });
   }
 
-  const { action, isJustSaved } = route.params;
+  const { action } = route.params;
   const runRequestedAction = useEffectEvent(() => {
     navigation.setParams({ action: undefined });
     sharePdf();
@@ -61,11 +58,6 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
   useEffect(() => {
     if (action === 'share') runRequestedAction();
   }, [action]);
-  useEffect(() => {
-    if (!isJustSaved) return;
-    const timer = setTimeout(() => navigation.setParams({ isJustSaved: undefined }), REPEATED_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, [isJustSaved, navigation]);
 
   const actions: (TileAction | false)[] = [
     canEdit && {
@@ -88,14 +80,7 @@ function QuotationDetails({ quotation, route, navigation }: ScreenProps<'Quotati
     <Row wrap gap="md">
       <FooterTotal amount={quotation.total} currency={currency} />
       {status !== 'draft' && (
-        <Button
-          fill
-          icon="share-2-line"
-          label={t('quotations.pdf')}
-          disabled={isJustSaved}
-          isBusy={sharing.isPending}
-          onPress={sharePdf}
-        />
+        <Button fill icon="share-2-line" label={t('quotations.pdf')} isBusy={sharing.isPending} onPress={sharePdf} />
       )}
     </Row>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, ScrollableNotice, useInputLock } from '@/components/ui';
+import { AreButtonsDisabledContext, Button, Row, ScrollableNotice, useInputLock } from '@/components/ui';
 import { formatRefusal, type Saver } from '@/hooks';
 
 /** Shows why a save failed, or offers to stop waiting for a slow one. */
@@ -25,16 +25,16 @@ interface SaveBarProps {
   children?: ReactNode;
 }
 
-/** The footer of a form. */
+/** The footer of a form. It is exempt from `RepeatedTapGuard`, because a prefilled form may be saved at once. */
 export function SaveBar({ saver, onSave, label, children }: SaveBarProps) {
   const { t } = useTranslation();
   return (
-    <>
+    <AreButtonsDisabledContext value={false}>
       <SaveFeedback saver={saver} />
       <Row wrap gap="md">
         {children}
         <Button fill label={label ?? t('common.save')} isBusy={saver.status !== 'idle'} onPress={onSave} />
       </Row>
-    </>
+    </AreButtonsDisabledContext>
   );
 }

@@ -159,14 +159,19 @@ test('two offline devices of one user issue different numbers', async ({ openDev
 
 test('no number of taps at the position of Save marks a quotation as sent', async ({ openDevice }) => {
   const device = await openDevice('staff');
+  await device.page.clock.install();
   await device.goOffline();
   await startQuotation(device, [IMPLANT]);
   const { x, y, width, height } = await device.getButton('Save').boundingBox();
   const tapSavePosition = () => device.page.mouse.click(x + width / 2, y + height / 2);
 
+  await device.page.clock.pauseAt(Date.now() + 10_000);
   await tapSavePosition();
-  await device.getButton('Revise').waitFor();
+  // Lets the save proceed without ending the interval of a double tap, however slow the machine is.
+  const isSavedAfterTick = () => device.page.clock.runFor(2).then(() => device.getButton('Revise').isVisible());
+  await expect.poll(isSavedAfterTick, { intervals: [50] }).toBe(true);
   await expect(device.getButton('PDF')).toBeDisabled();
+  await device.page.clock.resume();
   await expect(device.getButton('PDF')).toBeEnabled();
   await tapSavePosition();
   await device.getButton('Not yet').hover();

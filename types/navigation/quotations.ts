@@ -5,8 +5,8 @@ export type CatalogItem = { productId: string; brandId: string };
 
 export type QuotationParams = {
   NewQuotation: CaptureResult;
-  /** With `action`, the screen shares the PDF as soon as it opens. The editor sets `isJustSaved`. */
-  Quotation: { quotationId: string; action?: 'share'; isJustSaved?: boolean };
+  /** With `action`, the screen shares the PDF as soon as it opens. */
+  Quotation: { quotationId: string; action?: 'share' };
   /** Adds a section for the catalog item, if there is one. */
   EditQuotation: { quotationId: string } & Partial<CatalogItem>;
   /** `quotationId` is the id of the new revision. */

@@ -115,7 +115,7 @@ export function useQuotationForm(props: QuotationEditorProps) {
     const saveAndOpen = form.handleSubmit(async (fields) => {
       // The draft has the previous personId if the user went back and chose another buyer.
       const savedId = await saveFields({ ...fields, personId: buyer.id }).catch(showErrorToast);
-      if (savedId) onSaved({ quotationId: savedId, action, isJustSaved: true });
+      if (savedId) onSaved({ quotationId: savedId, action });
     });
     await saveLock.runExclusive(() => saveAndOpen());
   }
