@@ -46,6 +46,7 @@ module.exports = {
   projects: ['ios', 'android'].map(defineProject),
   globalSetup: '<rootDir>/test/phones/support/startServer.mjs',
   globalTeardown: '<rootDir>/test/phones/support/stopServer.mjs',
-  maxWorkers: 2,
+  // A second worker would compile React Native and the app again, which takes an eighth more CPU time.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

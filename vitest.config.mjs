@@ -9,7 +9,8 @@ export default defineConfig({
   test: {
     exclude: ['**/node_modules/**', 'dist/**', '.cache/**'],
     // On two cores the default is one worker, which spends much of its time waiting for PostgreSQL.
-    maxWorkers: 3,
+    // A third would load and optimize the server's modules again, which takes a tenth more CPU time.
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     unstubEnvs: true,

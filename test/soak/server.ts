@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { isSyncedCollection } from '@/domain/records/collections';
 import { buildServer } from '@/server/buildServer';
 import { openPostgresStore } from '@/server/store/postgres/postgresStore';
-import { createTestDatabase, runSql } from '../support/database';
+import { createTestDatabase, disableSynchronousCommit } from '../support/database';
 import { openSnapshotClient } from '../support/snapshots';
 import { formatRequestUrl } from '../support/testDevice';
 import { seedFixture, START_TIME } from './fixture';
@@ -35,10 +35,9 @@ export class SoakServer {
   static async start() {
     const server = new SoakServer();
     server.database = await createTestDatabase();
-    const { url } = server.database;
-    await runSql(url, `alter database ${new URL(url).pathname.slice(1)} set synchronous_commit = off`);
+    await disableSynchronousCommit(server.database);
     await server.startProcess();
-    server.snapshotClient = await openSnapshotClient(url);
+    server.snapshotClient = await openSnapshotClient(server.database.url);
     server.initialTokens = await seedFixture(server.dependencies);
     server.initialBackup = await server.takeBackup();
     return server;

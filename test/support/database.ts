@@ -14,6 +14,11 @@ export async function runSql(databaseUrl, statement, parameters = []) {
   }
 }
 
+/** Commits then do not wait for the disk, which only a crash of PostgreSQL could reveal. */
+export function disableSynchronousCommit({ name }) {
+  return runSql(TEST_DATABASE_URL, `alter database ${name} set synchronous_commit = off`);
+}
+
 export async function createTestDatabase(templateName = 'template0') {
   const name = `standbook_test_${randomBytes(6).toString('hex')}`;
   await runSql(TEST_DATABASE_URL, `create database ${name} template ${templateName} encoding 'UTF8'`);

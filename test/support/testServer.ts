@@ -5,7 +5,7 @@ import { DEV_PASSWORD, DEV_USERS } from '@/dev/accounts';
 import { attachOpenIdProvider, buildDevServer } from '@/dev/devServer';
 import { closeServer } from '@/server/http/shutdown';
 import { createApiClient } from './apiClient';
-import { createTestDatabase, runSql } from './database';
+import { createTestDatabase, disableSynchronousCommit, runSql } from './database';
 import { createMailbox } from './mailbox';
 
 /** Short, because a request that a fault delays is refused afterwards without using the store. */
@@ -27,6 +27,7 @@ export async function startTestServer({
 } = {}) {
   const templateName = databaseSql ? undefined : process.env.TEST_TEMPLATE_NAME;
   const database = storeKind === 'postgres' ? await createTestDatabase(templateName) : undefined;
+  if (database) await disableSynchronousCommit(database);
   if (databaseSql) await runSql(database.url, databaseSql);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'standbook-media-'));
   const clock = createAdjustableClock();
