@@ -29,11 +29,16 @@ export class SyncEngine {
   private readonly sender: Sender;
   private readonly puller: Puller;
   private readonly purger: ErasurePurger;
+  /** The argument of a `removeOrphanedFiles` that failed. The next purge repeats it. */
+  private uncheckedMediaIds: string[] = [];
 
   readonly sendWrites = createSingleFlight(() => this.sender.sendWrites());
   readonly uploadFiles = createSingleFlight(() => this.sender.uploadFiles());
   readonly pullChanges = createSingleFlight(() => this.puller.pullChanges());
-  readonly purgeErasedData = createSingleFlight(() => this.purger.purgeErasedData());
+  readonly purgeErasedData = createSingleFlight(async () => {
+    await this.purger.purgeErasedData();
+    if (this.uncheckedMediaIds.length > 0) await this.removeOrphanedFiles(this.uncheckedMediaIds);
+  });
 
   constructor(userId: string, ports: SyncPorts) {
     const storageLock = new Mutex();
@@ -65,8 +70,14 @@ export class SyncEngine {
   }
 
   /** List `storedMediaIds` before any form opens, because the draft of a new file is written after it. */
-  removeOrphanedFiles(storedMediaIds: string[]): Promise<void> {
-    return removeOrphanedFiles(this.context, storedMediaIds);
+  async removeOrphanedFiles(storedMediaIds: string[]): Promise<void> {
+    try {
+      await removeOrphanedFiles(this.context, storedMediaIds);
+      this.uncheckedMediaIds = [];
+    } catch (error) {
+      this.uncheckedMediaIds = storedMediaIds;
+      throw error;
+    }
   }
 
   /** Keeps the storage lock, so a response that arrives later cannot touch the storage of the next user. */

@@ -27,6 +27,13 @@ it('deletes a file whose draft was never written', async ({ device }) => {
   expect(await listFilesAfterRestart(device)).toEqual([]);
 });
 
+it('repeats a failed deletion at the next sync', async ({ device }) => {
+  vi.spyOn(device.ports.mediaOutbox, 'remove').mockRejectedValueOnce(new Error('Disk error'));
+  await expect(listFilesAfterRestart(device)).rejects.toThrow('Disk error');
+  await device.sync();
+  expect([...device.files.keys()]).toEqual([]);
+});
+
 it('keeps the file of a draft', async ({ device }) => {
   const fields = { key: 'capture', eventId, route: { name: 'NewPerson' }, subject: '' };
   await device.engine.drafts.saveStep(fields, CARD_STEP, { values: { card: { mediaId } }, baseValues: {} });
