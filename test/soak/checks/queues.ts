@@ -30,7 +30,10 @@ export function checkProblems(world, device) {
   }
 }
 
-/** A refresh never hides a pending record, unless a restore, an erasure or a lost membership removed what it refers to. */
+/**
+ * A refresh never hides a pending record, unless a restore, an erasure, a lost membership or a refused stand removed
+ * what it refers to.
+ */
 export function checkPendingRecords(world, { app, eventId }) {
   const { queue, records, confirmed } = app.engine;
   if (!app.isIdle || world.counts['action.restoreBackup'] || confirmed.getScopeState(eventId).isResetting) return;
@@ -38,7 +41,8 @@ export function checkPendingRecords(world, { app, eventId }) {
   for (const save of queue.writes.get().map(({ id }) => world.savesById.get(id))) {
     const hasMembers = [save.userId, save.input.assigneeId ?? save.userId].every((id) => memberIds.includes(id));
     const isExpected = LISTED_CREATIONS.includes(save.commandName) && save.eventId === eventId && hasMembers;
-    if (isAboutErasedVisitor(world, save)) continue;
+    const isStandMissing = save.input.standId !== undefined && !records.get('stands', save.input.standId);
+    if (isStandMissing || isAboutErasedVisitor(world, save)) continue;
     if (isExpected && !records.get(save.collection, save.recordId)) world.reportViolation('hidden_save', save);
   }
 }
