@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { createSingleSignOn } from './auth/sso/openIdConnect';
@@ -33,8 +34,9 @@ async function startServer(): Promise<void> {
       webAppDirectory: existsSync(WEB_APP_DIRECTORY) ? WEB_APP_DIRECTORY : undefined,
     },
   );
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void closeServer(api, SHUTDOWN_TIMEOUT_MS).catch(exitWithError));
+  Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')])
+    .then(() => closeServer(api, SHUTDOWN_TIMEOUT_MS))
+    .catch(exitWithError);
   await api.ready();
   await awaitStartupStep('HOST and PORT', api.listen({ host: settings.HOST, port: settings.PORT }));
 }

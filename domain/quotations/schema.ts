@@ -63,7 +63,12 @@ export const quotationSchema = syncedRecordSchema.extend({
   serverCounter: z.number().describe('The counter in a number that the server issued; otherwise 0.'),
   revision: z.number(),
   parentId: z.string().nullable(),
-  installationCode: z.string().nullable().describe('The installation on which the document was last changed.'),
+  installationCode: z
+    .string()
+    .nullable()
+    .describe(
+      'The installation on which the document was last changed, or a spare code that keeps its revision label unique.',
+    ),
   status: z.enum(QUOTATION_STATUSES),
   ...documentSchema.shape,
   total: z.number(),

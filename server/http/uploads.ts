@@ -19,7 +19,8 @@ export async function registerUploads(api: Api): Promise<void> {
 
 /** Returns the part named `file` as a stream. */
 export async function requireUploadedFile(request: FastifyRequest): Promise<MultipartFile> {
-  const part = await request.file().catch(() => undefined);
+  // The plugin would wait forever for the body of a client that has disconnected.
+  const part = request.raw.destroyed ? undefined : await request.file().catch(() => undefined);
   if (part?.fieldname !== 'file') throw createFieldRefusal('file', 'required');
   return part;
 }

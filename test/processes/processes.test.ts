@@ -84,3 +84,13 @@ it('on SIGTERM the server answers a running request and exits with code 0', asyn
   expect(await request.sendBody()).toBe(201);
   expect(await exitCode).toBe(0);
 });
+
+it('the server exits with code 0 when SIGTERM follows SIGINT', async () => {
+  const [server] = (await startInstallation(cluster)).servers;
+  const request = await holdRequest(`${server.url}/auth/login`, { method: 'POST', body: {} });
+
+  const exitCodes = Promise.all([server.stop('SIGINT'), server.stop('SIGTERM')]);
+  await request.sendBody();
+
+  expect(await exitCodes).toEqual([0, 0]);
+});

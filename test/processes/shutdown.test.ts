@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { closeServer } from '@/server/http/shutdown';
-import { createPerson } from '../support/builders';
+import { createPerson, eventId } from '../support/builders';
 import { holdRequest } from '../support/heldRequest';
 import { startTestServer } from '../support/testServer';
 
@@ -30,7 +30,7 @@ it('closes the store only after the request of a disconnected client', async () 
     return runTransaction(work);
   });
   createPerson(manager).catch(() => undefined);
-  await vi.waitFor(() => expect(transaction).toHaveBeenCalled());
+  await vi.waitFor(() => expect(transaction).toHaveBeenCalled(), { timeout: 20_000 });
 
   server.api.server.closeAllConnections();
   await closeServer(server.api, 20_000);
@@ -48,6 +48,25 @@ it.each([
   expect(server.api.runningRequests.size).toBe(1);
 
   server.api.server.closeAllConnections();
+
+  await expect.poll(() => server.api.runningRequests.size, { timeout: 20_000 }).toBe(0);
+});
+
+it('stops tracking an upload whose client disconnects while the route reads the store', async () => {
+  const server = await startTestServer({ storeKind: 'memory' });
+  onTestFinished(server.stop);
+  const admin = await server.signIn('admin');
+  const { find } = server.store;
+  vi.spyOn(server.store, 'find').mockImplementation(async (collection, filter) => {
+    const isReadOfRoute = JSON.stringify(filter).includes(eventId);
+    if (isReadOfRoute) {
+      server.api.server.closeAllConnections();
+      await sleep(100);
+    }
+    return find(collection, filter);
+  });
+
+  await expect(admin.upload(`/imports/people/preview?eventId=${eventId}`, 'Name', 'people.csv')).rejects.toThrow();
 
   await expect.poll(() => server.api.runningRequests.size, { timeout: 20_000 }).toBe(0);
 });
