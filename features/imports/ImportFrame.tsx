@@ -5,7 +5,7 @@ import type { ImportKind } from '@/domain/imports/schema';
 import { Screen } from '@/features/shell';
 import { useObservable, useWorkspace } from '@/hooks';
 
-type ImportFrameProps = Pick<ScreenFrameProps, 'children' | 'footer' | 'layout'> & { kind: ImportKind };
+type ImportFrameProps = Pick<ScreenFrameProps, 'children' | 'footer' | 'footerKey' | 'layout'> & { kind: ImportKind };
 
 export function ImportFrame({ kind, ...props }: ImportFrameProps) {
   const { t } = useTranslation();

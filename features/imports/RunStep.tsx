@@ -24,7 +24,7 @@ function RunProgress({ source, run }: RunStepProps) {
     <Button label={t('imports.resume')} onPress={run.start} />
   );
   return (
-    <ImportFrame kind={source.kind} footer={footer}>
+    <ImportFrame kind={source.kind} footer={footer} footerKey={run.status}>
       {run.error && <Notice tone="error" message={formatRefusal(describeError(run.error))} />}
       <Card>
         <ListRowContent title={title} details={[source.file.name]} leading={<IconBox icon="upload-2-line" />} />
