@@ -26,7 +26,7 @@ interface ToastContent {
 }
 
 interface ToastOptions extends ToastContent {
-  /** Names the toast for `isToastVisible`. */
+  /** Names the toast for `isToastVisible` and `hideToast`. */
   id?: string;
   durationMs?: number;
 }
@@ -36,6 +36,10 @@ let visibleToastId: string | undefined;
 /** False once the toast has expired, its action was tapped or another toast has replaced it. */
 export function isToastVisible(id: string): boolean {
   return visibleToastId === id;
+}
+
+export function hideToast(id: string): void {
+  if (isToastVisible(id)) Toast.hide();
 }
 
 export function showToast({ id, durationMs, ...content }: ToastOptions): void {

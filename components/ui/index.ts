@@ -37,3 +37,4 @@ export * from './TextField';
 export * from './Toast';
 export * from './Toggle';
 export * from './Touchable';
+export * from './useUndoToast';

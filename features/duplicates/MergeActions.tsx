@@ -35,7 +35,7 @@ export function MergeActions({ kept, request, onMergeError }: MergeActionsProps)
   const dismissal = useMutation({
     mutationFn: () => setDistinct(true),
     onSuccess() {
-      const action = { label: t('duplicates.undo'), onPress: () => setDistinct(false).catch(showErrorToast) };
+      const action = { label: t('common.undo'), onPress: () => setDistinct(false).catch(showErrorToast) };
       showToast({ message: t('duplicates.dismissed'), action });
       closeScreen();
     },

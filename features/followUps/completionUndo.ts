@@ -21,7 +21,7 @@ function showUndoToast(engine: SyncEngine): void {
     message: i18n.t('followUps.completed', { count: writeIds.length }),
     durationMs: newest.remainingMs,
     action: {
-      label: i18n.t(writeIds.length === 1 ? 'followUps.undo' : 'followUps.undoAll'),
+      label: i18n.t(writeIds.length === 1 ? 'common.undo' : 'followUps.undoAll'),
       onPress: () => undoCompletions(engine, writeIds).catch(showErrorToast),
     },
   });

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globa
 import { ThemeProvider } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScreenFrame } from '@/components/layout';
-import { Button, showToast, ToastHost, UNDO_DURATION_MS } from '@/components/ui';
+import { Button, showToast, ToastHost, UNDO_DURATION_MS, useUndoToast } from '@/components/ui';
 import { offerUndo } from '@/features/followUps/completionUndo';
 import { SaveBar } from '@/features/shell';
 import { lightTheme } from '@/theme';
@@ -96,4 +96,18 @@ describe('the toast of two completions that are a second apart', () => {
     endFirstHold();
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
   });
+});
+
+test('the Undo of a change in a form disappears with the form', () => {
+  function Form() {
+    const showUndoToast = useUndoToast();
+    return <Button label="Remove" onPress={() => showUndoToast('Removed', jest.fn())} />;
+  }
+  render([<ToastHost key="toasts" />, <Form key="form" />], { wrapper });
+  fireEvent.press(getButton('Remove'));
+  expect(getButton('Undo')).toBeOnTheScreen();
+
+  screen.rerender([<ToastHost key="toasts" />]);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

@@ -1,12 +1,13 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, showToast, Stack } from '@/components/ui';
+import { Button, Stack, useUndoToast } from '@/components/ui';
 import { MAX_COMPONENT_COUNT, type Product } from '@/domain/products/schema';
 import { ComponentCard } from './ComponentCard';
 import { createComponentValues, fillListPrices, type ComponentValues, type TemplateForm } from './templateForm';
 
 export function ComponentList({ form, group }: { form: TemplateForm; group: Product['group'] }) {
   const { t } = useTranslation();
+  const showUndoToast = useUndoToast();
   const { fields, append, insert, move, remove } = useFieldArray({ control: form.control, name: 'components' });
 
   function restoreComponent(index: number, component: ComponentValues) {
@@ -17,11 +18,7 @@ export function ComponentList({ form, group }: { form: TemplateForm; group: Prod
   function removeComponent(index: number) {
     const component = form.getValues(`components.${index}`);
     remove(index);
-    showToast({
-      tone: 'neutral',
-      message: t('admin.templates.componentRemoved'),
-      action: { label: t('admin.undo'), onPress: () => restoreComponent(index, component) },
-    });
+    showUndoToast(t('admin.templates.componentRemoved'), () => restoreComponent(index, component));
   }
 
   return (

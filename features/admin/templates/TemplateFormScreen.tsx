@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, IconBox, ListRow, Notice, Row, showToast } from '@/components/ui';
+import { Button, IconBox, ListRow, Notice, Row, useUndoToast } from '@/components/ui';
 import { createTemplate, updateTemplate } from '@/domain/products/commands';
 import type { Brand, Product, Template } from '@/domain/products/schema';
 import { matchFields } from '@/domain/records/query';
@@ -24,6 +24,7 @@ type TemplateEditorProps = RootParams['AdminTemplateForm'] & { product: Product;
 
 function TemplateEditor({ templateId: id, productId, brandId, mode, product, brand }: TemplateEditorProps) {
   const { t } = useTranslation();
+  const showUndoToast = useUndoToast();
   const { usedCurrencies } = useCurrencies();
   const productTemplates = useRecords('templates', { where: matchFields({ productId }) });
   const brandTemplates = productTemplates.filter((candidate) => candidate.brandId === brandId);
@@ -52,11 +53,7 @@ function TemplateEditor({ templateId: id, productId, brandId, mode, product, bra
   function copyComponents(source: Template) {
     const previousValues = form.getValues();
     form.reset(toTemplateValues(source.components, usedCurrencies));
-    showToast({
-      tone: 'neutral',
-      message: t('admin.templates.copied'),
-      action: { label: t('admin.undo'), onPress: () => form.reset(previousValues) },
-    });
+    showUndoToast(t('admin.templates.copied'), () => form.reset(previousValues));
   }
 
   return (

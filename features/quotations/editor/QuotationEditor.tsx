@@ -3,7 +3,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '@/components/form';
-import { Badge, Button, Row, showToast, Stack, Text } from '@/components/ui';
+import { Badge, Button, Row, Stack, Text, useUndoToast } from '@/components/ui';
 import { getRevisionLabel, type Section } from '@/domain/quotations/schema';
 import { getDisplayName } from '@/features/people';
 import { useRecord, useWorkspace } from '@/hooks';
@@ -24,6 +24,7 @@ const WITHOUT_FOCUS = { shouldFocus: false };
 function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotationForm>) {
   const { quotationId, parent, buyer, form, saver, submitForm, hasOutdatedBase } = props;
   const { t } = useTranslation();
+  const showUndoToast = useUndoToast();
   const { hasLargeText } = useLayout();
   const { records } = useWorkspace().engine;
   const stored = useRecord('quotations', quotationId);
@@ -51,10 +52,7 @@ function EditorSteps(props: QuotationEditorProps & ReturnType<typeof useQuotatio
       sections.insert(index, restored, WITHOUT_FOCUS);
     };
     sections.remove(index);
-    showToast({
-      message: t('quotations.removed', { name: section.productName }),
-      action: { label: t('quotations.undo'), onPress: restoreSection },
-    });
+    showUndoToast(t('quotations.removed', { name: section.productName }), restoreSection);
   }
 
   const isNewRevision = stored ? hasOutdatedBase : parent !== undefined;
