@@ -5,7 +5,7 @@ import { createFollowUp } from '@/domain/followUps/commands';
 import { moveLeadStage } from '@/domain/leads/commands';
 import { updatePerson } from '@/domain/people/commands';
 import { saveQuotation } from '@/domain/quotations/commands';
-import { buildConversation, createFair, createLead, createPerson } from '@/test/support/builders';
+import { buildConversation, buildPerson, createFair, createLead, createPerson } from '@/test/support/builders';
 import { buildFollowUp } from '@/test/support/followUps';
 import { buildQuotation } from '@/test/support/quotations';
 import { openTestDevice } from '@/test/support/testDevice';
@@ -63,6 +63,24 @@ it('shows a pending follow-up while the device lacks the person that its lead wa
   await device.engine.sendWrites();
   await device.restart();
   expect(device.engine.records.get('followUps', followUp.id)).toMatchObject({ personId: newPerson.id });
+});
+
+it('shows a pending conversation when the repeated creation of its person is answered after a merge', async () => {
+  const person = { ...buildPerson(), id: randomUUID() };
+  const input = buildConversation({ id: randomUUID(), personId: person.id, person: undefined });
+  await device.submit(createConversation, buildConversation({ id: randomUUID(), person }));
+  await device.submit(createConversation, input);
+  device.network = (request, forward) => forward(request).then(() => null);
+  await device.engine.sendWrites();
+  const newPerson = await createPerson(admin);
+  await admin.create(`/people/${newPerson.id}/merge`, { duplicateId: person.id });
+
+  device.network = (request, forward) => (request.body?.id === input.id ? null : forward(request));
+  await device.restart();
+  await device.engine.sendWrites();
+  await device.restart();
+
+  expect(device.engine.records.get('conversations', input.id)).toMatchObject({ personId: newPerson.id });
 });
 
 it('gives a queued follow-up to the kept lead', async () => {

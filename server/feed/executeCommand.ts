@@ -5,9 +5,7 @@ import { Refusal } from '@/domain/commands/refusal';
 import { findNewPerson } from '@/domain/personalData/captures';
 import type { CommitResponse } from '@/domain/protocol/changeFeed';
 import { ChangeSet } from '@/domain/records/changeSet';
-import type { CollectionName } from '@/domain/records/collections';
 import { matchFields, type Identified } from '@/domain/records/query';
-import { getRecord } from '@/domain/records/reading';
 import { parseInput } from '@/domain/validation/parseInput';
 import { assertMediaReferences } from '../media/mediaAccess';
 import { linkCardPhoto } from '../personalData/cardPhotos';
@@ -15,8 +13,9 @@ import { assertNotErased, listIdentityDigests } from '../personalData/erasedIden
 import { buildIdFilter, runStoreReading } from '../store/reads';
 import type { FindRequest, Head, Store, StoreReader } from '../store/store';
 import { prepareCommit } from './commit';
+import { listCurrentRecords } from './currentRecords';
 import { listExpectedReads } from './expectedReads';
-import { groupByScope, listPublications, type Publication, type SyncedChange } from './feedEntries';
+import { groupByScope, listPublications, type Publication } from './feedEntries';
 import { assertCommitsExist } from './history';
 import type { Commit } from './records';
 
@@ -60,12 +59,7 @@ async function replayCommit(
   commit: Commit,
 ): Promise<CommandResult> {
   if (commit.commandName !== command.name || commit.recordId === null) throw new Refusal(422, 'idempotency_key_reused');
-  const changes: SyncedChange[] = [];
-  for (const recordKey of commit.recordKeys) {
-    const [collection, id] = recordKey.split('/') as [CollectionName, string];
-    const record = await runStoreReading(reader, getRecord(collection, id));
-    if (record) changes.push({ collection, record, isRemoved: false });
-  }
+  const changes = await runStoreReading(reader, listCurrentRecords(commit.recordKeys));
   return buildResult(
     command,
     actor,
