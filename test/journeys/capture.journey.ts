@@ -4,7 +4,7 @@ import { createPerson, eventId } from '../support/builders';
 import { renderCardPicture } from '../support/cardPictures';
 import { listStoredUrls } from './support/browserStorage';
 import { choosePicture, openReader } from './support/capture';
-import { VISITOR_FIELDS, VISITOR_VCARD } from './support/conversations';
+import { CONVERSATION_LIST_URL, VISITOR_FIELDS, VISITOR_VCARD } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
 const BADGE_NUMBER = '270045518';
@@ -99,7 +99,7 @@ test('a card from the gallery, saved offline, reaches a second device with its p
   await device.tap('Save');
   await expect(device.getRows('conversation-row')).toContainText('Pending sync');
   await device.goOnline();
-  await device.page.reload();
+  await device.reloadAt(CONVERSATION_LIST_URL);
   const manager = await server.signIn('manager');
   await expect
     .poll(() => manager.list('/people', { eventId }))

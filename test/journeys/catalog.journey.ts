@@ -57,7 +57,7 @@ test('a PDF opened once opens after a restart with the API unreachable', async (
   await device.tap('Back');
 
   await device.goOffline();
-  await device.page.goto(`${server.url}/app/catalog`);
+  await device.reloadAt(/\/catalog$/);
   await expect(device.getRows('catalog-file-row')).toHaveText([/Available offline/]);
   await openCatalogFile(device, 'Implants');
   await expectPdfText(device, 'Implants');

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { eventId } from '../support/builders';
 import { renderCardPicture } from '../support/cardPictures';
 import { choosePicture, openReader } from './support/capture';
-import { logConversation, startConversation, VISITOR_FIELDS } from './support/conversations';
+import { CONVERSATION_LIST_URL, logConversation, startConversation, VISITOR_FIELDS } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
 async function listServerNotes(server) {
@@ -33,7 +33,7 @@ test('40 offline captures with photos survive a restart and all arrive', async (
     await device.tap('Save');
   }
   await device.getButton('New conversation').waitFor();
-  await device.page.reload();
+  await device.reloadAt(CONVERSATION_LIST_URL);
   await expect(device.getButton('Sync: Offline, 80 changes waiting')).toBeVisible();
 
   await device.goOnline();

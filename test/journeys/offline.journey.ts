@@ -1,6 +1,12 @@
 import { eventId, standId } from '../support/builders';
 import { HOUR_MS } from '../support/followUps';
-import { logConversation, startConversation, VISITOR_FIELDS, VISITOR_VCARD } from './support/conversations';
+import {
+  CONVERSATION_LIST_URL,
+  logConversation,
+  startConversation,
+  VISITOR_FIELDS,
+  VISITOR_VCARD,
+} from './support/conversations';
 import { expect, test } from './support/fixtures';
 
 const REFUSAL = { status: 403, json: { code: 'forbidden', message: 'Refused by the test.' } };
@@ -31,7 +37,7 @@ test('a visitor scanned offline in four taps survives a restart and reaches a co
   await expect(device.getRows('conversation-row')).toHaveText([/Lukas Schäfer.*Lead.*Pending sync/]);
   expect(device.tapCount).toBeLessThanOrEqual(4);
 
-  await device.page.reload();
+  await device.reloadAt(CONVERSATION_LIST_URL);
   await expect(device.getRows('conversation-row')).toHaveText([/Lukas Schäfer.*Pending sync/]);
   await expect(colleague.getRows('conversation-row')).toHaveCount(0);
 
@@ -44,7 +50,7 @@ test('the app starts signed in with its records while the API is unreachable', a
   const device = await openDevice('staff');
   await logConversation(device);
   await device.goOffline();
-  await device.page.reload();
+  await device.reloadAt(CONVERSATION_LIST_URL);
 
   await expect(device.getRows('conversation-row')).toContainText('Elif Aydın');
   await expect(device.getButton('Sync: Offline')).toBeVisible();

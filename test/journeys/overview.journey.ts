@@ -21,7 +21,7 @@ test("a manager reads the overview in the event's time zone, also offline", asyn
   await expect(device.getButton(/^1 of 2 phones up to date Deniz Kaya/)).toBeVisible();
 
   await device.goOffline();
-  await device.page.reload();
+  await device.reloadAt(/\/overview$/);
   await expect(device.getButton('3 Conversations')).toBeVisible();
   await device.tap('10:00–11:00: 2 conversations');
   await expect(device.getRows('conversation-row')).toHaveText([/10:45/, /10:15/]);

@@ -22,7 +22,7 @@ test('acceptance check 6: 8 implants split into 6 and 2, and a manual 0 survives
 
   await device.fillFields({ [ANGLED_QUANTITY]: '0' });
   await saveQuotation(device);
-  await device.page.reload();
+  await device.reloadAt(/\/quotes\/[\w-]{36}$/);
   await device.tap('Edit');
   await expectFieldValues(device, { [STRAIGHT_QUANTITY]: '6', [ANGLED_QUANTITY]: '0' });
 });

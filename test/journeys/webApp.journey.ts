@@ -2,7 +2,7 @@ import { appendFile, cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promis
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startTestServer } from '../support/testServer';
-import { logConversation } from './support/conversations';
+import { CONVERSATION_LIST_URL, logConversation } from './support/conversations';
 import { test as baseTest, expect } from './support/fixtures';
 
 const test = baseTest.extend({
@@ -35,7 +35,7 @@ test('the web app opens with no network once it was visited', async ({ openDevic
   await waitUntilCached(device);
 
   await device.page.context().setOffline(true);
-  await device.page.reload();
+  await device.reloadAt(CONVERSATION_LIST_URL);
 
   await expect(device.getRows('conversation-row')).toContainText('Elif Aydın');
 });

@@ -1,3 +1,5 @@
+export const CONVERSATION_LIST_URL = /\/app\/(conversations)?$/;
+
 export const VISITOR_FIELDS = {
   'First name': 'Elif',
   'Last name': 'Aydın',

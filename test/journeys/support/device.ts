@@ -114,6 +114,12 @@ export class Device {
     await expect(this.getRows('conversation-row').or(this.getText('No conversations yet')).first()).toBeVisible();
   }
 
+  /** The browser's history follows a closed screen asynchronously, so an earlier reload would open that screen again. */
+  async reloadAt(urlPattern) {
+    await expect(this.page).toHaveURL(urlPattern);
+    await this.page.reload();
+  }
+
   /** Blocks the API while the app's own files are still served. */
   async goOffline() {
     this.offlineRoute = (url) => url.origin === this.serverUrl && url.protocol === 'http:' && !isAppFile(url);
