@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRowContent, Notice, Text } from '@/components/ui';
 import { formatMoney, formatNumber } from '@/domain/numbers/formatNumber';
 import { listQuotedComponents } from '@/domain/products/quotedComponents';
+import { getRuleKey } from '@/domain/products/ruleKey';
 import type { Product, Template } from '@/domain/products/schema';
 import { matchFields } from '@/domain/records/query';
 import { useCurrentStand, useRecords } from '@/hooks';
@@ -16,7 +17,7 @@ interface ComponentRowProps {
 function ComponentRow({ component: { name, ruleType, factor, listPrices }, group, currency }: ComponentRowProps) {
   const { t, i18n } = useTranslation();
   const amount = formatNumber(ruleType === 'share' ? factor * 100 : factor, i18n.language);
-  const ruleKey = ruleType === 'perKit' && group === 'implant' ? 'perImplant' : ruleType;
+  const ruleKey = getRuleKey(ruleType, group);
   const ruleLabel = group !== 'single' && t(`catalog.product.rules.${ruleKey}`, { amount });
   const listPrice = listPrices[currency];
   const price = listPrice !== undefined && (

@@ -1,4 +1,5 @@
 import { formatMoney, formatNumber } from '@/domain/numbers/formatNumber';
+import { getRuleKey } from '@/domain/products/ruleKey';
 import { componentsField, MAX_COMPONENT_COUNT, type Product, type Template } from '@/domain/products/schema';
 import { parseRowInput, RowError, type Note } from '../notes';
 import { NameIndex } from './nameIndex';
@@ -7,7 +8,7 @@ import type { BrandItem } from './productItem';
 type Component = Template['components'][number];
 
 function createRuleNote(name: string, { ruleType, factor }: Component, group: Product['group']): Note {
-  const ruleKey = ruleType === 'perKit' && group === 'implant' ? 'perImplant' : ruleType;
+  const ruleKey = getRuleKey(ruleType, group);
   const style = ruleType === 'share' ? 'percent' : 'decimal';
   return {
     key: `imports.changes.${ruleKey}`,
